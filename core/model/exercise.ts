@@ -1,0 +1,39 @@
+import * as z from 'zod/mini';
+
+import { identifier, kilograms, seconds, wholeNumber } from './fields';
+import { EQUIPMENT, EXPERIENCES, LOADS, PATTERNS, type Equipment } from './vocabulary';
+
+export const exerciseSchema = z.object({
+  id: identifier,
+  name: z.string(),
+  pattern: z.enum(PATTERNS),
+  equipment: z.array(z.enum(EQUIPMENT)),
+  difficulty: wholeNumber(1, 5),
+  easierId: z.optional(identifier),
+  harderId: z.optional(identifier),
+  isCompound: z.boolean(),
+  defaultRestSec: seconds,
+  load: z.enum(LOADS),
+  cues: z.array(z.string()),
+  /** A cautious first weight for 8–12 reps: one hand for dumbbells, 0 for bodyweight and bands. */
+  startWeightKg: z.record(z.enum(EXPERIENCES), kilograms),
+  /** Still named in plans and history, but never newly offered. */
+  retired: z.optional(z.boolean()),
+});
+export type Exercise = Readonly<z.infer<typeof exerciseSchema>>;
+
+/** The catalogue as the server sends it and the device stores it. */
+export const catalogueDataSchema = z.object({ version: z.int(), exercises: z.array(exerciseSchema) });
+export type CatalogueData = Readonly<z.infer<typeof catalogueDataSchema>>;
+
+export interface Catalogue {
+  readonly version: number;
+  readonly exercises: readonly Exercise[];
+  /** Never fails: an id from a newer catalogue gives a retired stand-in, so history and plans still open. */
+  readonly get: (id: string) => Exercise;
+}
+
+/** Whether an exercise may be offered to someone with this equipment. */
+export function fitsKit(exercise: Exercise, kit: readonly Equipment[]): boolean {
+  return !exercise.retired && exercise.equipment.every((item) => kit.includes(item));
+}

@@ -1,0 +1,44 @@
+export const GOALS = ['strength', 'muscle', 'general'] as const;
+export const EXPERIENCES = ['new', 'some', 'experienced'] as const;
+export const SESSION_MINUTES = [20, 30, 45, 60, 75, 90] as const;
+export const PLACES = ['gym', 'home'] as const;
+export const LOCATIONS = [...PLACES, 'both'] as const;
+export const EQUIPMENT = ['barbell', 'dumbbells', 'bench', 'cable', 'machines', 'pullup_bar', 'bands'] as const;
+export const PATTERNS = ['squat', 'hinge', 'push_h', 'push_v', 'pull_h', 'pull_v', 'lunge', 'core', 'carry'] as const;
+export const LOADS = ['barbell', 'dumbbell', 'machine', 'band', 'bodyweight'] as const;
+export const UNITS = ['kg', 'lb'] as const;
+export const RATINGS = ['easy', 'right', 'hard'] as const;
+
+export type Goal = (typeof GOALS)[number];
+export type Experience = (typeof EXPERIENCES)[number];
+export type Place = (typeof PLACES)[number];
+export type Location = (typeof LOCATIONS)[number];
+export type Equipment = (typeof EQUIPMENT)[number];
+export type Pattern = (typeof PATTERNS)[number];
+export type Load = (typeof LOADS)[number];
+export type Units = (typeof UNITS)[number];
+export type Rating = (typeof RATINGS)[number];
+
+export interface RepRange {
+  readonly repMin: number;
+  readonly repMax: number;
+}
+
+export const MAX_WEIGHT_KG = 500;
+export const MAX_REPS = 100;
+export const MAX_DAYS_PER_WEEK = 6;
+
+export const GOAL_RANGE: Readonly<Record<Goal, RepRange>> = {
+  strength: { repMin: 4, repMax: 6 },
+  muscle: { repMin: 8, repMax: 12 },
+  general: { repMin: 10, repMax: 15 },
+};
+
+export function placesOf(location: Location): readonly Place[] {
+  return location === 'both' ? PLACES : [location];
+}
+
+/** Bodyweight and band exercises may be logged at 0; the others need a weight. */
+export function needsWeight(load: Load): boolean {
+  return load !== 'bodyweight' && load !== 'band';
+}
