@@ -1,0 +1,111 @@
+import type { RecordVersion } from './merge';
+
+/** The routes of the server. Requests and replies are JSON; those marked "token" need the bearer token. */
+export const ROUTES = {
+  /** POST `Credentials` → 201 `SignInReply`. */
+  register: '/auth/register',
+  /** POST `Credentials` → `SignInReply`. */
+  login: '/auth/login',
+  /** POST `{email}` → `LinkRequestReply`. */
+  requestLink: '/auth/magic-link',
+  /** POST `{token}` from the link → `SignInReply`. A new address gets an account. */
+  redeemLink: '/auth/magic-link/redeem',
+  /** POST `{password}` → 204, soon after a link sign-in. Signs out the other devices. Token. */
+  setPassword: '/auth/password',
+  /** POST → 204. Token. */
+  logout: '/auth/logout',
+  /** POST `PushRequest` → `PushReply`. Token. */
+  push: '/sync/push',
+  /** GET `PullQuery` → `PullReply`. Token. */
+  pull: '/sync/pull',
+  /** GET `?version=` → `CatalogueData` if the server's is newer, else 204. */
+  catalogue: '/catalogue',
+  /** DELETE → 204. Token. */
+  account: '/account',
+  /** GET → 204. */
+  health: '/health',
+} as const;
+
+/** A push of this many records always fits, as long as each payload is within its own limit. */
+export const MAX_PUSH_CHANGES = 100;
+export const MAX_PAYLOAD_BYTES = 64 * 1024;
+export const PULL_PAGE_SIZE = 1000;
+export const LINK_LIFETIME_MINUTES = 15;
+
+/** Every refusal, with its HTTP status. Only `signed_out` is a 401 on a call that carries a token. */
+export const ERROR_STATUS = {
+  invalid: 400,
+  link_expired: 400,
+  wrong_credentials: 401,
+  signed_out: 401,
+  link_required: 403,
+  not_found: 404,
+  email_taken: 409,
+  /** The server has lost writes: forget the cursor and checkpoint, queue every record and sync again. */
+  reset: 410,
+  /** The device's records are from an account that was deleted: empty the database and sync again. */
+  erased: 410,
+  too_large: 413,
+  rate_limited: 429,
+  internal: 500,
+  mail_unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export interface ErrorReply {
+  readonly error: ErrorCode;
+  /** Fit to show to the user. */
+  readonly message: string;
+}
+
+export interface SignInReply {
+  readonly token: string;
+  /** Follows from the address, so a device finds its records again if a restore lost the whole account. */
+  readonly userId: string;
+  readonly email: string;
+  /** False after the first link sign-in, which ends any password that was set before it. */
+  readonly hasPassword: boolean;
+}
+
+export interface LinkRequestReply {
+  /** `terminal`: the server has no mail service and printed the link. */
+  readonly delivery: 'email' | 'terminal';
+}
+
+/**
+ * Every sync reply carries an opaque `checkpoint` that names the server's history so far. The device saves it
+ * along with the reply's effects and sends it with its next call, leaving it out only when it has none. A server
+ * that does not know the checkpoint changes nothing and answers `reset` or `erased`.
+ */
+export interface PushRequest {
+  readonly changes: readonly RecordVersion[];
+  readonly checkpoint?: string;
+}
+
+/** A repeat counts as applied. A delete of a set log is rejected. */
+export type PushResult = { readonly writeId: string } & (
+  | { readonly status: 'applied' }
+  | { readonly status: 'stale'; readonly code: 409; readonly winner: RecordVersion }
+  | { readonly status: 'rejected'; readonly message: string }
+);
+
+export interface PushReply {
+  /** One for each change, in the same order. */
+  readonly results: readonly PushResult[];
+  readonly checkpoint: string;
+}
+
+export interface PullQuery {
+  /** The last reply's `cursor`. Leave it out to start from the beginning. */
+  readonly since?: string;
+  readonly checkpoint?: string;
+}
+
+export interface PullReply {
+  readonly changes: readonly RecordVersion[];
+  readonly cursor: string;
+  readonly hasMore: boolean;
+  /** At most this many records follow this page, for a progress bar. */
+  readonly remaining: number;
+  readonly checkpoint: string;
+}
