@@ -5,11 +5,18 @@ import { identifier, instant } from './fields';
 export const MAX_NOTE_LENGTH = 200;
 
 /** The user's own reminder for an exercise, such as a seat height. Its id is the exercise's. */
-export const liftNoteSchema = z.object({ id: identifier, text: z.string().check(z.maxLength(MAX_NOTE_LENGTH)) });
+export const liftNoteSchema = z.object({
+  id: identifier,
+  text: z.string().check(z.maxLength(MAX_NOTE_LENGTH)),
+});
 export type LiftNote = Readonly<z.infer<typeof liftNoteSchema>>;
 
 /** A copy of what follows from the sets. */
-export const milestoneSchema = z.object({ id: identifier, thresholdKg: z.int(), reachedAt: z.nullable(instant) });
+export const milestoneSchema = z.object({
+  id: identifier,
+  thresholdKg: z.int(),
+  reachedAt: z.nullable(instant),
+});
 export type Milestone = Readonly<z.infer<typeof milestoneSchema>>;
 
 export const entitlementSchema = z.object({

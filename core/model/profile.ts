@@ -1,7 +1,16 @@
 import * as z from 'zod/mini';
 
 import { identifier, instant, seconds, wholeNumber } from './fields';
-import { EQUIPMENT, EXPERIENCES, GOALS, LOCATIONS, MAX_DAYS_PER_WEEK, PLACES, SESSION_MINUTES, UNITS } from './vocabulary';
+import {
+  EQUIPMENT,
+  EXPERIENCES,
+  GOALS,
+  LOCATIONS,
+  MAX_DAYS_PER_WEEK,
+  PLACES,
+  SESSION_MINUTES,
+  UNITS,
+} from './vocabulary';
 
 export const planInputsSchema = z.object({
   goal: z.enum(GOALS),
@@ -18,7 +27,11 @@ export type PlanInputs = Readonly<z.infer<typeof planInputsSchema>>;
  * Written only when a plan is generated. It names its plan, so a phone that is still training on an older
  * plan cannot undo the new one.
  */
-export const profileSchema = z.extend(planInputsSchema, { id: identifier, planId: identifier, createdAt: instant });
+export const profileSchema = z.extend(planInputsSchema, {
+  id: identifier,
+  planId: identifier,
+  createdAt: instant,
+});
 export type UserProfile = Readonly<z.infer<typeof profileSchema>>;
 
 const listedWeight = z.number().check(z.positive(), z.lte(1200));

@@ -76,7 +76,9 @@ export interface SessionLog {
 }
 
 export type PerformedExercise = Prescription &
-  Pick<SessionExercise, 'id' | 'swappedFromId' | 'handedOverSets'> & { readonly doneSets: readonly DoneSet[] };
+  Pick<SessionExercise, 'id' | 'swappedFromId' | 'handedOverSets'> & {
+    readonly doneSets: readonly DoneSet[];
+  };
 
 /** What the training rules read of a session. Exercises are in slot order. */
 export type PerformedSession = Pick<Session, 'planId' | 'templateIndex' | 'lighter'> & {

@@ -3,8 +3,26 @@ export const EXPERIENCES = ['new', 'some', 'experienced'] as const;
 export const SESSION_MINUTES = [20, 30, 45, 60, 75, 90] as const;
 export const PLACES = ['gym', 'home'] as const;
 export const LOCATIONS = [...PLACES, 'both'] as const;
-export const EQUIPMENT = ['barbell', 'dumbbells', 'bench', 'cable', 'machines', 'pullup_bar', 'bands'] as const;
-export const PATTERNS = ['squat', 'hinge', 'push_h', 'push_v', 'pull_h', 'pull_v', 'lunge', 'core', 'carry'] as const;
+export const EQUIPMENT = [
+  'barbell',
+  'dumbbells',
+  'bench',
+  'cable',
+  'machines',
+  'pullup_bar',
+  'bands',
+] as const;
+export const PATTERNS = [
+  'squat',
+  'hinge',
+  'push_h',
+  'push_v',
+  'pull_h',
+  'pull_v',
+  'lunge',
+  'core',
+  'carry',
+] as const;
 export const LOADS = ['barbell', 'dumbbell', 'machine', 'band', 'bodyweight'] as const;
 export const UNITS = ['kg', 'lb'] as const;
 export const RATINGS = ['easy', 'right', 'hard'] as const;

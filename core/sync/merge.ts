@@ -16,7 +16,9 @@ export interface RecordVersion extends Stamp {
 /** The later stamp wins and a tie goes to the larger write id. A repeat does not win. */
 export function wins(incoming: Stamp, held: Stamp | undefined): boolean {
   if (!held) return true;
-  return incoming.updatedAt === held.updatedAt ? incoming.writeId > held.writeId : incoming.updatedAt > held.updatedAt;
+  return incoming.updatedAt === held.updatedAt
+    ? incoming.writeId > held.writeId
+    : incoming.updatedAt > held.updatedAt;
 }
 
 /** An edit always beats the version it was made from, even on a phone whose clock is behind. */

@@ -1,0 +1,54 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+const SHARED = ['constants', 'utils', 'types', 'core'];
+const DATA_LAYERS = ['services', 'db'];
+
+/** What each folder may import besides itself. Node-side folders (tools, bench, scripts) are free. */
+const ARROWS = {
+  app: ['components', 'stores', 'contexts', ...SHARED],
+  components: SHARED,
+  stores: ['contexts', 'services', ...SHARED],
+  contexts: ['services', ...SHARED],
+  services: ['db', ...SHARED],
+  db: ['types', 'core'],
+  server: ['core'],
+  constants: SHARED,
+  utils: SHARED,
+  types: SHARED,
+  core: [],
+};
+const FOLDERS = [...Object.keys(ARROWS), 'tools', 'bench', 'scripts', 'tests'];
+
+/** The layers above may name the shapes that the data layers return, without calling them. */
+const namesDataTypes = (folder) => ['app', 'components', 'stores', 'contexts'].includes(folder);
+
+const oneWay = ([folder, allowed]) => {
+  const patterns = FOLDERS.filter((other) => other !== folder && !allowed.includes(other)).map((other) => ({
+    regex: `^(@/|(\\.\\./)+)${other}/`,
+    allowTypeImports: namesDataTypes(folder) && DATA_LAYERS.includes(other),
+    message: `${folder}/ may not depend on ${other}/.`,
+  }));
+  if (folder === 'core') patterns.push({ regex: '^(?!\\.|@/|zod/|date-fns/)', message: 'core/ stays pure.' });
+  if (DATA_LAYERS.includes(folder))
+    patterns.push({ regex: '^react$', message: `${folder}/ holds no React.` });
+  return {
+    files: [`${folder}/**/*.{ts,tsx}`],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+  };
+};
+
+module.exports = defineConfig([
+  globalIgnores(['dist', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts']),
+  expo,
+  { rules: { 'max-lines': ['error', 300] } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['tests/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  ...Object.entries(ARROWS).map(oneWay),
+]);
