@@ -20,6 +20,10 @@ const offerSchema = z.object({ route: z.enum(ROUTES), to: liftTargetSchema });
 /** Another change that the user may take in place of the one made. */
 export type Offer = Readonly<z.infer<typeof offerSchema>>;
 
+const OBSTACLES = ['wide_gap', 'heaviest', 'lightest', 'lighter_day', 'no_sets'] as const;
+/** Why a lift did not simply move by weight, or did not move at all. */
+export type Obstacle = (typeof OBSTACLES)[number];
+
 /** What finishing a session did to one exercise. Numbers only, so that it reads right in either unit. */
 export const changeSchema = z.object({
   sessionExerciseId: identifier,
@@ -28,7 +32,9 @@ export const changeSchema = z.object({
   cause: z.enum(['easy', 'hard', 'ceiling', 'logged']),
   from: liftTargetSchema,
   to: liftTargetSchema,
+  /** Whether the summary shows an "add weight" notice. */
   addWeight: z.boolean(),
+  obstacle: z.optional(z.enum(OBSTACLES)),
   offers: z.array(offerSchema),
 });
 export type Change = Readonly<z.infer<typeof changeSchema>>;

@@ -14,6 +14,14 @@ export const liftProgressSchema = z.object({
   repMin: repCount,
   repMax: repCount,
   targetReps: repCount,
+  /** The weight is an estimate for a variation that has not been logged yet. */
+  isGuess: z.optional(z.boolean()),
+  /** "Too hard" has moved the user from this exercise to an easier one before. */
+  steppedDown: z.optional(z.boolean()),
+  /** The weight that "too hard" last eased them down from, until they are back at it. */
+  easedFromKg: z.optional(kilograms),
+  /** They logged no added weight when told to, so this bodyweight exercise no longer asks for any. */
+  staysUnweighted: z.optional(z.boolean()),
 });
 export type LiftProgress = Readonly<z.infer<typeof liftProgressSchema>>;
 

@@ -1,0 +1,16 @@
+import type { PerformedExercise } from '@/core/model/session';
+
+import { setsDue } from './sets';
+
+export interface CeilingProgress {
+  /** Prescribed sets done at the top of the range or over it. Extra sets count neither way. */
+  readonly atTop: number;
+  readonly needed: number;
+  readonly reached: boolean;
+}
+
+export function ceilingProgress(exercise: PerformedExercise): CeilingProgress {
+  const needed = setsDue(exercise);
+  const atTop = exercise.doneSets.slice(0, needed).filter((set) => set.reps >= exercise.repMax).length;
+  return { atTop, needed, reached: needed > 0 && atTop === needed };
+}

@@ -1,0 +1,19 @@
+import type { PerformedSession } from '@/core/model/session';
+import type { TrainingState } from '@/core/model/state';
+import { needsWeight, type Place } from '@/core/model/vocabulary';
+import { ladderFor } from '@/core/weights/ladder';
+import { weightNumber } from '@/core/weights/units';
+
+import { workingWeightKg } from './sets';
+
+/** The place whose weights the user should be asked to list: they lifted another than the suggested one. */
+export function shouldOfferRack(state: TrainingState, performed: PerformedSession): Place | undefined {
+  const { catalogue, preferences } = state;
+  if (preferences.rackOffered) return undefined;
+  const shown = (kg: number): string => weightNumber(kg, preferences.units);
+  return performed.exercises.find((lift) => {
+    const { load } = catalogue.get(lift.exerciseId);
+    const differs = shown(workingWeightKg(lift)) !== shown(lift.targetWeightKg);
+    return differs && needsWeight(load) && !ladderFor(preferences, lift.place, load).listed;
+  })?.place;
+}

@@ -1,0 +1,37 @@
+import { progressId } from '@/core/model/progress';
+import type { PerformedExercise } from '@/core/model/session';
+
+/** The median of the done sets, the lower of two middles. With no done set the target stands in. */
+export function workingWeightKg({ doneSets, targetWeightKg }: PerformedExercise): number {
+  const weights = doneSets.map((set) => set.weightKg).sort((a, b) => a - b);
+  return weights[Math.floor((weights.length - 1) / 2)] ?? targetWeightKg;
+}
+
+/** The fewest reps in a done set. With no done set the target stands in. */
+export function lowestReps({ doneSets, targetReps }: PerformedExercise): number {
+  return doneSets.length > 0 ? Math.min(...doneSets.map((set) => set.reps)) : targetReps;
+}
+
+/** The prescribed sets that did not pass to a swap or to the other place. */
+export function setsDue({ sets, handedOverSets }: PerformedExercise): number {
+  return sets - handedOverSets;
+}
+
+/**
+ * One entry for each exercise at a place, under the id of its first. A lift that was swapped out and back in
+ * is still one lift, and takes one change.
+ */
+export function distinctLifts(exercises: readonly PerformedExercise[]): PerformedExercise[] {
+  const lifts = new Map<string, PerformedExercise>();
+  for (const entry of exercises) {
+    const key = progressId(entry.place, entry.exerciseId);
+    const first = lifts.get(key);
+    lifts.set(
+      key,
+      first
+        ? { ...first, sets: first.sets + setsDue(entry), doneSets: [...first.doneSets, ...entry.doneSets] }
+        : entry,
+    );
+  }
+  return [...lifts.values()];
+}

@@ -1,0 +1,86 @@
+import type { Preferences } from '@/core/model/profile';
+import { MAX_WEIGHT_KG, type Load, type Place, type Units } from '@/core/model/vocabulary';
+
+import { barSetAt, loadings } from './plates';
+import { fromKg, toKg, TOLERANCE_KG } from './units';
+
+const PLATE_STEP: Readonly<Record<Units, number>> = { kg: 2.5, lb: 5 };
+const DUMBBELL_STEP: Readonly<Record<Units, number>> = { kg: 1, lb: 5 };
+
+/** The weights that can be loaded for one kind of exercise at one place. Kilograms in and out. */
+export interface Ladder {
+  /** Whether these are the user's own weights and not the default steps. */
+  readonly listed: boolean;
+  /** A tie goes to the lighter. */
+  readonly nearest: (kg: number) => number;
+  /** Rounds down, but not under the lightest weight. */
+  readonly atMost: (kg: number) => number;
+  readonly above: (kg: number) => number | undefined;
+  readonly below: (kg: number) => number | undefined;
+}
+
+function ladderOf(weights: readonly number[], units: Units, listed: boolean): Ladder {
+  const rungs = weights.map((weight) => Math.min(toKg(weight, units), MAX_WEIGHT_KG)).sort((a, b) => a - b);
+  const descending = [...rungs].reverse();
+  const above = (kg: number): number | undefined => rungs.find((rung) => rung > kg + TOLERANCE_KG);
+  const below = (kg: number): number | undefined => descending.find((rung) => rung < kg - TOLERANCE_KG);
+  const atMost = (kg: number): number => below(kg + 2 * TOLERANCE_KG) ?? Math.min(...rungs);
+  const nearest = (kg: number): number => {
+    const lighter = atMost(kg);
+    const heavier = above(kg) ?? lighter;
+    return heavier - kg < kg - lighter - TOLERANCE_KG ? heavier : lighter;
+  };
+  return { listed, nearest, atMost, above, below };
+}
+
+function evenSteps(first: number, step: number, units: Units, listed = false): Ladder {
+  const length = Math.max(1, Math.floor((fromKg(MAX_WEIGHT_KG, units) - first) / step) + 1);
+  const weights = Array.from({ length }, (_, index) => first + index * step);
+  return ladderOf(weights, units, listed);
+}
+
+function build(preferences: Preferences, place: Place, load: Load): Ladder {
+  const { units } = preferences;
+  const rack = preferences.racks[place];
+  switch (load) {
+    case 'band':
+      return ladderOf([0], units, false);
+    case 'bodyweight':
+      return evenSteps(0, PLATE_STEP[units], units);
+    case 'dumbbell':
+      return rack?.dumbbells?.length
+        ? ladderOf(rack.dumbbells, rack.units, true)
+        : evenSteps(DUMBBELL_STEP[units], DUMBBELL_STEP[units], units);
+    case 'machine':
+      return rack?.machineStep
+        ? evenSteps(rack.machineStep, rack.machineStep, rack.units, true)
+        : evenSteps(PLATE_STEP[units], PLATE_STEP[units], units);
+    case 'barbell': {
+      const set = barSetAt(preferences, place);
+      return set.pairs
+        ? ladderOf([...loadings(set).keys()], set.units, true)
+        : evenSteps(set.bar, PLATE_STEP[set.units], set.units);
+    }
+  }
+}
+
+/** Working out what a pile of plates can make is too slow to repeat on every tap. */
+const built = new WeakMap<Preferences, Record<string, Ladder>>();
+
+export function ladderFor(preferences: Preferences, place: Place, load: Load): Ladder {
+  const ladders = built.get(preferences) ?? {};
+  built.set(preferences, ladders);
+  return (ladders[`${place}:${load}`] ??= build(preferences, place, load));
+}
+
+/** 5% more, and at least one weight up. Undefined at the heaviest. */
+export function raisedKg(ladder: Ladder, kg: number): number | undefined {
+  const next = ladder.above(kg);
+  return next === undefined ? undefined : Math.max(next, ladder.nearest(kg * 1.05));
+}
+
+/** 10% less, and at least one weight down. Undefined at the lightest. */
+export function loweredKg(ladder: Ladder, kg: number): number | undefined {
+  const next = ladder.below(kg);
+  return next === undefined ? undefined : Math.min(next, ladder.nearest(kg * 0.9));
+}

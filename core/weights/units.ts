@@ -1,0 +1,29 @@
+import type { Units } from '@/core/model/vocabulary';
+
+const KG_PER_UNIT: Readonly<Record<Units, number>> = { kg: 1, lb: 0.45359237 };
+
+/** Weights closer than this are the same weight. It absorbs floating-point error and nothing a scale shows. */
+export const TOLERANCE_KG = 1e-6;
+
+export function sameWeight(aKg: number, bKg: number): boolean {
+  return Math.abs(aKg - bKg) < TOLERANCE_KG;
+}
+
+export function toKg(value: number, units: Units): number {
+  return value * KG_PER_UNIT[units];
+}
+
+/** To two decimals, which is enough for 1.25 kg plates and lets 135 lb read exactly 135. */
+export function fromKg(kg: number, units: Units): number {
+  return Math.round((kg / KG_PER_UNIT[units]) * 100) / 100;
+}
+
+/** Quarters, as plates are marked, are shown whole (61.25). Anything else gets one decimal (132.3). */
+export function weightNumber(kg: number, units: Units): string {
+  const value = fromKg(kg, units);
+  return String(Number.isInteger(value * 4) ? value : Math.round(value * 10) / 10);
+}
+
+export function weightText(kg: number, units: Units): string {
+  return `${weightNumber(kg, units)} ${units}`;
+}
