@@ -1,4 +1,4 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const alias = { '^@/(.*)$': '<rootDir>/$1' };
 
 module.exports = {
   projects: [
@@ -6,13 +6,15 @@ module.exports = {
       displayName: 'unit',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/tests/{core,db,services,server,tools}/**/*.test.ts'],
-      moduleNameMapper,
+      moduleNameMapper: alias,
     },
     ...['ios', 'android'].map((platform) => ({
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}'],
-      moduleNameMapper,
+      setupFilesAfterEnv: ['<rootDir>/tests/support/native/setup.ts'],
+      // There is no native networking under Jest, so axios reaches the test server through Node's.
+      moduleNameMapper: { ...alias, '^axios$': require.resolve('axios') },
     })),
   ],
 };

@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
+import { get } from 'node:http';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -36,10 +37,12 @@ export async function launchServer(settings: Record<string, string> = {}) {
 
   const running = () => child.exitCode === null && child.signalCode === null;
   const healthy = () =>
-    fetch(`${url}/health`).then(
-      (reply) => reply.ok,
-      () => false,
-    );
+    new Promise((resolve) => {
+      get(`${url}/health`, { agent: false }, (reply) => resolve(reply.resume().statusCode === 204)).on(
+        'error',
+        () => resolve(false),
+      );
+    });
 
   async function start() {
     child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], { cwd: ROOT, env });

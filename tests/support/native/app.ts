@@ -1,0 +1,41 @@
+import type * as Library from 'expo-router/testing-library';
+import { launchServer, type TestServer } from '../../e2e/support/server';
+import { phone } from './phone';
+
+// Each launch loads every module afresh, so these follow the running app. Use them in place of the library's.
+export let screen: typeof Library.screen;
+export let fireEvent: typeof Library.fireEvent;
+export let act: typeof Library.act;
+export let waitFor: typeof Library.waitFor;
+export let within: typeof Library.within;
+export let server: TestServer;
+export { phone };
+
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+let quit: (() => void) | undefined;
+
+beforeEach(async () => {
+  server = await launchServer();
+  process.env.EXPO_PUBLIC_API_URL = server.url;
+});
+
+afterEach(async () => {
+  quit?.();
+  quit = undefined;
+  await server.dispose();
+});
+
+/** Opens the real app. A second call is a force-quit and reopen: only what the phone stored is left. */
+export async function launchApp(initialUrl = '/', routes: Library.MockContextConfig = './app') {
+  phone.killApp();
+  quit?.();
+  jest.resetModules();
+  const library = jest.requireActual('expo-router/testing-library');
+  library.configure({ asyncUtilTimeout: 15_000 });
+  quit = library.renderRouter(routes, { initialUrl }).unmount;
+  ({ screen, fireEvent, act, waitFor, within } = library);
+  // renderRouter turns fake timers on, and the server answers in real time.
+  act(() => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+  await act(async () => {});
+}
