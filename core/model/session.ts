@@ -43,6 +43,8 @@ export const sessionExerciseSchema = z.extend(prescriptionSchema, {
   id: identifier,
   sessionId: identifier,
   order: smallCount,
+  /** Rises with each hand-over within one `order`: the highest is the exercise now being done. */
+  turn: smallCount,
   /** The plan's exercise that this one stands in for, for this session alone. */
   swappedFromId: z.nullable(identifier),
   /** Prescribed sets that passed to a swap or to the other place. They do not count as skipped. */

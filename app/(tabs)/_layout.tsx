@@ -1,0 +1,23 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TAB_BAR_HEIGHT, TabBar, TABS } from '@/components/shell/TabBar';
+import { TabBarHeight } from '@/components/ui/Screen';
+import { colors } from '@/constants/theme';
+
+export default function TabsLayout(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <TabBarHeight value={TAB_BAR_HEIGHT + bottom}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
+      >
+        {TABS.map(({ route, label }) => (
+          <Tabs.Screen key={route} name={route} options={{ title: label }} />
+        ))}
+      </Tabs>
+    </TabBarHeight>
+  );
+}

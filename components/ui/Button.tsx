@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  Animated,
+  Platform,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { colors, GLOW, radius, space, tones, type Tone } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { useReducedMotion } from './reducedMotion';
+import { Tap } from './Tap';
+
+const KINDS = {
+  main: 'inverse',
+  white: 'inverse',
+  quiet: 'plain',
+  tinted: 'accent',
+  danger: 'danger',
+  link: 'accent',
+} as const satisfies Record<string, Tone>;
+
+interface ButtonProps {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly kind?: keyof typeof KINDS;
+  readonly icon?: IconName;
+  /** 48 high, for actions beside the main one. */
+  readonly small?: boolean;
+  readonly busy?: boolean;
+  readonly disabled?: boolean;
+  /** For screen readers, where the label alone would be ambiguous. It should contain the label. */
+  readonly name?: string;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'main',
+  icon,
+  small,
+  busy,
+  disabled,
+  name,
+  style,
+}: ButtonProps): ReactElement {
+  const [scale] = useState(() => new Animated.Value(1));
+  const reduced = useReducedMotion();
+  const tone = KINDS[kind];
+  const compact = small || kind === 'link';
+
+  function springTo(toValue: number): void {
+    if (!reduced)
+      Animated.spring(scale, { toValue, speed: 40, useNativeDriver: Platform.OS !== 'web' }).start();
+  }
+
+  return (
+    <Animated.View style={[style, { transform: [{ scale }] }]}>
+      <Tap
+        aria-label={name ?? label}
+        aria-busy={busy}
+        disabled={disabled}
+        onPress={busy ? undefined : onPress}
+        onPressIn={() => springTo(0.97)}
+        onPressOut={() => springTo(1)}
+        style={[styles.pill, !compact && styles.tall, styles[kind]]}
+      >
+        {busy && <ActivityIndicator aria-hidden color={tones[tone].text} />}
+        {!busy && icon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />}
+        <AppText as={compact ? 'row' : 'button'} tone={tone} center>
+          {label}
+        </AppText>
+      </Tap>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.hero,
+  },
+  tall: { minHeight: 56 },
+  main: { backgroundColor: colors.accent, boxShadow: GLOW },
+  white: { backgroundColor: colors.white },
+  quiet: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
+  tinted: { backgroundColor: tones.accent.fill, borderWidth: 1, borderColor: tones.accent.border },
+  danger: { backgroundColor: tones.danger.fill, borderWidth: 1, borderColor: tones.danger.border },
+  link: { paddingHorizontal: space.sm },
+});

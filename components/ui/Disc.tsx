@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GLOW, radius, tones, type Tone } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+
+interface DiscProps {
+  readonly icon: IconName;
+  /** `inverse` is solid teal with a glow. */
+  readonly tone?: Tone;
+  readonly size?: number;
+}
+
+export function Disc({ icon, tone = 'accent', size = 40 }: DiscProps): ReactElement {
+  return (
+    <View
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: tones[tone].fill },
+        tone === 'inverse' && styles.glow,
+      ]}
+    >
+      <Icon name={icon} size={Math.round(size * 0.46)} tone={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  glow: { boxShadow: GLOW },
+});

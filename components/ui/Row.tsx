@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space, type Tone } from '@/constants/theme';
+import { useCramped } from '@/utils/cramped';
+
+import { AppText } from './AppText';
+import { Disc } from './Disc';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
+
+interface RowProps {
+  readonly label: string;
+  readonly helper?: string;
+  readonly value?: string;
+  readonly icon?: IconName;
+  /** Colours the icon disc. `danger` colours the label too. */
+  readonly tone?: Tone;
+  readonly onPress?: () => void;
+  /** Chips and the like, under the helper line. */
+  readonly children?: ReactNode;
+}
+
+export function Row({ label, helper, value, icon, tone, onPress, children }: RowProps): ReactElement {
+  const cramped = useCramped();
+  const Shell = onPress ? Tap : View;
+  const valueText = value !== undefined && (
+    <AppText as="row" tone="muted" style={!cramped && styles.value}>
+      {value}
+    </AppText>
+  );
+  return (
+    <Shell {...(onPress && { onPress })} style={styles.row}>
+      {icon && !cramped && <Disc icon={icon} tone={tone} size={36} />}
+      <View style={styles.words}>
+        <AppText as="row" tone={tone === 'danger' ? 'danger' : 'plain'}>
+          {label}
+        </AppText>
+        {helper !== undefined && (
+          <AppText as="caption" tone="muted">
+            {helper}
+          </AppText>
+        )}
+        {cramped && valueText}
+        {children}
+      </View>
+      {!cramped && valueText}
+      {onPress && <Icon name="chevron-right" size={18} tone="muted" />}
+    </Shell>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 60,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1, gap: 2 },
+  value: { maxWidth: '42%', textAlign: 'right' },
+});

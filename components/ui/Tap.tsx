@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { TOUCH } from '@/constants/theme';
+
+interface TapProps extends Omit<PressableProps, 'style'> {
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** The base of everything that can be tapped: thumb-sized, a button by default, and it shows the press. */
+export function Tap({ style, ...rest }: TapProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,48 @@
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteExecuteAsyncResult,
+  type SQLiteStatement,
+} from 'expo-sqlite';
+
+import type { Connection, Param } from './connection';
+
+// Exclusive locking lets the write-ahead log work without shared memory, which the web build lacks.
+// FULL puts each commit on disk before it returns.
+const PRAGMAS = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA temp_store = MEMORY;`;
+
+export async function openDeviceFile(name: string): Promise<Connection> {
+  const database = await openDatabaseAsync(name);
+  await database.execAsync(PRAGMAS);
+  const prepared = new Map<string, SQLiteStatement>();
+
+  async function execute<Row>(
+    text: string,
+    params: readonly Param[] = [],
+  ): Promise<SQLiteExecuteAsyncResult<Row>> {
+    const statement = prepared.get(text) ?? (await database.prepareAsync(text));
+    prepared.set(text, statement);
+    return statement.executeAsync<Row>([...params]);
+  }
+
+  return {
+    all: async <Row>(text: string, params?: readonly Param[]) =>
+      (await execute<Row>(text, params)).getAllAsync(),
+    run: async (text, params) => void (await execute(text, params)),
+    exec: (script) => database.execAsync(script),
+    async close() {
+      // Finalizing repeats a statement's last error, which its caller has already seen.
+      for (const statement of prepared.values()) await statement.finalizeAsync().catch(() => undefined);
+      await database.closeAsync();
+    },
+  };
+}
+
+/** The file must be closed. */
+export function deleteDeviceFile(name: string): Promise<void> {
+  return deleteDatabaseAsync(name);
+}

@@ -1,0 +1,55 @@
+import { inTransaction, type Connection } from './connection';
+
+/** Append only. A file's `user_version` is the number of entries applied to it. */
+const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE records (
+     entity TEXT NOT NULL,
+     id TEXT NOT NULL,
+     session_id TEXT,
+     updated_at INTEGER NOT NULL,
+     write_id TEXT NOT NULL,
+     payload TEXT, -- JSON, or NULL once deleted
+     PRIMARY KEY (entity, id)
+   );
+   CREATE INDEX records_by_session ON records (session_id) WHERE session_id IS NOT NULL;
+   CREATE INDEX open_sessions ON records (id) WHERE entity = 'session' AND payload ->> 'status' = 'in_progress';
+
+   CREATE TABLE sync_queue (
+     entity TEXT NOT NULL,
+     entity_id TEXT NOT NULL,
+     write_id TEXT NOT NULL,
+     attempts INTEGER NOT NULL DEFAULT 0,
+     created_at INTEGER NOT NULL,
+     PRIMARY KEY (entity, entity_id)
+   );
+
+   CREATE TABLE device_values (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+
+   CREATE TABLE session_totals (
+     session_id TEXT PRIMARY KEY,
+     started_at INTEGER NOT NULL,
+     set_count INTEGER NOT NULL,
+     volume_kg REAL NOT NULL
+   );
+   CREATE INDEX session_totals_by_time ON session_totals (started_at, session_id, set_count, volume_kg);
+
+   CREATE TABLE lift_results (
+     session_id TEXT NOT NULL,
+     exercise_id TEXT NOT NULL,
+     started_at INTEGER NOT NULL,
+     PRIMARY KEY (session_id, exercise_id)
+   );
+   CREATE INDEX lift_results_by_exercise ON lift_results (exercise_id, started_at);`,
+];
+
+export async function migrate(connection: Connection): Promise<void> {
+  const [row] = await connection.all<{ user_version: number }>('PRAGMA user_version');
+  const applied = row?.user_version ?? 0;
+  if (applied > MIGRATIONS.length) {
+    throw new Error('Your training was saved by a newer version of the app. Update the app to open it.');
+  }
+  for (const [index, script] of MIGRATIONS.entries()) {
+    if (index < applied) continue;
+    await inTransaction(connection, () => connection.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+  }
+}

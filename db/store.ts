@@ -1,0 +1,43 @@
+import { inTransaction, type Connection, type Sql } from './connection';
+import { migrate } from './migrations';
+import { transactionOver, type Commit, type Sources, type Transaction } from './transaction';
+
+/** One account's records on this device. Never call `read` or `write` from inside another: it would wait for ever. */
+export interface Store extends Sources {
+  read<T>(task: (sql: Sql) => Promise<T>): Promise<T>;
+  /** Resolves once all that the task wrote is on disk. If the task fails, nothing is written. */
+  write<T>(task: (tx: Transaction) => Promise<T>): Promise<T>;
+  onCommit(listener: (commit: Readonly<Commit>) => void): () => void;
+  close(): Promise<void>;
+}
+
+export async function openStore(connection: Connection, sources: Sources): Promise<Store> {
+  await migrate(connection);
+  const listeners = new Set<(commit: Commit) => void>();
+  let last: Promise<unknown> = Promise.resolve();
+
+  // One connection has one transaction at a time, so every use waits for the one before.
+  function inTurn<T>(task: () => Promise<T>): Promise<T> {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    ...sources,
+    read: (task) => inTurn(() => task(connection)),
+    async write(task) {
+      const commit: Commit = { topics: new Set(), received: false };
+      const result = await inTurn(() =>
+        inTransaction(connection, () => task(transactionOver(connection, sources, commit))),
+      );
+      for (const listener of listeners) listener(commit);
+      return result;
+    },
+    onCommit(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => inTurn(() => connection.close()),
+  };
+}

@@ -1,0 +1,2 @@
+export type { Store } from '@/db/store';
+export type { Topic } from '@/db/transaction';

@@ -1,0 +1,49 @@
+import {
+  useMutation,
+  useQuery,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useAccount } from '@/contexts/AccountContext';
+import type { Store, Topic } from '@/services/store';
+
+/** Options for a query over the device database. It runs offline and is refreshed only by a commit on its topics. */
+export function localQueryOptions(topics: readonly Topic[]): {
+  networkMode: 'always';
+  staleTime: number;
+  retry: false;
+  meta: { topics: readonly Topic[] };
+} {
+  return { networkMode: 'always', staleTime: Infinity, retry: false, meta: { topics } };
+}
+
+/** `load` must not resolve to undefined: use null for "none". */
+export function useLocalQuery<T>(
+  key: readonly unknown[],
+  topics: readonly Topic[],
+  load: (store: Store) => Promise<T>,
+): UseQueryResult<T> {
+  const { store } = useAccount();
+  return useQuery({ queryKey: key, queryFn: () => load(store), ...localQueryOptions(topics) });
+}
+
+export function useLocalMutation<Input = void, Result = void>(
+  act: (store: Store, input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const { store } = useAccount();
+  return useMutation({ mutationFn: (input: Input) => act(store, input), networkMode: 'always' });
+}
+
+export function refreshOnCommit(store: Store, client: QueryClient): () => void {
+  return store.onCommit(({ topics }) => {
+    const filter = {
+      predicate: (query: { meta?: { topics?: unknown } }): boolean =>
+        (query.meta?.topics as Topic[] | undefined)?.some((topic) => topics.has(topic)) ?? false,
+    };
+    // A first load that began before this commit would otherwise be kept as fresh.
+    void client.cancelQueries(filter);
+    void client.invalidateQueries(filter);
+  });
+}
