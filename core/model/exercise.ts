@@ -14,6 +14,10 @@ export const exerciseSchema = z.object({
   isCompound: z.boolean(),
   defaultRestSec: seconds,
   load: z.enum(LOADS),
+  /** Exercises that do the same job, such as "row" or "curl". Plans and swaps choose within it first. */
+  family: z.string(),
+  /** Who gets it in a generated plan. Among a family's staples, the earlier in the catalogue is preferred. */
+  stapleFor: z.array(z.enum(EXPERIENCES)),
   cues: z.array(z.string()),
   /** A cautious first weight for 8–12 reps: one hand for dumbbells, 0 for bodyweight and bands. */
   startWeightKg: z.record(z.enum(EXPERIENCES), kilograms),

@@ -1,0 +1,26 @@
+import type { CatalogueData } from '../model/exercise';
+import { CARRIES } from './exercises/carry';
+import { TRUNK } from './exercises/core';
+import { HINGES } from './exercises/hinge';
+import { LUNGES } from './exercises/lunge';
+import { HORIZONTAL_PULLS } from './exercises/pullHorizontal';
+import { VERTICAL_PULLS } from './exercises/pullVertical';
+import { HORIZONTAL_PUSHES } from './exercises/pushHorizontal';
+import { VERTICAL_PUSHES } from './exercises/pushVertical';
+import { SQUATS } from './exercises/squat';
+
+/** Raise the version with any change to the exercises: phones fetch the server's copy only when it is newer. */
+export const BUNDLED_CATALOGUE: CatalogueData = {
+  version: 1,
+  exercises: [
+    ...SQUATS,
+    ...HINGES,
+    ...LUNGES,
+    ...HORIZONTAL_PUSHES,
+    ...VERTICAL_PUSHES,
+    ...HORIZONTAL_PULLS,
+    ...VERTICAL_PULLS,
+    ...TRUNK,
+    ...CARRIES,
+  ],
+};

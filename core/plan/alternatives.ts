@@ -1,0 +1,32 @@
+import { fitsKit, type Exercise } from '../model/exercise';
+import type { TrainingState } from '../model/state';
+import { needsWeight, type Place } from '../model/vocabulary';
+import { rankBy } from './ranking';
+
+interface Wanted {
+  readonly exerciseId: string;
+  readonly place: Place;
+  readonly exclude: readonly string[];
+}
+
+/** Exercises of the same pattern that fit the kit at a place, the closest first. */
+export function alternativesFor(
+  { catalogue, profile }: Pick<TrainingState, 'catalogue' | 'profile'>,
+  { exerciseId, place, exclude }: Wanted,
+): Exercise[] {
+  const current = catalogue.get(exerciseId);
+  const fitting = catalogue.exercises.filter(
+    (other) =>
+      other.pattern === current.pattern &&
+      other.id !== exerciseId &&
+      !exclude.includes(other.id) &&
+      fitsKit(other, profile.equipment[place]),
+  );
+  return rankBy(fitting, (other) => [
+    other.isCompound !== current.isCompound,
+    other.family !== current.family,
+    needsWeight(other.load) !== needsWeight(current.load),
+    Math.abs(other.difficulty - current.difficulty),
+    other.load !== current.load,
+  ]);
+}
