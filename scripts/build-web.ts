@@ -2,23 +2,16 @@
 import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { ROOT, runExpo } from './expo';
 import { filesUnder, fingerprint } from './files';
+import { finishWeb } from './finish-web';
 
 const SOURCES = [
   ...['app', 'assets', 'components', 'constants', 'contexts', 'core', 'db', 'public', 'scripts'],
   ...['services', 'stores', 'types', 'utils'],
   ...['app.json', 'babel.config.js', 'metro.config.js', 'package-lock.json'],
 ];
-const COMPRESSIBLE = /\.(html|js|css|json|wasm|ttf)$/;
 const STAMP = '.sources';
-
-function precompress(file: string): void {
-  const bytes = readFileSync(file);
-  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
-}
 
 function buildWeb(outDir: string): void {
   const sources = fingerprint(
@@ -35,10 +28,8 @@ function buildWeb(outDir: string): void {
   // A failed export leaves the last build in place.
   const staging = mkdtempSync(path.join(tmpdir(), 'planner-web-'));
   try {
-    runExpo(['export', '--platform', 'web', '--output-dir', staging]);
-    filesUnder(staging)
-      .filter((file) => COMPRESSIBLE.test(file))
-      .forEach(precompress);
+    runExpo('export', '--platform', 'web', '--output-dir', staging);
+    finishWeb(staging);
     writeFileSync(path.join(staging, STAMP), sources);
     rmSync(outDir, { recursive: true, force: true });
     cpSync(staging, outDir, { recursive: true });

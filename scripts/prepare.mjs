@@ -1,0 +1,8 @@
+// npm runs this when it packs the project, when it installs it from a git URL, and after an install in a
+// checkout. Only the first two need the build.
+import { execSync } from 'node:child_process';
+
+const { npm_command: command, INIT_CWD: startedIn } = process.env;
+const isOwnInstall = ['ci', 'install'].includes(command) && startedIn === process.cwd();
+
+if (!isOwnInstall) execSync('npm run build', { stdio: ['ignore', 2, 2] });
