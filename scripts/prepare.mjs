@@ -2,7 +2,7 @@
 // checkout. Only the first two need the build.
 import { execSync } from 'node:child_process';
 
-const { npm_command: command, INIT_CWD: startedIn } = process.env;
-const isOwnInstall = ['ci', 'install'].includes(command) && startedIn === process.cwd();
+const isOwnInstall =
+  ['ci', 'install'].includes(process.env.npm_command) && process.env.INIT_CWD === process.cwd();
 
 if (!isOwnInstall) execSync('npm run build', { stdio: ['ignore', 2, 2] });
