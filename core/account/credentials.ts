@@ -4,6 +4,9 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 const MAX_EMAIL_LENGTH = 254;
 
+/** One plain address: no display name, list or line break. */
+const EMAIL_FORMAT = /^[\w.!#$%&'*+/=?^`{|}~-]+@([a-z\d-]+\.)+[a-z][a-z\d-]+$/;
+
 const NO_EMAIL = 'Enter your e-mail address.';
 const NO_PASSWORD = 'Enter your password.';
 
@@ -15,10 +18,7 @@ export const emailSchema = z.string(NO_EMAIL).check(
   z.toLowerCase(),
   z.minLength(1, { error: NO_EMAIL, abort: true }),
   z.maxLength(MAX_EMAIL_LENGTH, { error: 'That e-mail address is too long.', abort: true }),
-  z.regex(
-    /^[\w'+=&-]+(\.[\w'+=&-]+)*@([a-z\d-]+\.)+[a-z][a-z\d-]+$/,
-    'Enter an address like name@example.com.',
-  ),
+  z.regex(EMAIL_FORMAT, 'Enter an address like name@example.com.'),
 );
 
 /** Spaces count. An accent matches however the keyboard encodes it. */

@@ -1,0 +1,50 @@
+import type { AccountRow, Db } from '../db/tables';
+import { newId } from '../secrets';
+import { saveCheckpoint } from '../sync/checkpoints';
+
+/** Gives nothing if the address already has an account. */
+export async function createAccount(
+  tx: Db,
+  email: string,
+  passwordHash: string | null,
+): Promise<AccountRow | undefined> {
+  const account = await tx
+    .insertInto('accounts')
+    .values({
+      id: newId(),
+      email,
+      password_hash: passwordHash,
+      confirmed_at: null,
+      counter: 0,
+      mark: newId(),
+    })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (account) await saveCheckpoint(tx, account);
+  return account;
+}
+
+/** Holds the account until the transaction ends. An update that changes nothing does so in both databases. */
+export function lockAccount(tx: Db, key: 'id' | 'email', value: string): Promise<AccountRow | undefined> {
+  return tx
+    .updateTable('accounts')
+    .set((row) => ({ counter: row.ref('counter') }))
+    .where(key, '=', value)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Its tokens, records and checkpoints go with it. */
+export async function deleteAccount(db: Db, id: string): Promise<void> {
+  await db.transaction().execute(async (tx) => {
+    const account = await tx
+      .deleteFrom('accounts')
+      .where('id', '=', id)
+      .returning('email')
+      .executeTakeFirst();
+    if (!account) return;
+    await tx.deleteFrom('links').where('email', '=', account.email).execute();
+    await tx.insertInto('erased_accounts').values({ id }).execute();
+  });
+}

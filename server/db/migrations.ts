@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+
+import type { Db } from './tables';
+
+const OWNER = 'account_id text not null references accounts (id) on delete cascade';
+
+/** One list of statements for each version, in SQL that both databases accept. Only ever append. */
+const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    `create table accounts (
+      id text not null primary key, email text not null unique, password_hash text, confirmed_at bigint,
+      counter bigint not null, mark text not null)`,
+    'create table erased_accounts (id text not null primary key)',
+    `create table tokens (hash text not null primary key, ${OWNER}, may_set_password_until bigint not null)`,
+    'create index tokens_by_account on tokens (account_id)',
+    'create table links (hash text not null primary key, email text not null, expires_at bigint not null)',
+    'create table attempts (hash text not null primary key, count integer not null, expires_at bigint not null)',
+    `create table records (
+      ${OWNER}, entity text not null, entity_id text not null, counter bigint not null,
+      updated_at bigint not null, write_id text not null, payload text,
+      primary key (account_id, entity_id, entity))`,
+    'create index records_in_order on records (account_id, counter)',
+    `create table checkpoints (
+      ${OWNER}, counter bigint not null, mark text not null, primary key (account_id, counter))`,
+  ],
+];
+
+/** Call it in a transaction that keeps other instances out, so that an upgrade happens whole and once. */
+export async function migrate(tx: Db): Promise<void> {
+  await sql`create table if not exists schema_versions (version integer not null primary key)`.execute(tx);
+  const applied = await tx.selectFrom('schema_versions').select('version').execute();
+  if (applied.length > MIGRATIONS.length) {
+    throw new Error('The database was written by a newer release. Run that release, or restore a backup.');
+  }
+  for (const [index, statements] of [...MIGRATIONS.entries()].slice(applied.length)) {
+    for (const statement of statements) await sql.raw(statement).execute(tx);
+    await tx
+      .insertInto('schema_versions')
+      .values({ version: index + 1 })
+      .execute();
+  }
+}

@@ -1,0 +1,52 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import * as z from 'zod/mini';
+
+import { ERROR_STATUS, type ErrorCode, type ErrorReply } from '@/core/sync/protocol';
+
+const MESSAGES: Record<ErrorCode, string> = {
+  invalid: 'The server could not read that request.',
+  link_expired: 'This link has expired or was already used. Ask for a new one.',
+  wrong_credentials: 'That e-mail and password do not match. Try again, or sign in with a link.',
+  signed_out: 'You were signed out. Sign in again to keep syncing.',
+  link_required: 'To set a new password, first sign in with an e-mail link.',
+  not_found: 'There is nothing at this address.',
+  email_taken: 'That address already has an account. Sign in instead.',
+  reset: 'The server was restored from a backup, so this device needs to send its records again.',
+  erased: 'The records on this device belong to an account that was deleted.',
+  too_large: 'That request is too large.',
+  rate_limited: 'Too many tries. Wait a minute and try again.',
+  internal: 'Something went wrong on the server. Try again in a moment.',
+  mail_unavailable: 'This server cannot send e-mail. Sign in with a password instead.',
+};
+
+/** An error whose message is meant for the user. No other error's text leaves the server. */
+export class Refusal extends Error {
+  readonly reason: ErrorCode;
+
+  constructor(reason: ErrorCode, message = MESSAGES[reason]) {
+    super(message);
+    this.reason = reason;
+  }
+}
+
+/** Refuses with the broken rule's own message, or else with the name of the field. */
+export function readInput<T>(schema: z.ZodMiniType<T>, input: unknown): T {
+  const parsed = z.safeParse(schema, input, {
+    error: ({ path }) => (path?.length ? `"${path.join('.')}" is missing or not valid.` : MESSAGES.invalid),
+  });
+  if (parsed.success) return parsed.data;
+  throw new Refusal('invalid', parsed.error.issues[0]?.message);
+}
+
+function asRefusal(error: Error & { statusCode?: number }): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return new Refusal('too_large');
+  if (error.statusCode && error.statusCode < 500) return new Refusal('invalid');
+  console.error(error.stack);
+  return new Refusal('internal');
+}
+
+export function sendRefusal(error: Error, _request: FastifyRequest, reply: FastifyReply): void {
+  const { reason, message } = asRefusal(error);
+  void reply.code(ERROR_STATUS[reason]).send({ error: reason, message } satisfies ErrorReply);
+}
