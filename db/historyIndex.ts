@@ -1,6 +1,7 @@
-import { volumeKg } from '@/core/model/session';
+import { volumeKg, type SessionLog } from '@/core/model/session';
+import { bestsOf, loggedLifts } from '@/core/stats/lifts';
 
-import type { Sql } from './connection';
+import type { Param, Sql } from './connection';
 import { readSessionLogs } from './sessionLogs';
 
 /**
@@ -8,37 +9,71 @@ import { readSessionLogs } from './sessionLogs';
  * done set. Says whether History was touched, which a set logged in an open session never does.
  */
 export async function refreshHistoryIndex(sql: Sql, sessionIds: readonly string[]): Promise<boolean> {
-  const affected = await sql.all<{ id: string }>(
-    `SELECT records.id FROM json_each(?) CROSS JOIN records ON entity = 'session' AND records.id = value
-     WHERE payload ->> 'status' != 'in_progress' OR records.id IN (SELECT session_id FROM session_totals)`,
+  const affected = await sql.all<{ id: string; listedAt: number | null }>(
+    `SELECT records.id, started_at AS listedAt
+     FROM json_each(?) CROSS JOIN records ON entity = 'session' AND records.id = value
+     LEFT JOIN session_totals ON session_totals.session_id = records.id
+     WHERE payload ->> 'status' != 'in_progress' OR started_at IS NOT NULL`,
     [JSON.stringify(sessionIds)],
   );
   if (affected.length === 0) return false;
   const ids = affected.map((row) => row.id);
-  const totals = [];
-  const lifts = [];
-  for (const { session, exercises, sets } of await readSessionLogs(sql, ids)) {
-    const done = sets.filter((set) => set.done);
-    if (session.status === 'in_progress' || done.length === 0) continue;
-    totals.push([session.id, session.startedAt, done.length, volumeKg(done)]);
-    const performed = exercises.filter((exercise) =>
-      done.some((set) => set.sessionExerciseId === exercise.id),
-    );
-    for (const exerciseId of new Set(performed.map((exercise) => exercise.exerciseId))) {
-      lifts.push([session.id, exerciseId, session.startedAt]);
-    }
-  }
+  const logs = (await readSessionLogs(sql, ids)).filter(
+    ({ session, sets }) => session.status !== 'in_progress' && sets.some((set) => set.done),
+  );
   for (const table of ['session_totals', 'lift_results']) {
     await sql.run(`DELETE FROM ${table} WHERE session_id IN (SELECT value FROM json_each(?))`, [
       JSON.stringify(ids),
     ]);
   }
   await sql.run(
-    'INSERT INTO session_totals SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)',
-    [JSON.stringify(totals)],
+    `INSERT INTO session_totals (session_id, started_at, set_count, volume_kg)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+    [JSON.stringify(logs.map(totalsRow))],
   );
-  await sql.run('INSERT INTO lift_results SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)', [
-    JSON.stringify(lifts),
-  ]);
+  await sql.run(
+    `INSERT INTO lift_results
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+     FROM json_each(?)`,
+    [JSON.stringify(logs.flatMap(liftRows))],
+  );
+  const times = [
+    ...affected.flatMap((row) => row.listedAt ?? []),
+    ...logs.map((log) => log.session.startedAt),
+  ];
+  if (times.length > 0) await carryTotalsForward(sql, Math.min(...times));
   return true;
+}
+
+function totalsRow({ session, sets }: SessionLog): Param[] {
+  const done = sets.filter((set) => set.done);
+  return [session.id, session.startedAt, done.length, volumeKg(done)];
+}
+
+function liftRows(log: SessionLog): Param[][] {
+  const { id, startedAt } = log.session;
+  return loggedLifts(log).map(({ exerciseId, sets }, position) => {
+    const best = bestsOf(sets);
+    return [id, exerciseId, startedAt, position, best.weightKg, best.estimatedMaxKg, best.reps];
+  });
+}
+
+/** Rewrites the all-time totals of the sessions from this instant on: one row, when a new session ends. */
+function carryTotalsForward(sql: Sql, from: number): Promise<void> {
+  return sql.run(
+    `UPDATE session_totals SET
+       sessions_so_far = coalesce(earlier.sessions_so_far, 0) + since.sessions,
+       sets_so_far = coalesce(earlier.sets_so_far, 0) + since.sets,
+       volume_so_far_kg = coalesce(earlier.volume_so_far_kg, 0) + since.volume_kg
+     FROM (
+       SELECT session_id, count(*) OVER upto AS sessions, sum(set_count) OVER upto AS sets,
+              sum(volume_kg) OVER upto AS volume_kg
+       FROM session_totals WHERE started_at >= ? WINDOW upto AS (ORDER BY started_at, session_id)
+     ) AS since
+     LEFT JOIN (
+       SELECT * FROM session_totals WHERE started_at < ? ORDER BY started_at DESC, session_id DESC LIMIT 1
+     ) AS earlier
+     WHERE session_totals.session_id = since.session_id`,
+    [from, from],
+  );
 }

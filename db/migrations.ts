@@ -29,17 +29,27 @@ const MIGRATIONS: readonly string[] = [
      session_id TEXT PRIMARY KEY,
      started_at INTEGER NOT NULL,
      set_count INTEGER NOT NULL,
-     volume_kg REAL NOT NULL
+     volume_kg REAL NOT NULL,
+     -- All-time totals up to and including this session
+     sessions_so_far INTEGER NOT NULL DEFAULT 0,
+     sets_so_far INTEGER NOT NULL DEFAULT 0,
+     volume_so_far_kg REAL NOT NULL DEFAULT 0
    );
    CREATE INDEX session_totals_by_time ON session_totals (started_at, session_id, set_count, volume_kg);
+   CREATE INDEX session_totals_by_volume ON session_totals (volume_so_far_kg, sessions_so_far);
 
    CREATE TABLE lift_results (
      session_id TEXT NOT NULL,
      exercise_id TEXT NOT NULL,
      started_at INTEGER NOT NULL,
+     position INTEGER NOT NULL,
+     best_weight_kg REAL NOT NULL,
+     best_max_kg REAL NOT NULL,
+     best_reps INTEGER NOT NULL,
      PRIMARY KEY (session_id, exercise_id)
    );
-   CREATE INDEX lift_results_by_exercise ON lift_results (exercise_id, started_at);`,
+   CREATE INDEX lift_results_by_exercise
+     ON lift_results (exercise_id, started_at, best_weight_kg, best_max_kg, best_reps);`,
 ];
 
 export async function migrate(connection: Connection): Promise<void> {

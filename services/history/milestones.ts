@@ -1,0 +1,22 @@
+import type { Sql } from '@/db/connection';
+import { readMilestones } from '@/db/historyMilestones';
+import { readAll } from '@/db/records';
+import type { Transaction } from '@/db/transaction';
+
+/** The thresholds, in kg, that this session carried the lifetime volume across. */
+export async function milestonesReachedBy(sql: Sql, sessionId: string): Promise<number[]> {
+  const milestones = await readMilestones(sql);
+  return milestones.filter((each) => each.sessionId === sessionId).map((each) => each.thresholdKg);
+}
+
+/**
+ * Brings the synced copies up to date. Call it after the user ends, reopens or deletes a session, and never
+ * after a pull: two phones that hold different sessions would keep correcting each other.
+ */
+export async function saveMilestones(tx: Transaction): Promise<void> {
+  const copies = new Map((await readAll(tx, 'milestone')).map((copy) => [copy.thresholdKg, copy.reachedAt]));
+  const changed = (await readMilestones(tx))
+    .filter(({ thresholdKg, reachedAt }) => reachedAt !== (copies.get(thresholdKg) ?? null))
+    .map(({ thresholdKg, reachedAt }) => ({ id: `volume-${thresholdKg}`, thresholdKg, reachedAt }));
+  await tx.save('milestone', changed);
+}
