@@ -38,6 +38,7 @@ export async function webRoutes(app: FastifyInstance, { root }: { root: string }
     dotfiles: 'ignore',
     cacheControl: false,
     setHeaders: (response, file) => {
+      response.setHeader('vary', 'accept-encoding');
       response.setHeader(
         'cache-control',
         HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
