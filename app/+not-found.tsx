@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+
+export default function UnknownAddress(): ReactElement {
+  return (
+    <Screen footer={<Button label="Open the app" onPress={() => router.replace('/')} />}>
+      <Banner icon="compass" title="There is no page here" text="The address may be old or mistyped." />
+    </Screen>
+  );
+}

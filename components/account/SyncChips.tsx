@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Wrap } from '@/components/ui/Wrap';
+import { useQueueCounts, useSyncStatus } from '@/stores/sync';
+
+/** Subscribes by itself, so that syncing re-renders nothing around it. */
+export function SyncChips(): ReactElement | null {
+  const { online, gaveUp, retry } = useSyncStatus();
+  const counts = useQueueCounts();
+  if (!counts) return null;
+  const issue = online && (gaveUp || counts.held > 0);
+  return (
+    <Wrap style={{ flexShrink: 1 }}>
+      {!online && <Chip icon="wifi-off" label="Offline" />}
+      {counts.pending > 0 && <Chip icon="upload-cloud" label={`${counts.pending} to sync`} />}
+      {online && !issue && counts.pending === 0 && <Chip icon="check" label="Synced" />}
+      {issue && <Chip icon="alert-circle" tone="notice" label="Sync issue" />}
+      {issue && <Button kind="link" label="Retry" name="Retry sync" onPress={retry} />}
+    </Wrap>
+  );
+}
