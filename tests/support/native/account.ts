@@ -1,0 +1,12 @@
+import { fireEvent, screen, waitFor } from './app';
+
+export const EMAIL = 'nurse@example.com';
+export const PASSWORD = 'night shift 42';
+
+/** From Welcome on a new phone to the first step of onboarding. */
+export async function signUp() {
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), EMAIL);
+  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+  fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await waitFor(() => expect(screen.queryByLabelText('E-mail')).toBeNull());
+}
