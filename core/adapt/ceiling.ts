@@ -1,4 +1,4 @@
-import type { PerformedExercise } from '@/core/model/session';
+import type { PerformedExercise } from '../model/session';
 
 import { setsDue } from './sets';
 

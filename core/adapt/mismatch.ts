@@ -1,8 +1,8 @@
-import type { PerformedSession } from '@/core/model/session';
-import type { TrainingState } from '@/core/model/state';
-import { needsWeight, type Place } from '@/core/model/vocabulary';
-import { ladderFor } from '@/core/weights/ladder';
-import { weightNumber } from '@/core/weights/units';
+import type { PerformedSession } from '../model/session';
+import type { TrainingState } from '../model/state';
+import { needsWeight, type Place } from '../model/vocabulary';
+import { ladderFor } from '../weights/ladder';
+import { weightNumber } from '../weights/units';
 
 import { workingWeightKg } from './sets';
 

@@ -1,7 +1,7 @@
-import type { LiftTarget } from '@/core/model/change';
-import type { Prescription } from '@/core/model/session';
-import type { TrainingState } from '@/core/model/state';
-import { ladderFor, loweredKg, type Ladder } from '@/core/weights/ladder';
+import type { LiftTarget } from '../model/change';
+import type { Prescription } from '../model/session';
+import type { TrainingState } from '../model/state';
+import { ladderFor, loweredKg, type Ladder } from '../weights/ladder';
 
 import { recall, targetOf } from './recall';
 import { withFewerReps } from './reps';

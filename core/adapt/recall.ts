@@ -1,10 +1,10 @@
-import type { LiftTarget } from '@/core/model/change';
-import type { Exercise } from '@/core/model/exercise';
-import { progressId, type LiftProgress } from '@/core/model/progress';
-import type { TrainingState } from '@/core/model/state';
-import { GOAL_RANGE, needsWeight, type Place } from '@/core/model/vocabulary';
-import { equivalentKg } from '@/core/weights/epley';
-import { ladderFor } from '@/core/weights/ladder';
+import type { LiftTarget } from '../model/change';
+import type { Exercise } from '../model/exercise';
+import { progressId, type LiftProgress } from '../model/progress';
+import type { TrainingState } from '../model/state';
+import { GOAL_RANGE, needsWeight, type Place } from '../model/vocabulary';
+import { equivalentKg } from '../weights/epley';
+import { ladderFor } from '../weights/ladder';
 
 import { startOfRange } from './reps';
 

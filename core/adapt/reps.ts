@@ -1,5 +1,5 @@
-import type { LiftTarget } from '@/core/model/change';
-import type { RepRange } from '@/core/model/vocabulary';
+import type { LiftTarget } from '../model/change';
+import type { RepRange } from '../model/vocabulary';
 
 /** A range is never stretched past this. */
 export const HIGHEST_TOP = 30;

@@ -1,5 +1,5 @@
-import { progressId } from '@/core/model/progress';
-import type { PerformedExercise } from '@/core/model/session';
+import { progressId } from '../model/progress';
+import type { PerformedExercise } from '../model/session';
 
 /** The median of the done sets, the lower of two middles. With no done set the target stands in. */
 export function workingWeightKg({ doneSets, targetWeightKg }: PerformedExercise): number {

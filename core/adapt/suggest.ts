@@ -1,4 +1,4 @@
-import type { PerformedExercise, PerformedSession } from '@/core/model/session';
+import type { PerformedExercise, PerformedSession } from '../model/session';
 
 import { distinctLifts, lowestReps, setsDue } from './sets';
 

@@ -30,6 +30,8 @@ export const changeSchema = z.object({
   place: z.enum(PLACES),
   /** `logged`: the target follows a weight that the user lifted in place of the suggested one. */
   cause: z.enum(['easy', 'hard', 'ceiling', 'logged']),
+  /** Left out when the rating or the ceiling could change nothing; `obstacle` then says why. */
+  route: z.optional(z.enum(ROUTES)),
   from: liftTargetSchema,
   to: liftTargetSchema,
   /** Whether the summary shows an "add weight" notice. */

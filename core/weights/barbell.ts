@@ -1,6 +1,6 @@
-import type { Preferences } from '@/core/model/profile';
-import type { DoneSet } from '@/core/model/session';
-import type { Place, Units } from '@/core/model/vocabulary';
+import type { Preferences } from '../model/profile';
+import type { DoneSet } from '../model/session';
+import type { Place, Units } from '../model/vocabulary';
 
 import { ladderFor } from './ladder';
 import { barSetAt, loadings } from './plates';

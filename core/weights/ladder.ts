@@ -1,5 +1,5 @@
-import type { Preferences } from '@/core/model/profile';
-import { MAX_WEIGHT_KG, type Load, type Place, type Units } from '@/core/model/vocabulary';
+import type { Preferences } from '../model/profile';
+import { MAX_WEIGHT_KG, type Load, type Place, type Units } from '../model/vocabulary';
 
 import { barSetAt, loadings } from './plates';
 import { fromKg, toKg, TOLERANCE_KG } from './units';
@@ -20,11 +20,12 @@ export interface Ladder {
 }
 
 function ladderOf(weights: readonly number[], units: Units, listed: boolean): Ladder {
-  const rungs = weights.map((weight) => Math.min(toKg(weight, units), MAX_WEIGHT_KG)).sort((a, b) => a - b);
+  const allowed = weights.map((weight) => toKg(weight, units)).filter((kg) => kg <= MAX_WEIGHT_KG);
+  const rungs = allowed.sort((a, b) => a - b);
   const descending = [...rungs].reverse();
   const above = (kg: number): number | undefined => rungs.find((rung) => rung > kg + TOLERANCE_KG);
   const below = (kg: number): number | undefined => descending.find((rung) => rung < kg - TOLERANCE_KG);
-  const atMost = (kg: number): number => below(kg + 2 * TOLERANCE_KG) ?? Math.min(...rungs);
+  const atMost = (kg: number): number => below(kg + 2 * TOLERANCE_KG) ?? rungs[0] ?? MAX_WEIGHT_KG;
   const nearest = (kg: number): number => {
     const lighter = atMost(kg);
     const heavier = above(kg) ?? lighter;

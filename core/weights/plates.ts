@@ -1,5 +1,5 @@
-import type { Preferences } from '@/core/model/profile';
-import { MAX_WEIGHT_KG, type Place, type Units } from '@/core/model/vocabulary';
+import type { Preferences } from '../model/profile';
+import { MAX_WEIGHT_KG, type Place, type Units } from '../model/vocabulary';
 
 import { fromKg } from './units';
 

@@ -1,4 +1,4 @@
-import type { Units } from '@/core/model/vocabulary';
+import type { Units } from '../model/vocabulary';
 
 const KG_PER_UNIT: Readonly<Record<Units, number>> = { kg: 1, lb: 0.45359237 };
 

@@ -1,0 +1,44 @@
+import type { Change, LiftTarget } from '../model/change';
+import { progressId, type LiftProgress } from '../model/progress';
+import type { Goal, Place } from '../model/vocabulary';
+import { TOLERANCE_KG } from '../weights/units';
+
+import { asDone, type Situation } from './situation';
+
+function recordOf(place: Place, goal: Goal, { weightKg, ...target }: LiftTarget): LiftProgress {
+  return { id: progressId(place, target.exerciseId), place, goal, targetWeightKg: weightKg, ...target };
+}
+
+function ownRecord(at: Situation, change: Change | undefined): LiftProgress {
+  const { lift, memory, from } = at;
+  const moved = change?.route === 'variation';
+  const eased = change?.cause === 'hard';
+  const target = change && !moved ? change.to : asDone(at);
+  const easedFromKg = eased && change.route === 'weight' ? from.weightKg : memory?.easedFromKg;
+  return {
+    ...recordOf(lift.place, at.goal, target),
+    ...(lift.isGuess && lift.doneSets.length === 0 && { isGuess: true }),
+    ...((memory?.steppedDown || (eased && moved)) && { steppedDown: true }),
+    ...((easedFromKg ?? 0) > target.weightKg + TOLERANCE_KG && { easedFromKg }),
+    ...(at.staysUnweighted && { staysUnweighted: true }),
+  };
+}
+
+function variationRecord({ state, lift }: Situation, to: LiftTarget): LiftProgress {
+  const record = recordOf(lift.place, state.profile.goal, to);
+  return { ...(state.progress[record.id] ?? { isGuess: true }), ...record };
+}
+
+function isSameRecord(a: LiftProgress, b: LiftProgress | undefined): boolean {
+  return (
+    b !== undefined &&
+    (Object.keys({ ...a, ...b }) as (keyof LiftProgress)[]).every((key) => a[key] === b[key])
+  );
+}
+
+/** The records that differ after a lift's change: its own, and that of the variation it moves to. */
+export function recordsAfter(at: Situation, change: Change | undefined): LiftProgress[] {
+  const records = [ownRecord(at, change)];
+  if (change?.route === 'variation') records.push(variationRecord(at, change.to));
+  return records.filter((record) => !isSameRecord(record, at.state.progress[record.id]));
+}
