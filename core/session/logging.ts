@@ -1,0 +1,91 @@
+import type { DoneSet, SessionExercise } from '../model/session';
+import { marked, withRecord, type Moment, type OpenSession } from './open';
+import { isDone, liftsOf, setsLeft, stationAfter, stationsOf, type Lift } from './stations';
+
+export const MAX_ROWS = 12;
+
+export interface RowAddress {
+  readonly sessionExerciseId: string;
+  readonly number: number;
+}
+
+function findLift(open: OpenSession, id: string): Lift | undefined {
+  return liftsOf(stationsOf(open)).find(({ exercise }) => exercise.id === id);
+}
+
+function amended(
+  open: OpenSession,
+  exercise: SessionExercise,
+  change: Partial<SessionExercise>,
+): OpenSession {
+  return { ...open, exercises: withRecord(open.exercises, { ...exercise, ...change }) };
+}
+
+/** Logs a row, or corrects one that is logged. A repeat changes nothing. A new set starts the rest. */
+export function tickSet(
+  open: OpenSession,
+  at: RowAddress,
+  { weightKg, reps }: DoneSet,
+  moment: Moment,
+): OpenSession {
+  const lift = findLift(open, at.sessionExerciseId);
+  const row = lift?.rows.find(({ number }) => number === at.number);
+  if (!lift || !row) throw new Error('That set is no longer in the session.');
+  const held = row.log ?? {
+    id: moment.newId(),
+    sessionId: open.session.id,
+    sessionExerciseId: at.sessionExerciseId,
+    setNumber: at.number,
+    loggedAt: moment.now,
+  };
+  const logged = { ...open, sets: withRecord(open.sets, { ...held, weightKg, reps, done: true }) };
+  // Mending a set, in this session or a reopened one, is not training.
+  if (isDone(row) || open.session.endedAt !== null) return logged;
+  const { restSec } = lift.exercise;
+  const more = setsLeft(stationsOf(logged)) > 0;
+  return marked(logged, { rest: more ? { endsAt: moment.now + restSec * 1000, totalSec: restSec } : null });
+}
+
+export function untickSet(open: OpenSession, at: RowAddress): OpenSession {
+  const log = findLift(open, at.sessionExerciseId)?.rows.find(({ number }) => number === at.number)?.log;
+  if (!log?.done) return open;
+  return marked({ ...open, sets: withRecord(open.sets, { ...log, done: false }) }, { rest: null });
+}
+
+export function addRow(open: OpenSession, sessionExerciseId: string): OpenSession {
+  const lift = findLift(open, sessionExerciseId);
+  if (!lift || lift.rows.length >= MAX_ROWS) return open;
+  return amended(open, lift.exercise, { rowCount: (lift.rows.at(-1)?.number ?? 0) + 1 });
+}
+
+/** Only the last row can go, and never a ticked one or the only one. */
+export function canDropRow({ rows }: Lift): boolean {
+  return rows.length > 1 && !isDone(rows.at(-1)!);
+}
+
+export function dropRow(open: OpenSession, sessionExerciseId: string): OpenSession {
+  const lift = findLift(open, sessionExerciseId);
+  return lift && canDropRow(lift)
+    ? amended(open, lift.exercise, { rowCount: lift.exercise.rowCount - 1 })
+    : open;
+}
+
+/** Skipping moves on to the next exercise with sets left. Sets already done stay. */
+export function setSkipped(open: OpenSession, sessionExerciseId: string, skipped: boolean): OpenSession {
+  const lift = findLift(open, sessionExerciseId);
+  if (!lift) return open;
+  const changed = amended(open, lift.exercise, { skipped });
+  if (!skipped) return changed;
+  const next = stationAfter(stationsOf(changed), lift.exercise.order);
+  return marked(changed, next ? { order: next.exercise.order } : { rest: null });
+}
+
+export function adjustRest(open: OpenSession, bySec: number, now: number): OpenSession {
+  const { rest } = open.bookmark;
+  if (!rest) return open;
+  const endsAt = Math.max(rest.endsAt, now) + bySec * 1000;
+  if (endsAt <= now) return marked(open, { rest: null });
+  return marked(open, {
+    rest: { endsAt, totalSec: Math.max(rest.totalSec, Math.ceil((endsAt - now) / 1000)) },
+  });
+}

@@ -1,0 +1,91 @@
+import type {
+  PerformedExercise,
+  PerformedSession,
+  SessionExercise,
+  SessionLog,
+  SetLog,
+} from '../model/session';
+
+export interface SetRow {
+  readonly number: number;
+  /** Present once the row has been ticked, even if it was unticked again. */
+  readonly log?: SetLog;
+}
+
+export interface Lift {
+  readonly exercise: SessionExercise;
+  readonly rows: readonly SetRow[];
+}
+
+/** One position in the session: the exercise being done, and those it took over from that hold sets. */
+export interface Station extends Lift {
+  readonly earlier: readonly Lift[];
+  /** Rows still to tick. None when it is skipped. */
+  readonly left: number;
+}
+
+export function isDone(row: SetRow): boolean {
+  return row.log?.done === true;
+}
+
+function liftOf(exercise: SessionExercise, sets: readonly SetLog[], current: boolean): Lift {
+  const logs = sets.filter((set) => set.sessionExerciseId === exercise.id);
+  const rows = new Map<number, SetRow>();
+  for (let number = 1; current && number <= exercise.rowCount; number++) rows.set(number, { number });
+  for (const log of logs.filter((set) => set.done)) {
+    // Two phones can each log "set 2". Both are kept, the later on the next free row.
+    let number = log.setNumber;
+    while (rows.get(number)?.log) number++;
+    rows.set(number, { number, log });
+  }
+  for (const log of logs.filter((set) => !set.done)) {
+    const row = rows.get(log.setNumber);
+    if (row ? !row.log : !current) rows.set(log.setNumber, { number: log.setNumber, log });
+  }
+  return { exercise, rows: [...rows.values()].sort((a, b) => a.number - b.number) };
+}
+
+export function stationsOf({ exercises, sets }: SessionLog): Station[] {
+  const orders = [...new Set(exercises.map((exercise) => exercise.order))].sort((a, b) => a - b);
+  return orders.map((order) => {
+    const turns = exercises.filter((exercise) => exercise.order === order).sort((a, b) => a.turn - b.turn);
+    const lift = liftOf(turns.pop()!, sets, true);
+    return {
+      ...lift,
+      earlier: turns.map((exercise) => liftOf(exercise, sets, false)).filter(({ rows }) => rows.length > 0),
+      left: lift.exercise.skipped ? 0 : lift.rows.filter((row) => !isDone(row)).length,
+    };
+  });
+}
+
+export function liftsOf(stations: readonly Station[]): Lift[] {
+  return stations.flatMap((station) => [...station.earlier, station]);
+}
+
+/** The next other station with sets left, going round to those passed over. */
+export function stationAfter(stations: readonly Station[], order: number): Station | undefined {
+  const waiting = stations.filter((station) => station.left > 0 && station.exercise.order !== order);
+  return waiting.find((station) => station.exercise.order > order) ?? waiting[0];
+}
+
+export function performedOf({ exercise, rows }: Lift): PerformedExercise {
+  return { ...exercise, doneSets: rows.flatMap(({ log }) => (log?.done ? [log] : [])) };
+}
+
+/** What the training rules are given. An exercise that was swapped out before any set plays no part. */
+export function performedSession(log: SessionLog): PerformedSession {
+  const exercises = stationsOf(log).flatMap((station) => [
+    ...station.earlier.map(performedOf).filter(({ doneSets }) => doneSets.length > 0),
+    performedOf(station),
+  ]);
+  const { planId, templateIndex, lighter } = log.session;
+  return { planId, templateIndex, lighter, exercises };
+}
+
+export function doneSetsOf(log: SessionLog): SetLog[] {
+  return log.sets.filter((set) => set.done);
+}
+
+export function setsLeft(stations: readonly Station[]): number {
+  return stations.reduce((sum, station) => sum + station.left, 0);
+}

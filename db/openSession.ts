@@ -1,0 +1,54 @@
+import type { Typings } from '@/core/session/entries';
+import { lastSetAt } from '@/core/session/lifecycle';
+import { freshBookmark, type Bookmark, type OpenSession } from '@/core/session/open';
+import { doneSetsOf } from '@/core/session/stations';
+import type { SessionLog } from '@/core/model/session';
+import type { Place } from '@/core/model/vocabulary';
+
+import type { Sql } from './connection';
+import { deviceValue } from './deviceValues';
+import { readOpenSessionIds, readSessionLog, readSessionLogs } from './sessionLogs';
+import type { Transaction } from './transaction';
+
+export const savedBookmark = deviceValue<Bookmark>('bookmark');
+export const savedTypings = deviceValue<Typings>('typings');
+/** The last choice on the Gym/Home switch. */
+export const savedPlace = deviceValue<Place>('place');
+
+/** This device's own open session. Failing that, one that another phone left open with a set in it. */
+export async function readOpenSession(sql: Sql): Promise<OpenSession | undefined> {
+  const bookmark = await savedBookmark.read(sql);
+  const own = bookmark && (await readSessionLog(sql, bookmark.sessionId));
+  if (bookmark && own?.session.status === 'in_progress') return { ...own, bookmark };
+  const [other] = (await readSessionLogs(sql, await readOpenSessionIds(sql)))
+    .filter((log) => doneSetsOf(log).length > 0 && log.exercises.length > 0)
+    .sort((a, b) => lastSetAt(b) - lastSetAt(a));
+  return other && { ...other, bookmark: freshBookmark(other.session.id, other.session.startedAt) };
+}
+
+/** Saves only the records that an edit replaced. */
+export async function saveSessionLog(
+  tx: Transaction,
+  before: SessionLog | undefined,
+  after: SessionLog,
+): Promise<void> {
+  if (after.session !== before?.session) await tx.save('session', [after.session]);
+  await tx.save(
+    'sessionExercise',
+    after.exercises.filter((exercise) => !before?.exercises.includes(exercise)),
+  );
+  await tx.save(
+    'setLog',
+    after.sets.filter((set) => !before?.sets.includes(set)),
+  );
+}
+
+export async function saveOpenSession(
+  tx: Transaction,
+  before: SessionLog | undefined,
+  after: OpenSession,
+): Promise<OpenSession> {
+  await saveSessionLog(tx, before, after);
+  await savedBookmark.write(tx, after.bookmark);
+  return after;
+}

@@ -1,0 +1,134 @@
+import { finishSession } from '@/core/adapt/finish';
+import { undoFinish, type Undo } from '@/core/adapt/undo';
+import type { Route, Verdict } from '@/core/model/change';
+import type { SessionLog } from '@/core/model/session';
+import { endedSession } from '@/core/session/lifecycle';
+import { freshBookmark, type OpenSession } from '@/core/session/open';
+import { performedSession } from '@/core/session/stations';
+import type { Sql } from '@/db/connection';
+import { deviceValue } from '@/db/deviceValues';
+import {
+  readOpenSession,
+  savedBookmark,
+  savedTypings,
+  saveOpenSession,
+  saveSessionLog,
+} from '@/db/openSession';
+import { readRecentSessions } from '@/db/recentSessions';
+import { readSessionLog } from '@/db/sessionLogs';
+import type { Store } from '@/db/store';
+import { requireTrainingState, saveTrainingState } from '@/db/trainingState';
+import type { Transaction } from '@/db/transaction';
+import { saveMilestones } from '@/services/history/milestones';
+
+interface LastFinish {
+  readonly sessionId: string;
+  readonly verdict: Verdict;
+  readonly undo: Undo;
+}
+
+const lastFinish = deviceValue<LastFinish>('last-finish');
+
+function withRatingApplied(log: SessionLog, ticked: readonly string[]): SessionLog['exercises'] {
+  return log.exercises.map((exercise) =>
+    exercise.ratingApplied === ticked.includes(exercise.id)
+      ? exercise
+      : { ...exercise, ratingApplied: !exercise.ratingApplied },
+  );
+}
+
+async function applyVerdict(tx: Transaction, log: SessionLog, verdict: Verdict, at: number): Promise<void> {
+  const before = await requireTrainingState(tx);
+  const { state, changes, undo } = finishSession(before, performedSession(log), verdict);
+  await saveTrainingState(tx, before, state);
+  const session = { ...endedSession(log, 'completed', at), rating: verdict.rating, changes };
+  await saveSessionLog(tx, log, { ...log, session, exercises: withRatingApplied(log, verdict.ticked) });
+  await lastFinish.write(tx, { sessionId: session.id, verdict, undo });
+}
+
+/** Ends the open session if it is this one, so that a repeat does nothing. */
+function end(
+  store: Store,
+  sessionId: string,
+  write: (tx: Transaction, open: OpenSession) => Promise<void>,
+): Promise<void> {
+  return store.write(async (tx) => {
+    const open = await readOpenSession(tx);
+    if (open?.session.id !== sessionId) return;
+    await write(tx, open);
+    await saveMilestones(tx);
+    await savedBookmark.clear(tx);
+    await savedTypings.clear(tx);
+  });
+}
+
+/** Completion, rating, changes and rotation are one transaction. */
+export function completeSession(store: Store, sessionId: string, verdict: Verdict): Promise<void> {
+  return end(store, sessionId, (tx, open) =>
+    applyVerdict(tx, open, verdict, open.bookmark.finishedAt ?? store.now()),
+  );
+}
+
+/**
+ * Ends the session without adapting or advancing the plan. With no done set it never shows in History. It is
+ * not deleted, because another phone may hold sets of it that have not arrived.
+ */
+export function stopSession(store: Store, sessionId: string): Promise<void> {
+  return end(store, sessionId, (tx, open) =>
+    tx.save('session', [endedSession(open, 'abandoned', store.now())]),
+  );
+}
+
+/** The finish that can still be taken back: made on this device, of the latest session, with none open. */
+export async function readRevocable(sql: Sql, sessionId: string): Promise<LastFinish | undefined> {
+  const finish = await lastFinish.read(sql);
+  if (finish?.sessionId !== sessionId || (await readOpenSession(sql))) return undefined;
+  const [latest] = await readRecentSessions(sql, 1);
+  return latest?.session.id === sessionId && latest.session.status === 'completed' ? finish : undefined;
+}
+
+async function revoke(tx: Transaction, sessionId: string): Promise<{ log: SessionLog; verdict: Verdict }> {
+  const finish = await readRevocable(tx, sessionId);
+  const log = await readSessionLog(tx, sessionId);
+  if (!finish || !log) throw new Error('Only the latest session can be changed.');
+  const state = await requireTrainingState(tx);
+  await saveTrainingState(tx, state, undoFinish(state, finish.undo));
+  return { log, verdict: finish.verdict };
+}
+
+/** Takes back the session's changes and its step in the rotation, and opens it again. */
+export function reopenSession(store: Store, sessionId: string): Promise<OpenSession> {
+  return store.write(async (tx) => {
+    const already = await readOpenSession(tx);
+    if (already?.session.id === sessionId) return already;
+    const { log } = await revoke(tx, sessionId);
+    await lastFinish.clear(tx);
+    const open = await saveOpenSession(tx, log, {
+      ...log,
+      session: { ...log.session, status: 'in_progress', rating: null, changes: [] },
+      exercises: withRatingApplied(log, []),
+      bookmark: freshBookmark(sessionId, store.now()),
+    });
+    await saveMilestones(tx);
+    return open;
+  });
+}
+
+export interface OfferChoice {
+  readonly sessionId: string;
+  readonly sessionExerciseId: string;
+  readonly route: Route;
+}
+
+/** Takes another route for one lift, by rating the session again from the state before it. */
+export function takeOffer(store: Store, { sessionId, sessionExerciseId, route }: OfferChoice): Promise<void> {
+  return store.write(async (tx) => {
+    const { log, verdict } = await revoke(tx, sessionId);
+    await applyVerdict(
+      tx,
+      log,
+      { ...verdict, routes: { ...verdict.routes, [sessionExerciseId]: route } },
+      store.now(),
+    );
+  });
+}

@@ -1,0 +1,56 @@
+import type { Change } from '@/core/model/change';
+import type { SessionLog } from '@/core/model/session';
+import type { Place } from '@/core/model/vocabulary';
+import { untriedChanges } from '@/core/session/news';
+import { savedPlace } from '@/db/openSession';
+import { readRecentSessions } from '@/db/recentSessions';
+import { readSessionLog } from '@/db/sessionLogs';
+import type { Store } from '@/db/store';
+import { milestonesReachedBy } from '@/services/history/milestones';
+
+import { readRevocable } from './ending';
+
+/** Two turns of the longest rotation, which covers training at two places in turn. */
+const LOOK_BACK_SESSIONS = 12;
+
+export interface HomeNews {
+  readonly lastStartedAt: number | null;
+  /** From the last session that was rated. */
+  readonly changes: readonly Change[];
+  readonly untried: Readonly<Record<string, Change>>;
+  readonly lastPlace: Place | null;
+}
+
+export function loadHomeNews(store: Store): Promise<HomeNews> {
+  return store.read(async (sql) => {
+    const recent = await readRecentSessions(sql, LOOK_BACK_SESSIONS);
+    return {
+      lastStartedAt: recent[0]?.session.startedAt ?? null,
+      changes: recent.find(({ session }) => session.status === 'completed')?.session.changes ?? [],
+      untried: untriedChanges(recent),
+      lastPlace: (await savedPlace.read(sql)) ?? null,
+    };
+  });
+}
+
+export function rememberPlace(store: Store, place: Place): Promise<void> {
+  return store.write(async (tx) => {
+    await savedPlace.write(tx, place);
+    tx.announce('device');
+  });
+}
+
+export interface Recap {
+  readonly log: SessionLog;
+  readonly milestonesKg: readonly number[];
+  readonly revocable: boolean;
+}
+
+export function loadRecap(store: Store, sessionId: string): Promise<Recap | null> {
+  return store.read(async (sql) => {
+    const log = await readSessionLog(sql, sessionId);
+    if (!log) return null;
+    const revocable = (await readRevocable(sql, sessionId)) !== undefined;
+    return { log, milestonesKg: await milestonesReachedBy(sql, sessionId), revocable };
+  });
+}
