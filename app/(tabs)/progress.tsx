@@ -1,0 +1,125 @@
+import { addDays } from 'date-fns/addDays';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { TotalsTiles } from '@/components/history/TotalsTiles';
+import { LockCard } from '@/components/premium/LockCard';
+import { ChartCard, rangeStart, type Range } from '@/components/progress/ChartCard';
+import { LiftPicker } from '@/components/progress/LiftPicker';
+import { MilestoneList } from '@/components/progress/MilestoneList';
+import { liftQuantity, volumeQuantity } from '@/components/progress/quantities';
+import { WeekTrends } from '@/components/progress/WeekTrends';
+import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { TopBar } from '@/components/ui/TopBar';
+import { weekStart } from '@/core/stats/week';
+import { useLiftCharts, useOverview, useVolumeChart } from '@/stores/history';
+import { usePremium } from '@/stores/premium';
+import { useToday } from '@/stores/today';
+import { useTraining } from '@/stores/training';
+import { shortDateText } from '@/utils/dateText';
+
+function VolumeChart(): ReactElement {
+  const quantity = volumeQuantity(useTraining().preferences.units);
+  const [range, setRange] = useState<Range>(null);
+  const volume = useVolumeChart(rangeStart(range, useToday()));
+  return (
+    <Loaded query={volume}>
+      {(points) => (
+        <ChartCard
+          name="Volume range"
+          charts={points.length > 0 ? [{ quantity, points }] : []}
+          range={range}
+          onRange={setRange}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+function ExerciseCharts(): ReactElement {
+  const { catalogue, preferences } = useTraining();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [range, setRange] = useState<Range>(null);
+  const lift = useLiftCharts(chosenId, rangeStart(range, useToday()));
+  return (
+    <Loaded query={lift}>
+      {(shown) => {
+        if (!shown)
+          return <Notice icon="trending-up" text="Each exercise gets its charts after you log it." />;
+        const { load } = catalogue.get(shown.exerciseId);
+        const charts = shown.charts.map(({ measure, points }) => ({
+          quantity: liftQuantity(measure, load, preferences.units),
+          points,
+        }));
+        return (
+          <>
+            <LiftPicker
+              catalogue={catalogue}
+              lifts={shown.lifts}
+              chosenId={shown.exerciseId}
+              onChoose={setChosenId}
+            />
+            <ChartCard name="Exercise range" charts={charts} range={range} onRange={setRange} />
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+export default function ProgressTab(): ReactElement {
+  const { units } = useTraining().preferences;
+  const today = useToday();
+  const overview = useOverview(today);
+  const premium = usePremium();
+  const monday = weekStart(today);
+  const openPaywall = (): void => router.navigate('/paywall');
+
+  return (
+    <Screen header={<TopBar title="Progress" />}>
+      <Loaded query={premium}>
+        {(status) => (
+          <>
+            <Section
+              title={`This week, ${shortDateText(monday)} – ${shortDateText(addDays(monday, 6).getTime())}`}
+            >
+              <Loaded query={overview}>
+                {({ week, weeksBefore }) => (
+                  <>
+                    <TotalsTiles totals={week} units={units} />
+                    {status.unlocked && <WeekTrends week={week} weeksBefore={weeksBefore} units={units} />}
+                  </>
+                )}
+              </Loaded>
+            </Section>
+            <Section title="Volume over time">
+              <VolumeChart />
+            </Section>
+            {status.unlocked ? (
+              <Section title="By exercise">
+                <ExerciseCharts />
+              </Section>
+            ) : (
+              <Section title="With Premium">
+                <LockCard feature="charts" status={status} onOpen={openPaywall} />
+                <LockCard feature="trends" status={status} onOpen={openPaywall} />
+              </Section>
+            )}
+            {overview.data && (
+              <Section title="Milestones">
+                <MilestoneList
+                  milestones={overview.data.milestones}
+                  lifetimeKg={overview.data.allTime.volumeKg}
+                  units={units}
+                />
+              </Section>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AccountSection } from '@/components/account/AccountSection';
+import { PlanSection } from '@/components/settings/PlanSection';
+import { PremiumSection } from '@/components/settings/PremiumSection';
+import { RestRow } from '@/components/settings/RestRow';
+import { UnitsRow } from '@/components/settings/UnitsRow';
+import { Loaded } from '@/components/ui/Loaded';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SaveFailure } from '@/components/ui/SaveFailure';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { TopBar } from '@/components/ui/TopBar';
+import { usePremium, useStoreCall } from '@/stores/premium';
+import { useChangePreferences } from '@/stores/settings';
+import { useTraining } from '@/stores/training';
+
+export default function SettingsTab(): ReactElement {
+  const { profile, preferences } = useTraining();
+  const change = useChangePreferences();
+  const premium = usePremium();
+  const restore = useStoreCall();
+
+  return (
+    <Screen header={<TopBar title="Settings" />}>
+      <PlanSection
+        inputs={profile}
+        onEditPlan={() => router.navigate('/edit-plan')}
+        onEditWeights={() => router.navigate('/my-weights')}
+      />
+      <Section title="Training">
+        <RowGroup>
+          <UnitsRow units={preferences.units} onChange={(units) => change.mutate({ units })} />
+          <RestRow
+            restSec={preferences.defaultRestSec}
+            onChange={(defaultRestSec) => change.mutate({ defaultRestSec })}
+          />
+        </RowGroup>
+        <SaveFailure error={change.error} />
+      </Section>
+      <Loaded query={premium}>
+        {(status) => (
+          <PremiumSection
+            status={status}
+            restore={restore}
+            onSubscribe={() => {
+              restore.reset();
+              router.navigate('/paywall');
+            }}
+            onRestore={() => restore.mutate(null)}
+          />
+        )}
+      </Loaded>
+      <AccountSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useContentPadding } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { space } from '@/constants/theme';
+import type { Units } from '@/core/model/vocabulary';
+import { weekStart } from '@/core/stats/week';
+import type { HistoryPage } from '@/services/history/sessions';
+import { monthText } from '@/utils/dateText';
+
+import { SessionRow } from './SessionRow';
+import { TotalsTiles } from './TotalsTiles';
+
+interface SessionListProps {
+  readonly pages: readonly HistoryPage[];
+  readonly units: Units;
+  readonly today: number;
+  readonly onOpen: (sessionId: string) => void;
+  readonly onNearEnd: () => void;
+}
+
+function periodName(startedAt: number, today: number): string {
+  const week = weekStart(startedAt);
+  if (week === weekStart(today)) return 'This week';
+  return week === weekStart(today, -1) ? 'Last week' : monthText(startedAt);
+}
+
+export function SessionList({ pages, units, today, onOpen, onNearEnd }: SessionListProps): ReactElement {
+  const sessions = useMemo(() => pages.flatMap((page) => page.sessions), [pages]);
+  return (
+    <FlatList
+      data={sessions}
+      contentContainerStyle={useContentPadding()}
+      initialNumToRender={8}
+      windowSize={7}
+      onEndReached={onNearEnd}
+      ListHeaderComponent={
+        <Section title="All time">
+          <TotalsTiles totals={pages[0]!.allTime} units={units} />
+        </Section>
+      }
+      renderItem={({ item, index }) => {
+        const row = <SessionRow session={item} units={units} onOpen={onOpen} />;
+        const period = periodName(item.startedAt, today);
+        const newer = sessions[index - 1];
+        const continues = newer && periodName(newer.startedAt, today) === period;
+        return (
+          <View style={continues ? styles.next : styles.first}>
+            {continues ? row : <Section title={period}>{row}</Section>}
+          </View>
+        );
+      }}
+    />
+  );
+}
+
+// Spacing sits inside each cell, since the list measures cells to stand in for the ones it drops.
+const styles = StyleSheet.create({
+  first: { paddingTop: space.lg },
+  next: { paddingTop: space.sm },
+});

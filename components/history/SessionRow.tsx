@@ -1,0 +1,61 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { space } from '@/constants/theme';
+import { sessionName } from '@/core/model/session';
+import type { Units } from '@/core/model/vocabulary';
+import type { ListedSession } from '@/services/history/sessions';
+import { useCramped } from '@/utils/cramped';
+import { dayText } from '@/utils/dateText';
+import { volumeText } from '@/utils/format';
+
+import { outcomeOf } from './outcome';
+
+interface SessionRowProps {
+  readonly session: ListedSession;
+  readonly units: Units;
+  readonly onOpen: (sessionId: string) => void;
+}
+
+export const SessionRow = memo(function SessionRow({
+  session,
+  units,
+  onOpen,
+}: SessionRowProps): ReactElement {
+  const cramped = useCramped();
+  const name = sessionName(session.templateIndex);
+  const day = dayText(session.startedAt);
+  const volume = volumeText(session.volumeKg, units);
+  const outcome = outcomeOf(session.rating);
+  return (
+    <Tap aria-label={`${name}, ${day}, ${volume}, ${outcome.label}`} onPress={() => onOpen(session.id)}>
+      <Card style={[styles.card, !cramped && styles.across]}>
+        <View style={[styles.words, !cramped && styles.lead]}>
+          <AppText as="button">{name}</AppText>
+          <AppText as="caption" tone="muted">
+            {`${day} · ${session.focus}`}
+          </AppText>
+        </View>
+        <View style={[styles.words, !cramped && styles.figures]}>
+          <AppText as="row">{volume}</AppText>
+          <AppText as="tag" tone={outcome.tone}>
+            {outcome.label}
+          </AppText>
+        </View>
+        {!cramped && <Icon name="chevron-right" size={18} tone="muted" />}
+      </Card>
+    </Tap>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.lg, paddingVertical: 14, gap: space.sm },
+  across: { flexDirection: 'row', alignItems: 'center' },
+  words: { gap: 2 },
+  lead: { flex: 1 },
+  figures: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,27 @@
+import { TREND_WEEKS, weekStart, type Totals } from '@/core/stats/week';
+import { readMilestones, type MilestoneStanding } from '@/db/historyMilestones';
+import { readAllTimeTotals, readPeriodTotals } from '@/db/historyTotals';
+import type { Store } from '@/db/store';
+
+export interface Overview {
+  readonly week: Totals;
+  /** The sum of the `TREND_WEEKS` weeks before it. */
+  readonly weeksBefore: Totals;
+  readonly allTime: Totals;
+  readonly milestones: readonly MilestoneStanding[];
+}
+
+export function loadOverview(store: Store, today: number): Promise<Overview> {
+  return store.read(async (sql) => {
+    const [week, weeksBefore] = await readPeriodTotals(sql, [
+      [weekStart(today), weekStart(today, 1)],
+      [weekStart(today, -TREND_WEEKS), weekStart(today)],
+    ]);
+    return {
+      week: week!,
+      weeksBefore: weeksBefore!,
+      allTime: await readAllTimeTotals(sql),
+      milestones: await readMilestones(sql),
+    };
+  });
+}
