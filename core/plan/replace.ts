@@ -12,7 +12,7 @@ export interface Replacement {
   readonly templateIndex?: number;
 }
 
-function templatesReached(
+export function templatesReached(
   plan: Plan,
   { place, fromId, templateIndex }: Omit<Replacement, 'toId'>,
 ): PlanSlot[][] {

@@ -1,6 +1,6 @@
 import { fitsKit } from '../model/exercise';
-import type { PlanSlot } from '../model/plan';
-import { SINGLE_ID, type PlanInputs } from '../model/profile';
+import type { Plan, PlanSlot } from '../model/plan';
+import { planInputsSchema, SINGLE_ID, type PlanInputs } from '../model/profile';
 import type { TrainingState } from '../model/state';
 import { GOAL_RANGE, placesOf, type Experience, type Place } from '../model/vocabulary';
 import { generateTemplates } from './generate';
@@ -53,6 +53,15 @@ function slotsAt(previous: Previous, inputs: PlanInputs, place: Place): PlanSlot
   });
 }
 
+export function keptPosition(plan: Plan, inputs: PlanInputs): number {
+  return plan.nextTemplateIndex % inputs.daysPerWeek;
+}
+
+export function sameInputs(a: PlanInputs, b: PlanInputs): boolean {
+  // Parsing drops a profile's other fields and puts the rest in one order.
+  return JSON.stringify(planInputsSchema.parse(a)) === JSON.stringify(planInputsSchema.parse(b));
+}
+
 /** Makes the first plan, or the next version after an edit. Progress is untouched: it belongs to the exercises. */
 export function applyPlanInputs(
   previous: Previous,
@@ -68,7 +77,7 @@ export function applyPlanInputs(
     plan: {
       id: stamp.planId,
       templateCount: inputs.daysPerWeek,
-      nextTemplateIndex: (plan?.nextTemplateIndex ?? 0) % inputs.daysPerWeek,
+      nextTemplateIndex: plan ? keptPosition(plan, inputs) : 0,
       version: (plan?.version ?? 0) + 1,
       slots: placesOf(inputs.location).flatMap((place) => slotsAt(previous, inputs, place)),
     },

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+
+import { Choices } from '@/components/plan/Choices';
+import { EditScreen } from '@/components/plan/EditScreen';
+import { KitPicker } from '@/components/plan/KitPicker';
+import { LOCATION_QUESTION, QUICK_QUESTIONS, type Answers, type Question } from '@/components/plan/questions';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { sessionName } from '@/core/model/session';
+import { keptPosition, sameInputs } from '@/core/plan/setup';
+import { templateFocus } from '@/core/plan/templates';
+import { useEditPlan } from '@/stores/plan';
+import { useTraining } from '@/stores/training';
+
+export default function EditPlan(): ReactElement {
+  const { profile, plan } = useTraining();
+  const [changes, setChanges] = useState<Answers>({});
+  const [asking, setAsking] = useState<Question>();
+  const saving = useEditPlan();
+
+  const inputs = { ...profile, ...changes };
+  const next = keptPosition(plan, inputs);
+
+  function answer(change: Answers): void {
+    setChanges({ ...changes, ...change });
+    setAsking(undefined);
+  }
+
+  return (
+    <EditScreen
+      title="Edit plan"
+      isChanged={!sameInputs(inputs, profile)}
+      saving={saving}
+      onSave={() => saving.mutate(inputs)}
+    >
+      <Notice
+        title={`Next up: ${sessionName(next)} · ${templateFocus(inputs.daysPerWeek, next)}`}
+        text="Changes start with your next session. Your history, your weights and the swaps that still fit all stay."
+      />
+      <RowGroup>
+        {[...QUICK_QUESTIONS, LOCATION_QUESTION].map((question) => (
+          <Row
+            key={question.field}
+            icon={question.icon}
+            label={question.topic}
+            value={question.options.find(({ value }) => value === inputs[question.field])?.label}
+            onPress={() => setAsking(question)}
+          />
+        ))}
+      </RowGroup>
+      <KitPicker {...inputs} onChange={(equipment) => answer({ equipment })} />
+      {asking && (
+        <Sheet title={asking.title} onClose={() => setAsking(undefined)}>
+          <Choices question={asking} answers={inputs} onAnswer={answer} />
+        </Sheet>
+      )}
+    </EditScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EditScreen } from '@/components/plan/EditScreen';
+import { RackEditor } from '@/components/weights/RackEditor';
+import { useRackForm } from '@/components/weights/useRackForm';
+import { useSaveRacks } from '@/stores/plan';
+import { useTraining } from '@/stores/training';
+
+export default function MyWeights(): ReactElement {
+  const { place } = useLocalSearchParams<{ place?: string }>();
+  const { profile, preferences } = useTraining();
+  const form = useRackForm(preferences, place === 'gym' ? 'gym' : 'home');
+  const saving = useSaveRacks();
+
+  function save(): void {
+    const racks = form.submit(profile);
+    if (racks) saving.mutate(racks);
+  }
+
+  return (
+    <EditScreen title="My weights" isChanged={form.isChanged} saving={saving} onSave={save}>
+      <RackEditor form={form} inputs={profile} />
+    </EditScreen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+
+import { Choices } from '@/components/plan/Choices';
+import { KitPicker } from '@/components/plan/KitPicker';
+import { QuestionHeading } from '@/components/plan/QuestionHeading';
+import { LOCATION_QUESTION, QUICK_QUESTIONS, type Answers } from '@/components/plan/questions';
+import { SetupExtras } from '@/components/plan/SetupExtras';
+import { StepButtons } from '@/components/plan/StepButtons';
+import { useSteps } from '@/components/plan/useSteps';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { SaveFailure } from '@/components/ui/SaveFailure';
+import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Track } from '@/components/ui/Track';
+import { RackEditor } from '@/components/weights/RackEditor';
+import { useRackForm } from '@/components/weights/useRackForm';
+import { DEFAULT_PREFERENCES, planInputsSchema } from '@/core/model/profile';
+import { STARTING_EQUIPMENT } from '@/core/plan/equipment';
+import { useFinishSetup } from '@/stores/plan';
+
+const STEP_COUNT = QUICK_QUESTIONS.length + 1;
+
+export default function Onboarding(): ReactElement {
+  const { index, advanceSoon, back } = useSteps();
+  const [answers, setAnswers] = useState<Answers>({ equipment: STARTING_EQUIPMENT });
+  const [units, setUnits] = useState(DEFAULT_PREFERENCES.units);
+  const [listing, setListing] = useState(false);
+  const weights = useRackForm({ units, racks: {} }, answers.location === 'home' ? 'home' : 'gym');
+  const setup = useFinishSetup();
+
+  const question = QUICK_QUESTIONS[index] ?? LOCATION_QUESTION;
+  const isLast = question === LOCATION_QUESTION;
+  const inputs = isLast ? planInputsSchema.safeParse(answers).data : undefined;
+
+  function answer(change: Answers): void {
+    setAnswers({ ...answers, ...change });
+    if (!isLast) advanceSoon();
+  }
+
+  function finish(): void {
+    const racks = inputs && weights.submit(inputs);
+    if (inputs && racks) setup.mutate({ inputs, units, racks });
+    else setListing(true);
+  }
+
+  const header = (
+    <>
+      <Track name="Setup progress" value={index + 1} max={STEP_COUNT} />
+      <AppText as="tag" tone="muted" center aria-live="polite">
+        {index + 1} of {STEP_COUNT}
+      </AppText>
+    </>
+  );
+  const footer = index > 0 && (
+    <StepButtons onBack={back}>
+      {isLast && (
+        <Button label="Finish" icon="check" disabled={!inputs} busy={setup.isPending} onPress={finish} />
+      )}
+    </StepButtons>
+  );
+
+  return (
+    <Screen backdrop="fade" header={header} footer={footer} scrollKey={`${index} ${setup.failureCount}`}>
+      <SaveFailure error={setup.error} />
+      <QuestionHeading question={question} />
+      <Choices question={question} answers={answers} onAnswer={answer} />
+      {inputs && (
+        <>
+          <KitPicker {...inputs} onChange={(equipment) => answer({ equipment })} />
+          <SetupExtras
+            units={units}
+            hasListedWeights={weights.isChanged}
+            onUnits={setUnits}
+            onOpenWeights={() => setListing(true)}
+          />
+        </>
+      )}
+      {inputs && listing && (
+        <Sheet title="My weights" onClose={() => setListing(false)}>
+          <RackEditor form={weights} inputs={inputs} />
+          <Button label="Done" onPress={() => setListing(!weights.submit(inputs))} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { SaveFailure } from '@/components/ui/SaveFailure';
+import { Sheet } from '@/components/ui/Sheet';
+import type { PlanSlot } from '@/core/model/plan';
+import { sessionName } from '@/core/model/session';
+import type { TrainingState } from '@/core/model/state';
+import { alternativesFor } from '@/core/plan/alternatives';
+import { templatesReached, type Replacement } from '@/core/plan/replace';
+
+import { AlternativeList } from './AlternativeList';
+
+export interface Replacing {
+  readonly slot: PlanSlot;
+  /** The slot's exercise, or its stand-in when that is retired. */
+  readonly shownId: string;
+}
+
+interface ReplaceSheetProps extends Replacing {
+  readonly state: TrainingState;
+  readonly error: Error | null;
+  readonly onReplace: (replacement: Replacement) => void;
+  readonly onClose: () => void;
+}
+
+export function ReplaceSheet({
+  state,
+  slot,
+  shownId,
+  error,
+  onReplace,
+  onClose,
+}: ReplaceSheetProps): ReactElement {
+  const [isNarrowed, setNarrowed] = useState(false);
+  const { place, exerciseId: fromId, templateIndex } = slot;
+  const holders = templatesReached(state.plan, { place, fromId }).length;
+  const scope = { place, fromId, ...(isNarrowed && { templateIndex }) };
+  const exclude = templatesReached(state.plan, scope).flatMap((slots) =>
+    slots.map((other) => other.exerciseId),
+  );
+
+  return (
+    <Sheet title={`Replace ${state.catalogue.get(shownId).name}`} onClose={onClose}>
+      <SaveFailure error={error} />
+      <AppText as="caption" tone="muted">
+        The one you pick stays in your plan. If you change back, your weights are remembered.
+      </AppText>
+      {holders > 1 && (
+        <ChoiceCard
+          role="checkbox"
+          label={`Only in ${sessionName(templateIndex)}`}
+          helper={`Otherwise in all ${holders} sessions that have it`}
+          checked={isNarrowed}
+          onPress={() => setNarrowed(!isNarrowed)}
+        />
+      )}
+      <AlternativeList
+        alternatives={alternativesFor(state, { exerciseId: shownId, place, exclude })}
+        onPick={({ id }) => onReplace({ ...scope, toId: id })}
+      />
+    </Sheet>
+  );
+}

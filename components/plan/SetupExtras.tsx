@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { UnitsSwitch } from '@/components/weights/UnitsSwitch';
+import type { Units } from '@/core/model/vocabulary';
+
+interface SetupExtrasProps {
+  readonly units: Units;
+  readonly hasListedWeights: boolean;
+  readonly onUnits: (units: Units) => void;
+  readonly onOpenWeights: () => void;
+}
+
+export function SetupExtras({
+  units,
+  hasListedWeights,
+  onUnits,
+  onOpenWeights,
+}: SetupExtrasProps): ReactElement {
+  return (
+    <Section title="Weights">
+      <UnitsSwitch name="Units" units={units} onChange={onUnits} />
+      <RowGroup>
+        <Row
+          icon="sliders"
+          label="My weights"
+          helper="List what you have, and only that is suggested"
+          value={hasListedWeights ? 'Listed' : 'Optional'}
+          onPress={onOpenWeights}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Wrap } from '@/components/ui/Wrap';
+import { space } from '@/constants/theme';
+import { loadText, rangeText } from '@/core/adapt/phrases';
+import type { TrainingState } from '@/core/model/state';
+import type { Place } from '@/core/model/vocabulary';
+import { slotsOf } from '@/core/plan/templates';
+import { planSession } from '@/core/plan/today';
+
+import type { Replacing } from './ReplaceSheet';
+
+interface TemplateCardProps {
+  readonly state: TrainingState;
+  readonly place: Place;
+  readonly templateIndex: number;
+  readonly onReplace: (replacing: Replacing) => void;
+}
+
+export function TemplateCard({ state, place, templateIndex, onReplace }: TemplateCardProps): ReactElement {
+  const { name, focus, estimatedMinutes, exercises } = planSession(state, { place, templateIndex });
+  const slots = slotsOf(state.plan, place, templateIndex);
+  return (
+    <View role="group" aria-label={name} style={styles.template}>
+      <Wrap>
+        <AppText as="section" heading={2}>
+          {name}
+        </AppText>
+        {templateIndex === state.plan.nextTemplateIndex && <Chip label="Next" tone="accent" />}
+      </Wrap>
+      <AppText as="caption" tone="muted" style={styles.facts}>
+        {focus} · about {estimatedMinutes} min
+      </AppText>
+      <RowGroup>
+        {exercises.map((lift, order) => {
+          const slot = slots[order];
+          const exercise = state.catalogue.get(lift.exerciseId);
+          return (
+            <Row
+              key={lift.exerciseId}
+              label={exercise.name}
+              helper={`${lift.sets} × ${rangeText(lift)} · ${loadText(lift.targetWeightKg, exercise.load, state.preferences.units)}`}
+              onPress={slot && (() => onReplace({ slot, shownId: lift.exerciseId }))}
+            />
+          );
+        })}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  template: { marginTop: space.sm },
+  facts: { marginBottom: space.md },
+});
