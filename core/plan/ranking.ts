@@ -1,7 +1,16 @@
+type Costs = readonly (number | boolean)[];
+
+function compare(a: Costs, b: Costs): number {
+  for (let index = 0; index < a.length; index++) {
+    if (a[index] !== b[index]) return Number(a[index]) - Number(b[index]);
+  }
+  return 0;
+}
+
 /** Sorts by a list of costs, the first the most important. Ties keep their order. */
-export function rankBy<T>(items: readonly T[], costsOf: (item: T) => readonly (number | boolean)[]): T[] {
+export function rankBy<T>(items: readonly T[], costsOf: (item: T) => Costs): T[] {
   return items
-    .map((item, position) => ({ item, costs: [...costsOf(item).map(Number), position] }))
-    .sort((a, b) => a.costs.reduce((order, cost, index) => order || cost - (b.costs[index] ?? 0), 0))
+    .map((item, position) => ({ item, position, costs: costsOf(item) }))
+    .sort((a, b) => compare(a.costs, b.costs) || a.position - b.position)
     .map(({ item }) => item);
 }

@@ -6,9 +6,9 @@ type Parsed =
   { readonly ok: true; readonly weights: number[] } | { readonly ok: false; readonly message: string };
 
 const LIGHTEST = 0.25;
-const UNIT_WORDS: Readonly<Record<Units, RegExp>> = { kg: /kgs?|kilo(gram)?s?/gi, lb: /lbs?|pounds?/gi };
+const UNIT_WORDS: Readonly<Record<Units, RegExp>> = { kg: /(kg|kilo(gram)?)s?,?/gi, lb: /(lb|pound)s?,?/gi };
 /** A comma parts two weights for certain only when it is not between two digits. */
-const SEPARATORS = /\band\b|[\s;]|,(?!\d)|(?:^|\s),/i;
+const SEPARATORS = /\band\b|[\s;]|,(?!\d)/i;
 /** "7,5", "1,25" and "3,75", but not "20,25". */
 const DECIMAL_COMMA = /^(\d+,5|\d*[1-46-9],[27]5|0,[27]5)$/;
 
