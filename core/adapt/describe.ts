@@ -36,8 +36,11 @@ function headlineFor({ route, from, to, obstacle }: Change, catalogue: Catalogue
       return `${name} → ${catalogue.get(to.exerciseId).name}`;
     case 'reps':
       return `${rangeText(from)} → ${rangeText(to)} reps`;
-    case 'weight':
-      return load === 'band' ? 'A stronger band' : weightStepText(from.weightKg, to.weightKg, load, units);
+    case 'weight': {
+      if (load === 'band') return 'A stronger band';
+      const step = weightStepText(from.weightKg, to.weightKg, load, units);
+      return to.repMax === from.repMax ? step : `${step}, ${rangeText(to)} reps`;
+    }
     case undefined:
       return obstacle ? WHY_UNCHANGED[obstacle] : 'No change';
   }

@@ -1,17 +1,22 @@
-import type { LiftTarget } from '../model/change';
+import type { LiftTarget, Obstacle } from '../model/change';
 import type { Exercise } from '../model/exercise';
 import { progressId } from '../model/progress';
 import { GOAL_RANGE, needsWeight } from '../model/vocabulary';
 import { alternativesFor } from '../plan/alternatives';
+import { equivalentReps } from '../weights/epley';
 import { ladderFor, loweredKg } from '../weights/ladder';
 
 import { recall, typicalKg } from './recall';
-import { STRETCH_REPS, stretchedTop, withFewerReps, withinRange } from './reps';
+import { HIGHEST_TOP, STRETCH_REPS, stretchedTop, withFewerReps, withinRange } from './reps';
 import { asDone, firstOpen, type Move, type Moves, type Situation } from './situation';
 
 /** As it was done, aiming no higher than its lowest set or than before. */
 function noHarder(at: Situation): LiftTarget {
   return { ...asDone(at), targetReps: withinRange(Math.min(at.lowest, at.from.targetReps), at.from) };
+}
+
+function isNearlyThere({ lowest, from }: Situation): boolean {
+  return lowest >= from.repMin / 2;
 }
 
 function stepDownTo(at: Situation, exerciseId: string | undefined): Move | undefined {
@@ -50,9 +55,27 @@ function lighterExercise(at: Situation): Move | undefined {
   return move && { ...move, obstacle: 'lightest' };
 }
 
-function lessWeight(at: Situation): Move | undefined {
-  const weightKg = loweredKg(at.ladder, at.from.weightKg);
-  return weightKg === undefined ? undefined : { route: 'weight', to: { ...noHarder(at), weightKg } };
+/** The reps at a lighter weight that show the working weight to be within reach, with a rep to spare. */
+function repsToReturn({ from, goal }: Situation, lighterKg: number): number {
+  return Math.ceil(equivalentReps(GOAL_RANGE[goal].repMin + 1, from.weightKg, lighterKg));
+}
+
+/**
+ * When one step up has been too hard twice, the step back comes with a higher top. Otherwise the next ceiling
+ * would put the weight straight back on. A listed rack needs none, since its ceilings bridge the gap.
+ */
+function lessWeight(at: Situation): (Move | undefined)[] {
+  const { from, ladder } = at;
+  const weightKg = loweredKg(ladder, from.weightKg);
+  if (weightKg === undefined) return [];
+  const to = { ...noHarder(at), weightKg };
+  const bounces = at.wasTooHard && needsWeight(at.exercise.load) && weightKg === ladder.below(from.weightKg);
+  if (!bounces) return [{ route: 'weight', to }];
+
+  const repMax = Math.max(to.repMax, repsToReturn(at, weightKg));
+  // No range makes up for so light a weight, so a lift that is nearly there keeps the heavier one.
+  if (repMax > HIGHEST_TOP) return [isNearlyThere(at) ? fewerReps(at) : undefined, { route: 'weight', to }];
+  return [{ route: 'weight', to: ladder.listed ? to : { ...to, repMax } }];
 }
 
 /** Reps that were added in place of weight come off first, since the next weight down may be far lighter. */
@@ -64,21 +87,22 @@ function lessStretch(at: Situation): Move | undefined {
   return { route: 'reps', to: { ...to, repMax, targetReps: Math.min(to.targetReps, repMax) } };
 }
 
-function fewerReps(at: Situation): Move | undefined {
+function fewerReps(at: Situation, obstacle?: Obstacle): Move | undefined {
   const to = withFewerReps(noHarder(at));
-  return to && { route: 'reps', to, obstacle: 'lightest' };
+  return to && { route: 'reps', to, obstacle };
 }
 
 function waysDown(at: Situation): (Move | undefined)[] {
   const variation = stepDownTo(at, at.exercise.easierId);
-  const sameExercise = [lessStretch(at), lessWeight(at)];
+  const sameExercise = [lessStretch(at), ...lessWeight(at)];
   // Stepping down a second time would have two variations take turns.
   const stays = at.memory?.steppedDown === true;
   if (sameExercise.some(Boolean)) return stays ? [...sameExercise, variation] : [variation, ...sameExercise];
 
   const other = variation ?? lighterExercise(at);
-  const repsWillDo = !needsWeight(at.exercise.load) && at.lowest >= at.from.repMin / 2;
-  return repsWillDo && (stays || !variation) ? [fewerReps(at), other] : [other, fewerReps(at)];
+  const reps = fewerReps(at, 'lightest');
+  const repsFirst = stays || (!variation && !needsWeight(at.exercise.load));
+  return repsFirst && isNearlyThere(at) ? [reps, other] : [other, reps];
 }
 
 export function hardMoves(at: Situation): Moves {

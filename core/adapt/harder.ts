@@ -41,12 +41,15 @@ function moreWeight(at: Situation, weightKg: number): Move {
   return { route: 'weight', to, addWeight };
 }
 
-/** Whether reps must carry the lift further before the next listed weight can be lifted for a full set. */
-function isOutOfReach({ from, ladder, memory, lowest, goal }: Situation, nextKg: number): boolean {
+/** Where the next weight is more than Epley's formula says can be lifted for a full set, reps bridge the gap. */
+function acrossTheGap(at: Situation, weight: Move): (Move | undefined)[] {
+  const { from, memory, atCeiling } = at;
+  const nextKg = weight.to.weightKg;
   const isWide = nextKg > from.weightKg * WIDE_GAP + TOLERANCE_KG;
   const wasTooHard = nextKg > (memory?.easedFromKg ?? Infinity) - TOLERANCE_KG;
-  const reachKg = equivalentKg(from.weightKg, Math.max(lowest, from.repMax), GOAL_RANGE[goal].repMin);
-  return ladder.listed && (isWide || wasTooHard) && reachKg < nextKg - TOLERANCE_KG;
+  const reachKg = equivalentKg(from.weightKg, Math.max(at.lowest, from.repMax), GOAL_RANGE[at.goal].repMin);
+  if (!(isWide || wasTooHard) || reachKg > nextKg - TOLERANCE_KG) return [weight];
+  return at.ladder.listed ? [moreReps(at, atCeiling, 'wide_gap'), weight] : [weight, moreReps(at, false)];
 }
 
 /** The ways up that the lift's weights allow, the default first. `weightKg` is where the weight would go. */
@@ -63,7 +66,7 @@ function waysUp(at: Situation, weightKg: number | undefined): (Move | undefined)
   }
   const weight = moreWeight(at, weightKg);
   if (exercise.load === 'bodyweight') return [weight, harderVariation(at, false), moreReps(at, false)];
-  return isOutOfReach(at, weightKg) ? [moreReps(at, atCeiling, 'wide_gap'), weight] : [weight];
+  return acrossTheGap(at, weight);
 }
 
 function topOfTheLadder(at: Situation): Move {

@@ -9,17 +9,22 @@ function recordOf(place: Place, goal: Goal, { weightKg, ...target }: LiftTarget)
   return { id: progressId(place, target.exerciseId), place, goal, targetWeightKg: weightKg, ...target };
 }
 
+/** The weight that was too hard is remembered until the lift is past it. */
+function setback(at: Situation, change: Change | undefined, weightKg: number): Partial<LiftProgress> {
+  const eased = change?.cause === 'hard' && change.route === 'weight';
+  const easedFromKg = eased ? at.from.weightKg : at.memory?.easedFromKg;
+  return easedFromKg === undefined || weightKg > easedFromKg + TOLERANCE_KG ? {} : { easedFromKg };
+}
+
 function ownRecord(at: Situation, change: Change | undefined): LiftProgress {
-  const { lift, memory, from } = at;
+  const { lift, memory } = at;
   const moved = change?.route === 'variation';
-  const eased = change?.cause === 'hard';
   const target = change && !moved ? change.to : asDone(at);
-  const easedFromKg = eased && change.route === 'weight' ? from.weightKg : memory?.easedFromKg;
   return {
     ...recordOf(lift.place, at.goal, target),
+    ...setback(at, change, target.weightKg),
     ...(lift.isGuess && lift.doneSets.length === 0 && { isGuess: true }),
-    ...((memory?.steppedDown || (eased && moved)) && { steppedDown: true }),
-    ...((easedFromKg ?? 0) > target.weightKg + TOLERANCE_KG && { easedFromKg }),
+    ...((memory?.steppedDown || (moved && change.cause === 'hard')) && { steppedDown: true }),
     ...(at.staysUnweighted && { staysUnweighted: true }),
   };
 }

@@ -6,6 +6,7 @@ import type { TrainingState } from '../model/state';
 import { GOAL_RANGE, GOALS, type Goal, type RepRange } from '../model/vocabulary';
 import { canReplace } from '../plan/replace';
 import { ladderFor, type Ladder } from '../weights/ladder';
+import { sameWeight } from '../weights/units';
 
 import { ceilingProgress } from './ceiling';
 import { recall, targetOf } from './recall';
@@ -25,6 +26,8 @@ export interface Situation {
   readonly from: LiftTarget;
   readonly lowest: number;
   readonly atCeiling: boolean;
+  /** Whether "too hard" has eased the lift down from its working weight before. */
+  readonly wasTooHard: boolean;
   readonly staysUnweighted: boolean;
   /** Whether this exercise may take the lift's place in the plan. */
   readonly canMoveTo: (exerciseId: string) => boolean;
@@ -66,7 +69,7 @@ export function situationOf(
   const { place, exerciseId } = lift;
   const exercise = state.catalogue.get(exerciseId);
   const memory = state.progress[progressId(place, exerciseId)];
-  const workingKg = workingWeightKg(lift);
+  const workingKg = exercise.load === 'band' ? 0 : workingWeightKg(lift);
   // A lighter day's prescription is not the lift's own, so its range and its upper bound are the stored ones.
   const stored = session.lighter ? recall(state, place, exerciseId).target : undefined;
   return {
@@ -81,6 +84,7 @@ export function situationOf(
       : { ...targetOf(lift), weightKg: workingKg },
     lowest: lowestReps(lift),
     atCeiling: !session.lighter && ceilingProgress(lift).reached,
+    wasTooHard: sameWeight(workingKg, memory?.easedFromKg ?? -1),
     staysUnweighted: exercise.load === 'bodyweight' && declinesWeight(lift, memory),
     canMoveTo: (toId) =>
       lift.swappedFromId === null &&

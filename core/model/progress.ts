@@ -18,7 +18,7 @@ export const liftProgressSchema = z.object({
   isGuess: z.optional(z.boolean()),
   /** "Too hard" has moved the user from this exercise to an easier one before. */
   steppedDown: z.optional(z.boolean()),
-  /** The weight that "too hard" last eased them down from, until they are back at it. */
+  /** The weight that "too hard" last eased them down from, until they are past it. */
   easedFromKg: z.optional(kilograms),
   /** They logged no added weight when told to, so this bodyweight exercise no longer asks for any. */
   staysUnweighted: z.optional(z.boolean()),

@@ -7,3 +7,8 @@ export function estimatedMaxKg(weightKg: number, reps: number): number {
 export function equivalentKg(weightKg: number, fromReps: number, toReps: number): number {
   return (weightKg * (30 + fromReps)) / (30 + toReps);
 }
+
+/** The reps at `toKg` that are as hard as `reps` at `fromKg`. */
+export function equivalentReps(reps: number, fromKg: number, toKg: number): number {
+  return ((30 + reps) * fromKg) / toKg - 30;
+}

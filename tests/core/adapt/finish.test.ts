@@ -1,4 +1,5 @@
 import { undoFinish } from '@/core/adapt/undo';
+import { nextTemplateWith } from '@/core/adapt/upcoming';
 import { replaceInPlan } from '@/core/plan/replace';
 
 import { did, finish, held, lift, next, TOP, userWith } from './fixture';
@@ -106,4 +107,11 @@ describe('reopening', () => {
     };
     expect(held(undoFinish(barbellOnly, undo), 0)).toEqual(['front', 'bench']);
   });
+});
+
+test('a change says where its lift comes up next', () => {
+  const user = userWith([['goblet', 'bench', 'row'], ['sit-up'], ['bench']]);
+  const lifts = [did(user, 'goblet', 16, TOP), did(user, 'bench', 60, TOP), did(user, 'push-up', 0, TOP)];
+  const { state, changes } = finish(user, lifts, 'easy');
+  expect(changes.map((change) => nextTemplateWith(state.plan, change))).toEqual([0, 2, undefined]);
 });

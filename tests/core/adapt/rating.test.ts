@@ -96,6 +96,12 @@ describe('too hard', () => {
     expect(lift(user, 'pull-up', 0, [2, 1, 1], 'hard').change.to.exerciseId).toBe('pulldown');
   });
 
+  test('a weight typed for a band is not one to take 10% off', () => {
+    expect(lift(userWith([['pulldown']]), 'pulldown', 10, SHORT, 'hard').text.headline).toBe(
+      '8–12 → 6–10 reps',
+    );
+  });
+
   test('coming back down to a bodyweight variation adds 3 to its top, and the next time the range drops', () => {
     const up = lift(userWith([['knee-push-up']]), 'knee-push-up', 0, TOP, 'easy').state;
     const down = lift(up, 'push-up', 0, SHORT, 'hard').state;
@@ -138,5 +144,21 @@ describe('a lift that is not ticked', () => {
 
   test('is left alone when no set was done', () => {
     expect(lift(known, 'row', 0, []).state).toBe(known);
+  });
+});
+
+describe('a step up that is too hard twice', () => {
+  test('comes back with a top that shows when the heavier weight is within reach', () => {
+    const once = lift(userWith([['row']], { units: 'lb' }), 'row', 20, [3, 3, 3], 'hard');
+    expect(once.text.headline).toBe('20 → 15 lb each');
+    const twice = lift(lift(once.state, 'row', 15, TOP).state, 'row', 20, [3, 3, 3], 'hard');
+    expect(twice.text.headline).toBe('20 → 15 lb each, 8–22 reps');
+    expect(lift(twice.state, 'row', 15, [22, 22, 22]).text.headline).toBe('15 → 20 lb each, 8–12 reps');
+  });
+
+  test('keeps the weight for fewer reps where the next one down is half of it', () => {
+    const { state } = lift(userWith([['row']], { dumbbells: [4, 8] }), 'row', 8, SHORT, 'hard');
+    expect(lift(state, 'row', 8, SHORT, 'hard').change.to).toMatchObject({ weightKg: 8, repMin: 6 });
+    expect(lift(state, 'row', 8, [2, 2, 1], 'hard').change.to).toMatchObject({ weightKg: 4, repMin: 8 });
   });
 });
