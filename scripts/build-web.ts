@@ -2,14 +2,14 @@
 import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import APP_FOLDERS from './app-folders.json';
 import { ROOT, runExpo } from './expo';
 import { filesUnder, fingerprint } from './files';
 import { finishWeb } from './finish-web';
 
 const SOURCES = [
-  ...['app', 'assets', 'components', 'constants', 'contexts', 'core', 'db', 'public', 'scripts'],
-  ...['services', 'stores', 'types', 'utils'],
-  ...['app.json', 'babel.config.js', 'metro.config.js', 'package-lock.json'],
+  ...APP_FOLDERS,
+  ...['assets', 'public', 'scripts', 'app.json', 'babel.config.js', 'metro.config.js', 'package-lock.json'],
 ];
 const STAMP = '.sources';
 

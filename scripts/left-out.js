@@ -1,0 +1,31 @@
+// Metro bundles all that a library's entry file re-exports. These lists cut the large parts that the app never
+// touches. Each entry is [importing file, what it imports]; any other importer still gets the real module.
+
+/** Re-exported only. They are cut in development too, so that using one fails at once: then delete it here. */
+const UNUSED_EXPORTS = [
+  ['react-native-reanimated/src/layoutReanimation/index.ts', /^\.\/default(Animations|Transitions)$/],
+  [
+    'react-native-reanimated/src/index.ts',
+    /^\.\/(screenTransition|interpolateColor|component\/PerformanceMonitor)$/,
+  ],
+  ['react-native-gesture-handler/src/index.ts', /^\.\/components\/(?!GestureHandlerRootView$)/],
+  ['react-native-svg/src/elements.ts', /^\.\/elements\/filters\//],
+  ['react-native-svg/src/ReactNativeSVG.ts', /^\.\/xml$/],
+  ['expo-router/build/exports.js', /^\.\/layouts\/experimental-stack$/],
+];
+
+/** Called only behind the library's own `__DEV__` or web check. */
+const NEVER_RUN_IN_RELEASE = [
+  [
+    'react-native-reanimated/src/createAnimatedComponent/AnimatedComponent.tsx',
+    /^\.\.\/layoutReanimation\/web/,
+  ],
+  ['react-native-reanimated/src/platform-specific/workletsVersion.ts', /validate-worklets-version$/],
+  ['expo-sqlite/build/SQLiteDevToolsClient.js', /^expo\/devtools$/],
+];
+
+/** @type {(importer: string, name: string, dev: boolean) => boolean} */
+exports.isLeftOut = (importer, name, dev) =>
+  [...UNUSED_EXPORTS, ...(dev ? [] : NEVER_RUN_IN_RELEASE)].some(
+    ([file, names]) => names.test(name) && importer.replaceAll('\\', '/').endsWith(`/node_modules/${file}`),
+  );
