@@ -77,7 +77,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'string' }, parseJson);
   // Any origin may call: there are no cookies, so a page can use only a token that it already holds.
-  await app.register(cors, { methods: ['GET', 'POST', 'DELETE'], maxAge: 7200 });
+  await app.register(cors, { methods: ['GET', 'POST', 'DELETE'], exposedHeaders: ['Date'], maxAge: 7200 });
   await app.register(apiRoutes, options);
   if (options.webDir) {
     await app.register(webRoutes, { root: options.webDir });

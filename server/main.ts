@@ -5,9 +5,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 
 import { buildServer } from './buildServer';
-import { openPostgres, openSqlite } from './db/open';
-import { sweepExpired } from './db/sweep';
-import type { Db } from './db/tables';
+import { openPostgres, openSqlite } from './storage/open';
+import { sweepExpired } from './storage/sweep';
+import type { Db } from './storage/tables';
 import { smtpSender, terminalSender, type LinkSender } from './mail';
 import { readSettings, type Settings } from './settings';
 

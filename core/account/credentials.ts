@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 200;
+const MAX_PASSWORD_LENGTH = 200;
 const MAX_EMAIL_LENGTH = 254;
 
 /** One plain address: no display name, list or line break. */

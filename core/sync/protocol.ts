@@ -104,6 +104,7 @@ export interface PullQuery {
 export interface PullReply {
   readonly changes: readonly RecordVersion[];
   readonly cursor: string;
+  /** Go by this alone: a page may be short or empty with more to come. */
   readonly hasMore: boolean;
   /** At most this many records follow this page, for a progress bar. */
   readonly remaining: number;

@@ -1,4 +1,4 @@
-import type { AccountRow, Db } from '../db/tables';
+import type { AccountRow, Db } from '../storage/tables';
 import { newId } from '../secrets';
 import { saveCheckpoint } from '../sync/checkpoints';
 

@@ -1,4 +1,4 @@
-import type { Db } from '../db/tables';
+import type { Db } from '../storage/tables';
 import { Refusal } from '../refusal';
 import { digest } from '../secrets';
 

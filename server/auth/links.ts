@@ -1,6 +1,6 @@
 import { LINK_LIFETIME_MINUTES, type SignInReply } from '@/core/sync/protocol';
 
-import type { AccountRow, Db } from '../db/tables';
+import type { AccountRow, Db } from '../storage/tables';
 import { Refusal } from '../refusal';
 import { digest, newSecret } from '../secrets';
 import { createAccount, lockAccount } from './accounts';

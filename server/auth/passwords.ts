@@ -3,7 +3,7 @@ import { hash, verify } from '@node-rs/argon2';
 import type { Credentials } from '@/core/account/credentials';
 import type { SignInReply } from '@/core/sync/protocol';
 
-import type { Db } from '../db/tables';
+import type { Db } from '../storage/tables';
 import { Refusal } from '../refusal';
 import { createAccount, lockAccount } from './accounts';
 import { issueToken, type Caller } from './tokens';

@@ -10,7 +10,7 @@ import {
 } from '@/core/account/credentials';
 import { ROUTES, type LinkRequestReply } from '@/core/sync/protocol';
 
-import type { Db } from '../db/tables';
+import type { Db } from '../storage/tables';
 import type { LinkSender } from '../mail';
 import { readInput, Refusal } from '../refusal';
 import { deleteAccount } from './accounts';

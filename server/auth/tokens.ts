@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 
 import type { SignInReply } from '@/core/sync/protocol';
 
-import type { AccountRow, Db, Tables } from '../db/tables';
+import type { AccountRow, Db, Tables } from '../storage/tables';
 import { Refusal } from '../refusal';
 import { digest, newSecret } from '../secrets';
 

@@ -1,4 +1,4 @@
-import type { AccountRow, Db } from '../db/tables';
+import type { AccountRow, Db } from '../storage/tables';
 import { Refusal } from '../refusal';
 
 /**

@@ -1,9 +1,24 @@
+import { sql } from 'kysely';
+
 import { PULL_PAGE_SIZE, type PullReply } from '@/core/sync/protocol';
 
-import type { Db } from '../db/tables';
+import type { Db } from '../storage/tables';
 import { Refusal } from '../refusal';
 import { checkpointOf, requireKnownCheckpoint } from './checkpoints';
 import { toRecordVersion, VERSION_COLUMNS } from './versions';
+
+const PAGE_BYTES = 2 * 1024 * 1024;
+/** A page looks this far past its cursor, so its cost has a bound whichever plan the database picks. */
+const PAGE_REACH = 5 * PULL_PAGE_SIZE;
+
+/** The counter of the record that fills the page, if one does. */
+function pageEnd(sizes: readonly { counter: number; bytes: number | null }[]): number | undefined {
+  let total = 0;
+  return sizes.find(({ bytes }, index) => {
+    total += bytes ?? 0;
+    return total >= PAGE_BYTES || index + 1 === PULL_PAGE_SIZE;
+  })?.counter;
+}
 
 export async function pull(
   db: Db,
@@ -21,16 +36,19 @@ export async function pull(
   if (since > head.counter) throw new Refusal('reset');
 
   // Nothing newer than the head is sent, so the reply's checkpoint covers every record in it.
-  const rows = await db
+  const reach = Math.min(since + PAGE_REACH, head.counter);
+  const unseen = db
     .selectFrom('records')
-    .select([...VERSION_COLUMNS, 'counter'])
     .where('account_id', '=', accountId)
     .where('counter', '>', since)
-    .where('counter', '<=', head.counter)
-    .orderBy('counter')
+    .orderBy('counter');
+  const sizes = await unseen
+    .where('counter', '<=', reach)
+    .select(['counter', sql<number | null>`octet_length(payload)`.as('bytes')])
     .limit(PULL_PAGE_SIZE)
     .execute();
-  const cursor = rows[PULL_PAGE_SIZE - 1]?.counter ?? head.counter;
+  const cursor = pageEnd(sizes) ?? reach;
+  const rows = await unseen.select(VERSION_COLUMNS).where('counter', '<=', cursor).execute();
   return {
     changes: rows.map(toRecordVersion),
     cursor: String(cursor),

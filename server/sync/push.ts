@@ -1,13 +1,14 @@
 import { wins, type Stamp } from '@/core/sync/merge';
 import type { PushReply, PushResult } from '@/core/sync/protocol';
 
-import type { Db } from '../db/tables';
+import type { Db } from '../storage/tables';
 import { Refusal } from '../refusal';
 import { newId } from '../secrets';
 import { checkpointOf, requireKnownCheckpoint, saveCheckpoint, type Head } from './checkpoints';
 import { readChange, toRecordVersion, VERSION_COLUMNS, type StoredVersion } from './versions';
 
-const keyOf = (version: StoredVersion): string => `${version.entity} ${version.entity_id}`;
+const nameOf = (version: StoredVersion): string => `${version.entity} ${version.entity_id}`;
+const keyOf = (accountId: string, version: StoredVersion): string => `${accountId} ${nameOf(version)}`;
 const stampOf = (version: StoredVersion): Stamp => ({
   updatedAt: version.updated_at,
   writeId: version.write_id,
@@ -31,11 +32,10 @@ async function readHeld(tx: Db, accountId: string, offered: StoredVersion[]): Pr
   return tx
     .selectFrom('records')
     .select(VERSION_COLUMNS)
-    .where('account_id', '=', accountId)
     .where(
-      'entity_id',
+      'key',
       'in',
-      offered.map((version) => version.entity_id),
+      offered.map((version) => keyOf(accountId, version)),
     )
     .execute();
 }
@@ -45,9 +45,16 @@ async function store(tx: Db, head: Head, versions: StoredVersion[]): Promise<voi
   const first = head.counter - versions.length + 1;
   await tx
     .insertInto('records')
-    .values(versions.map((version, index) => ({ ...version, account_id: head.id, counter: first + index })))
+    .values(
+      versions.map((version, index) => ({
+        ...version,
+        key: keyOf(head.id, version),
+        account_id: head.id,
+        counter: first + index,
+      })),
+    )
     .onConflict((conflict) =>
-      conflict.columns(['account_id', 'entity_id', 'entity']).doUpdateSet((row) => ({
+      conflict.column('key').doUpdateSet((row) => ({
         counter: row.ref('excluded.counter'),
         updated_at: row.ref('excluded.updated_at'),
         write_id: row.ref('excluded.write_id'),
@@ -70,19 +77,19 @@ export function push(db: Db, accountId: string, changes: unknown[], checkpoint?:
     const head = await advance(tx, accountId, Math.max(offered.length, 1));
     await requireKnownCheckpoint(tx, accountId, checkpoint);
 
-    const winners = new Map((await readHeld(tx, accountId, offered)).map((held) => [keyOf(held), held]));
+    const winners = new Map((await readHeld(tx, accountId, offered)).map((held) => [nameOf(held), held]));
     for (const version of offered) {
-      const held = winners.get(keyOf(version));
-      if (wins(stampOf(version), held && stampOf(held))) winners.set(keyOf(version), version);
+      const held = winners.get(nameOf(version));
+      if (wins(stampOf(version), held && stampOf(held))) winners.set(nameOf(version), version);
     }
     await store(
       tx,
       head,
-      offered.filter((version) => winners.get(keyOf(version)) === version),
+      offered.filter((version) => winners.get(nameOf(version)) === version),
     );
 
     const results = items.map((item) =>
-      'status' in item ? item : resultFor(item, winners.get(keyOf(item))),
+      'status' in item ? item : resultFor(item, winners.get(nameOf(item))),
     );
     return { results, checkpoint: checkpointOf(head) };
   });

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import { MAX_PAYLOAD_BYTES, MAX_PUSH_CHANGES, ROUTES } from '@/core/sync/protocol';
 
-import type { Db } from '../db/tables';
+import type { Db } from '../storage/tables';
 import { readInput, Refusal } from '../refusal';
 import { pull } from './pull';
 import { push } from './push';

@@ -5,10 +5,10 @@ import { identifier, instant } from '@/core/model/fields';
 import type { RecordVersion } from '@/core/sync/merge';
 import { MAX_PAYLOAD_BYTES, type PushResult } from '@/core/sync/protocol';
 
-import type { RecordRow } from '../db/tables';
+import type { RecordRow } from '../storage/tables';
 
 /** A record version in the form that is stored. */
-export type StoredVersion = Omit<RecordRow, 'account_id' | 'counter'>;
+export type StoredVersion = Omit<RecordRow, 'key' | 'account_id' | 'counter'>;
 export const VERSION_COLUMNS = ['entity', 'entity_id', 'updated_at', 'write_id', 'payload'] as const;
 
 const envelopeSchema = z.object({

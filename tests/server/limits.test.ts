@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { MAX_PAYLOAD_BYTES, MAX_PUSH_CHANGES, ROUTES } from '@/core/sync/protocol';
 import { ATTEMPT_LIMITS } from '@/server/auth/attempts';
 import { MAX_PUSH_BYTES } from '@/server/sync/routes';
+import { stateFor } from '@/tests/support/plans';
 
 import {
   call,
@@ -42,6 +43,21 @@ onEachDatabase((server) => {
       status: 413,
       body: { error: 'too_large' },
     });
+  });
+
+  test('the largest plan is well within the limit of one record', async () => {
+    const { plan } = stateFor({ daysPerWeek: 6, sessionMinutes: 90, location: 'both' });
+    const change = setLog(plan.id, { entity: 'plan', payload: plan });
+    expect((await (await signUp(server.app)).push([change])).body.results[0].status).toBe('applied');
+    expect(JSON.stringify(plan).length).toBeLessThan(MAX_PAYLOAD_BYTES / 2);
+  });
+
+  test('very large records are pulled in shorter pages', async () => {
+    const ada = await signUp(server.app);
+    const large = Array.from({ length: 70 }, (_, index) => recordOfSize(`set${index}`, MAX_PAYLOAD_BYTES));
+    await ada.push(large);
+    expect((await ada.pull()).body.changes).toHaveLength(32);
+    expect((await ada.pullAll()).changes).toEqual(large);
   });
 
   test.each([

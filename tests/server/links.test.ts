@@ -2,7 +2,7 @@ import { PassThrough } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ROUTES } from '@/core/sync/protocol';
-import { sweepExpired } from '@/server/db/sweep';
+import { sweepExpired } from '@/server/storage/sweep';
 
 import {
   call,

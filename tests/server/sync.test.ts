@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { wins } from '@/core/sync/merge';
 import { PULL_PAGE_SIZE } from '@/core/sync/protocol';
@@ -99,6 +99,13 @@ onEachDatabase((server) => {
     const edited = { ...records[0], updatedAt: records[0].updatedAt + 1 };
     await ada.push([edited]);
     expect((await ada.pullAll(body.cursor)).changes).toEqual([...records.slice(PULL_PAGE_SIZE), edited]);
+  });
+
+  test('a pull crosses a long stretch of overwritten records', async () => {
+    const [first, last] = setLogs(2);
+    for (let n = 0; n < 110; n++) await ada.push(Array(100).fill(first));
+    await ada.push([last]);
+    expect((await ada.pullAll()).changes).toEqual([first, last]);
   });
 
   test('any order and batching of writes leaves the winner of each record', async () => {

@@ -1,4 +1,4 @@
-import type { Db } from '@/server/db/tables';
+import type { Db } from '@/server/storage/tables';
 
 const TABLES = [
   'accounts',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { emailSchema, loginSchema, registerSchema } from '@/core/account/credentials';
 

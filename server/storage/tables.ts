@@ -16,6 +16,8 @@ export interface AccountRow {
 }
 
 export interface RecordRow {
+  /** Account, entity and id in one column. Given three, PostgreSQL may scan a whole history on each push. */
+  key: string;
   account_id: string;
   entity: Entity;
   entity_id: string;

@@ -7,6 +7,16 @@ import type { Db, Tables } from './tables';
 
 const MIGRATION_LOCK = 7_201_001;
 
+/** Kysely prepares each query afresh. The server has a few hundred distinct ones, so all are kept. */
+function reuseStatements(database: Sqlite.Database): void {
+  const prepare = database.prepare.bind(database);
+  const prepared = new Map<string, Sqlite.Statement>();
+  database.prepare = ((source: string) => {
+    if (!prepared.has(source)) prepared.set(source, prepare(source));
+    return prepared.get(source);
+  }) as typeof prepare;
+}
+
 export async function openSqlite(file: string): Promise<Db> {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
@@ -14,6 +24,9 @@ export async function openSqlite(file: string): Promise<Db> {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
+  database.pragma('temp_store = MEMORY');
+  database.pragma('wal_autocheckpoint = 10000');
+  reuseStatements(database);
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
   await db.transaction().execute(migrate);
   return db;

@@ -16,9 +16,9 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     'create table links (hash text not null primary key, email text not null, expires_at bigint not null)',
     'create table attempts (hash text not null primary key, count integer not null, expires_at bigint not null)',
     `create table records (
-      ${OWNER}, entity text not null, entity_id text not null, counter bigint not null,
-      updated_at bigint not null, write_id text not null, payload text,
-      primary key (account_id, entity_id, entity))`,
+      key text not null primary key, ${OWNER}, counter bigint not null,
+      entity text not null, entity_id text not null, updated_at bigint not null, write_id text not null,
+      payload text)`,
     'create index records_in_order on records (account_id, counter)',
     `create table checkpoints (
       ${OWNER}, counter bigint not null, mark text not null, primary key (account_id, counter))`,

@@ -1,0 +1,47 @@
+import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { openSqlite } from '@/server/storage/open';
+import { startStandIn } from '@/tests/support/standIn';
+
+import { device, logIn } from './support/api';
+
+/** Written by release 1.0, with what a device held at the time. Later releases must keep opening it. */
+const FIXTURE = join(__dirname, '../fixtures/server-1.0');
+const held = JSON.parse(readFileSync(`${FIXTURE}.json`, 'utf8'));
+
+let folder, file;
+beforeEach(() => {
+  folder = mkdtempSync(join(tmpdir(), 'upgrade-'));
+  file = join(folder, 'server.db');
+  copyFileSync(`${FIXTURE}.db`, file);
+});
+afterEach(() => rmSync(folder, { recursive: true }));
+
+test('a database from release 1.0 keeps its password, token, checkpoint and records', async () => {
+  const server = await startStandIn({ db: await openSqlite(file) });
+  try {
+    const { body } = await logIn(server.app, held.email, held.password);
+    expect(body.userId).toBe(held.userId);
+    expect((await device(server.app, body.token).pullAll()).changes).toEqual(held.changes);
+    const oldPhone = device(server.app, held.token);
+    expect(await oldPhone.pull({ since: held.cursor, checkpoint: held.checkpoint })).toMatchObject({
+      status: 200,
+      body: { changes: [] },
+    });
+  } finally {
+    await server.close();
+  }
+});
+
+test('a database from a newer release is refused', async () => {
+  const db = await openSqlite(file);
+  const applied = await db.selectFrom('schema_versions').selectAll().execute();
+  await db
+    .insertInto('schema_versions')
+    .values({ version: applied.length + 1 })
+    .execute();
+  await db.destroy();
+  await expect(openSqlite(file)).rejects.toThrow('newer release');
+});
