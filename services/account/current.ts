@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { cancelRestAlert } from '../rest/alert';
-import { claimStorage } from './claimStorage';
 import { deleteAccountFile, openAccount, type Account, type Arrival, type SignIn } from './open';
+import { claimStorage, makeRoomFor } from './storage';
 import { readVault, writeVault } from './vault';
 
 export type Departure = 'signedOut' | 'expired' | 'deleted';
@@ -77,6 +77,7 @@ export function enter({ email, userId, token }: SignIn, arrival: Arrival): Promi
       before.api.logout().catch(() => undefined);
     }
     await waitForStorage();
+    await makeRoomFor(userId);
     const account = await open({ email, userId, token }, arrival);
     try {
       await writeVault(JSON.stringify({ email, userId, token }));

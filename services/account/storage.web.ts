@@ -19,3 +19,15 @@ export function claimStorage(onWait: () => void): Promise<void> {
   });
   return claim;
 }
+
+/**
+ * expo-sqlite keeps its files in a pool of six that it never grows, and once the pool is full no database opens.
+ * It adopts any empty file in its folder when the page loads, so each account adds a database's and a log's worth.
+ */
+export async function makeRoomFor(userId: string): Promise<void> {
+  const pool = await (
+    await navigator.storage.getDirectory()
+  ).getDirectoryHandle('expo-sqlite', { create: true });
+  const names = [`${userId}-a`, `${userId}-b`, 'spare-a', 'spare-b', 'spare-c', 'spare-d'];
+  await Promise.all(names.map((name) => pool.getFileHandle(name, { create: true })));
+}
