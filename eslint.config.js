@@ -8,6 +8,8 @@ const DATA_LAYERS = ['services', 'db'];
 const ARROWS = {
   app: ['components', 'stores', 'contexts', ...SHARED],
   components: SHARED,
+  // These show the account's live state on several screens, so they subscribe to it themselves.
+  'components/account': ['components', 'stores', 'contexts', ...SHARED],
   stores: ['contexts', 'services', ...SHARED],
   contexts: ['services', ...SHARED],
   services: ['db', ...SHARED],
@@ -18,10 +20,16 @@ const ARROWS = {
   types: SHARED,
   core: [],
 };
-const FOLDERS = [...Object.keys(ARROWS), 'tools', 'bench', 'scripts', 'tests'];
+const FOLDERS = [
+  ...Object.keys(ARROWS).filter((folder) => !folder.includes('/')),
+  'tools',
+  'bench',
+  'scripts',
+  'tests',
+];
 
 /** The layers above may name the shapes that the data layers return, without calling them. */
-const namesDataTypes = (folder) => ['app', 'components', 'stores', 'contexts'].includes(folder);
+const namesDataTypes = (folder) => /^(app|components|stores|contexts)/.test(folder);
 
 const oneWay = ([folder, allowed]) => {
   const patterns = FOLDERS.filter((other) => other !== folder && !allowed.includes(other)).map((other) => ({
