@@ -7,7 +7,7 @@ import { keyOf, readStamps, sessionIdOf, writeVersions } from './records';
 import { enqueue } from './syncQueue';
 
 /** What a commit can touch: a kind of record, the ended sessions, the sync queue, the catalogue or a device value. */
-export type Topic = Entity | 'history' | 'queue' | 'catalogue' | 'device';
+export type Topic = Entity | 'history' | 'queue' | 'catalogue' | 'place' | 'device';
 
 export interface Sources {
   readonly now: () => number;

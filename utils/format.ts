@@ -1,6 +1,8 @@
 import type { Units } from '@/core/model/vocabulary';
 import { fromKg } from '@/core/weights/units';
 
+import { groupedNumber } from './groupedNumber';
+
 /** "1 set", "3 sets". */
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -8,7 +10,7 @@ export function counted(count: number, noun: string): string {
 
 /** "12,450": whole units, grouped. */
 export function volumeNumber(volumeKg: number, units: Units): string {
-  return String(Math.round(fromKg(volumeKg, units))).replace(/\B(?=(\d{3})+$)/g, ',');
+  return groupedNumber(fromKg(volumeKg, units));
 }
 
 export function volumeText(volumeKg: number, units: Units): string {

@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_BAR_HEIGHT, TabBar, TABS } from '@/components/shell/TabBar';
 import { TabBarHeight } from '@/components/ui/Screen';
 import { colors } from '@/constants/theme';
+import { usePremiumWatch } from '@/stores/premium';
 
 export default function TabsLayout(): ReactElement {
+  usePremiumWatch();
   const { bottom } = useSafeAreaInsets();
   return (
     <TabBarHeight value={TAB_BAR_HEIGHT + bottom}>

@@ -65,7 +65,8 @@ export function Button({
         aria-label={name ?? label}
         aria-busy={busy}
         disabled={disabled}
-        onPress={busy ? undefined : onPress}
+        once
+        onPress={() => busy || onPress()}
         onPressIn={() => springTo(0.97)}
         onPressOut={() => springTo(1)}
         style={[styles.pill, !compact && styles.tall, styles[kind]]}

@@ -13,6 +13,8 @@ interface RowProps {
   readonly label: string;
   readonly helper?: string;
   readonly value?: string;
+  /** A chip at the end, in place of a value. */
+  readonly badge?: ReactNode;
   readonly icon?: IconName;
   /** Colours the icon disc. `danger` colours the label too. */
   readonly tone?: Tone;
@@ -21,14 +23,17 @@ interface RowProps {
   readonly children?: ReactNode;
 }
 
-export function Row({ label, helper, value, icon, tone, onPress, children }: RowProps): ReactElement {
+export function Row({ label, helper, value, badge, icon, tone, onPress, children }: RowProps): ReactElement {
   const cramped = useCramped();
   const Shell = onPress ? Tap : View;
-  const valueText = value !== undefined && (
-    <AppText as="row" tone="muted" style={!cramped && styles.value}>
-      {value}
-    </AppText>
-  );
+  const end =
+    value === undefined ? (
+      badge && <View>{badge}</View>
+    ) : (
+      <AppText as="row" tone="muted" style={!cramped && styles.value}>
+        {value}
+      </AppText>
+    );
   return (
     <Shell {...(onPress && { onPress })} style={styles.row}>
       {icon && !cramped && <Disc icon={icon} tone={tone} size={36} />}
@@ -41,10 +46,10 @@ export function Row({ label, helper, value, icon, tone, onPress, children }: Row
             {helper}
           </AppText>
         )}
-        {cramped && valueText}
+        {cramped && end}
         {children}
       </View>
-      {!cramped && valueText}
+      {!cramped && end}
       {onPress && <Icon name="chevron-right" size={18} tone="muted" />}
     </Shell>
   );

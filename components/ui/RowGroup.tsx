@@ -6,13 +6,14 @@ import { colors } from '@/constants/theme';
 import { Card } from './Card';
 
 interface RowGroupProps {
+  readonly testID?: string;
   readonly children: ReactNode;
 }
 
 /** A card of rows with hairlines between them. */
-export function RowGroup({ children }: RowGroupProps): ReactElement {
+export function RowGroup({ testID, children }: RowGroupProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card testID={testID} style={styles.card}>
       {Children.map(Children.toArray(children), (row, index) => (
         <View style={index > 0 && styles.divided}>{row}</View>
       ))}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MAX_WIDTH, space } from '@/constants/theme';
 
 import { KeyboardScroll } from './KeyboardScroll';
+import { TapShield } from './TapShield';
 
 /** The height of the tab bar that floats over a tab's screen, and 0 on any other screen. */
 export const TabBarHeight = createContext(0);
@@ -58,12 +59,13 @@ export function Screen({
           <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
         ) : null}
       </KeyboardAvoidingView>
+      <TapShield />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
   column: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
   header: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.xs, gap: space.md },
   content: { flexGrow: 1, gap: space.lg },

@@ -3,15 +3,23 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 
 import { TOUCH } from '@/constants/theme';
 
+import { shieldSpot } from './TapShield';
+
 interface TapProps extends Omit<PressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
+  /** A double tap counts as one. */
+  readonly once?: boolean;
 }
 
 /** The base of everything that can be tapped: thumb-sized, a button by default, and it shows the press. */
-export function Tap({ style, ...rest }: TapProps): ReactElement {
+export function Tap({ style, once, onPress, ...rest }: TapProps): ReactElement {
   return (
     <Pressable
       role="button"
+      onPress={(press) => {
+        if (once) shieldSpot(press);
+        onPress?.(press);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,5 +1,6 @@
 import type { Parsed } from '../input/number';
 import { parseReps, parseWeightKg } from '../input/set';
+import type { Exercise } from '../model/exercise';
 import type { DoneSet } from '../model/session';
 import { MAX_REPS, type Load, type Units } from '../model/vocabulary';
 import type { Ladder } from '../weights/ladder';
@@ -30,6 +31,13 @@ export interface Entry extends RowAddress {
   readonly set: DoneSet;
   /** `edited`: it is logged, and the row now shows other values that are not saved yet. */
   readonly status: 'open' | 'done' | 'edited';
+}
+
+/** One exercise's rows. Its id is the exercise's in the session. */
+export interface Table {
+  readonly id: string;
+  readonly exercise: Exercise;
+  readonly entries: readonly Entry[];
 }
 
 function weightOf(

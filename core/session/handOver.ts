@@ -4,7 +4,8 @@ import type { Prescription } from '../model/session';
 import type { TrainingState } from '../model/state';
 import type { Place } from '../model/vocabulary';
 import { alternativesFor } from '../plan/alternatives';
-import { canReplace, replaceInPlan } from '../plan/replace';
+import { canReplace, type Replacement } from '../plan/replace';
+import { replaceForGood } from '../plan/replaceForGood';
 import { planSession } from '../plan/today';
 import { sessionExerciseFor } from './lifecycle';
 import { withRecord, type OpenSession } from './open';
@@ -47,7 +48,7 @@ function planChange(
   open: OpenSession,
   station: Station,
   toId: string,
-): Parameters<typeof canReplace>[1] | undefined {
+): Replacement | undefined {
   const everywhere = { place: station.exercise.place, fromId: plannedId(station), toId };
   return [everywhere, { ...everywhere, templateIndex: open.session.templateIndex }].find((change) =>
     canReplace(state.plan, change),
@@ -95,7 +96,7 @@ export function swapExercise(
   const change = choice.keepInPlan ? planChange(state, open, station, choice.exerciseId) : undefined;
   const inPlan = change !== undefined || choice.exerciseId === plannedId(station);
   return {
-    state: change ? { ...state, plan: replaceInPlan(state, change) } : state,
+    state: change ? replaceForGood(state, change) : state,
     open: handOver(open, station, option.prescription, inPlan ? null : plannedId(station), id),
   };
 }

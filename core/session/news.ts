@@ -3,7 +3,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Change } from '../model/change';
 import { progressId } from '../model/progress';
 import type { Session } from '../model/session';
-import type { Plan } from '../model/plan';
 
 export const WELCOME_BACK_DAYS = 21;
 
@@ -22,17 +21,8 @@ export function untriedChanges(recent: readonly RecentSession[]): Record<string,
   const untried: Record<string, Change> = {};
   for (const { session, exerciseIds } of [...recent].reverse()) {
     for (const exerciseId of exerciseIds) delete untried[progressId(session.place, exerciseId)];
-    for (const change of session.changes) untried[progressId(change.place, change.to.exerciseId)] = change;
+    for (const change of session.changes.filter(({ route }) => route))
+      untried[progressId(change.place, change.to.exerciseId)] = change;
   }
   return untried;
-}
-
-/** The template in which a changed lift next comes up. Undefined when the plan does not hold it. */
-export function nextAppearance(plan: Plan, { place, to }: Change): number | undefined {
-  const wait = (index: number): number =>
-    (index - plan.nextTemplateIndex + plan.templateCount) % plan.templateCount;
-  return plan.slots
-    .filter((slot) => slot.place === place && slot.exerciseId === to.exerciseId)
-    .map((slot) => slot.templateIndex)
-    .sort((a, b) => wait(a) - wait(b))[0];
 }

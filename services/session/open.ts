@@ -1,5 +1,5 @@
 import type { Place } from '@/core/model/vocabulary';
-import { planSession } from '@/core/plan/today';
+import { planSession, type SessionOptions } from '@/core/plan/today';
 import type { Typings } from '@/core/session/entries';
 import { changePlace, swapExercise, type SwapChoice } from '@/core/session/handOver';
 import { beginSession } from '@/core/session/lifecycle';
@@ -27,7 +27,7 @@ export function loadOpenSession(store: Store): Promise<Resumable> {
   });
 }
 
-export type StartOptions = Omit<Parameters<typeof planSession>[1], 'templateIndex'>;
+export type StartOptions = Omit<SessionOptions, 'templateIndex'>;
 
 /** Starts the next session. While one is open, it gives that one. */
 export function startSession(store: Store, options: StartOptions): Promise<OpenSession> {
@@ -74,7 +74,7 @@ export function swapInSession(store: Store, choice: SwapChoice): Promise<OpenSes
 export function moveSession(store: Store, place: Place): Promise<OpenSession | null> {
   return editSession(store, async (open, { newId }, tx) => {
     await savedPlace.write(tx, place);
-    tx.announce('device');
+    tx.announce('place');
     return changePlace(await requireTrainingState(tx), open, place, newId);
   });
 }

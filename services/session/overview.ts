@@ -36,7 +36,7 @@ export function loadHomeNews(store: Store): Promise<HomeNews> {
 export function rememberPlace(store: Store, place: Place): Promise<void> {
   return store.write(async (tx) => {
     await savedPlace.write(tx, place);
-    tx.announce('device');
+    tx.announce('place');
   });
 }
 

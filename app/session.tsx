@@ -1,0 +1,183 @@
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { PlaceSwitch } from '@/components/plan/PlaceSwitch';
+import { BarbellHelp } from '@/components/session/BarbellHelp';
+import { CeilingMeter } from '@/components/session/CeilingMeter';
+import { LeftOpenDialog, StopDialog } from '@/components/session/EndDialogs';
+import { LiftActions } from '@/components/session/LiftActions';
+import { LiftHeading } from '@/components/session/LiftHeading';
+import { LiftNotes } from '@/components/session/LiftNotes';
+import { LiftTables } from '@/components/session/LiftTables';
+import { SessionFooter } from '@/components/session/SessionFooter';
+import { SessionHeader } from '@/components/session/SessionHeader';
+import { StationSheet } from '@/components/session/StationSheet';
+import { SwapSheet } from '@/components/session/SwapSheet';
+import { BackToHome } from '@/components/shell/BackToHome';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SaveFailure } from '@/components/ui/SaveFailure';
+import { Screen } from '@/components/ui/Screen';
+import { progressId } from '@/core/model/progress';
+import { canChangePlace } from '@/core/session/handOver';
+import { askForRating, wasLeftOpen } from '@/core/session/lifecycle';
+import { addRow, adjustRest, dropRow, setSkipped } from '@/core/session/logging';
+import { marked, type OpenSession } from '@/core/session/open';
+import { doneSetsOf, isDone, performedOf, setsLeft, stationAfter, stationsOf } from '@/core/session/stations';
+import { useLogger } from '@/stores/logger';
+import { useShownSession, useSessionActions, useSessionState } from '@/stores/session';
+import { useSessionFlow } from '@/stores/sessionFlow';
+import { useHomeNews, useLiftMemory, useSaveNote } from '@/stores/sessionQueries';
+import { useClockFact } from '@/stores/clockFact';
+import { useTraining } from '@/stores/training';
+import { goBack } from '@/utils/goBack';
+import { useKeyboardShown } from '@/utils/keyboard';
+import { useStayAwake } from '@/utils/stayAwake';
+
+function Logging({ open }: { readonly open: OpenSession }): ReactElement {
+  useStayAwake();
+  const training = useTraining();
+  const { catalogue, preferences } = training;
+  const { edit } = useSessionActions();
+  const flow = useSessionFlow();
+  const saveError = useSessionState((state) => state.saveError);
+  const [overlay, setOverlay] = useState<'list' | 'swap' | 'stop'>();
+  const leftOpen = useClockFact((now) => wasLeftOpen(open, now));
+  // The keyboard leaves little height, and the row being edited needs it.
+  const typing = useKeyboardShown();
+
+  const { session, bookmark } = open;
+  const stations = stationsOf(open);
+  const station = stations.find(({ exercise }) => exercise.order === bookmark.order) ?? stations[0]!;
+  const lift = station.exercise;
+  const next = stationAfter(stations, lift.order);
+  const setsDone = doneSetsOf(open).length;
+  const logger = useLogger(station);
+  const { exercise } = logger.table;
+  const memory = useLiftMemory(lift.exerciseId, lift.place).data;
+  const untried = useHomeNews().data?.untried[progressId(lift.place, lift.exerciseId)];
+  const saveNote = useSaveNote();
+
+  const close = (): void => setOverlay(undefined);
+  const goTo = (order: number): void => void edit((held) => marked(held, { order })).then(close);
+  const finish = (): void =>
+    setsDone === 0 ? setOverlay('stop') : void edit((held, { now }) => askForRating(held, now));
+  const stop = (): void => void flow.stop(session.id).then(close);
+
+  const header = (
+    <SessionHeader
+      session={session}
+      setsDone={setsDone}
+      setsLeft={setsLeft(stations)}
+      onBack={goBack}
+      onFinish={finish}
+    />
+  );
+  const footer = (
+    <>
+      <SaveFailure error={saveError} />
+      <SessionFooter
+        rest={bookmark.rest}
+        due={logger.due}
+        nextName={next && catalogue.get(next.exercise.exerciseId).name}
+        onAdjustRest={(bySec) => void edit((held, { now }) => adjustRest(held, bySec, now))}
+        onSkipRest={() => void edit((held) => marked(held, { rest: null }))}
+        onList={() => setOverlay('list')}
+        onTick={logger.onToggle}
+        onNext={() => next && goTo(next.exercise.order)}
+        onFinish={finish}
+      />
+    </>
+  );
+
+  return (
+    <Screen backdrop="surface" header={header} footer={!typing && footer} scrollKey={lift.id}>
+      <LiftHeading
+        position={`Exercise ${stations.indexOf(station) + 1} of ${stations.length}`}
+        exercise={exercise}
+        lift={lift}
+        units={preferences.units}
+        memory={memory}
+        untried={untried}
+      />
+      {lift.skipped && (
+        <Notice tone="muted" icon="skip-forward" title="Skipped" text="Sets already ticked still count.">
+          <Button
+            small
+            kind="quiet"
+            label="Do it after all"
+            onPress={() => void edit((held) => setSkipped(held, lift.id, false))}
+          />
+        </Notice>
+      )}
+      <LiftTables
+        {...logger}
+        preferences={preferences}
+        place={lift.place}
+        lastTime={memory?.lastTime?.sets}
+      />
+      {!session.lighter && <CeilingMeter performed={performedOf(station)} />}
+      <LiftActions
+        station={station}
+        onSwap={() => setOverlay('swap')}
+        onSkip={() => void edit((held) => setSkipped(held, lift.id, true))}
+        onAddRow={() => void edit((held) => addRow(held, lift.id))}
+        onDropRow={() => void edit((held) => dropRow(held, lift.id))}
+      />
+      {exercise.load === 'barbell' && logger.current && (
+        <BarbellHelp
+          preferences={preferences}
+          place={lift.place}
+          weightKg={logger.current.set.weightKg}
+          warmingUp={!station.rows.some(isDone)}
+        />
+      )}
+      <LiftNotes
+        exercise={exercise}
+        note={memory?.note ?? ''}
+        onSave={(text) => saveNote.mutateAsync({ id: exercise.id, text })}
+      />
+
+      {overlay === 'swap' && (
+        <SwapSheet
+          training={training}
+          open={open}
+          station={station}
+          onSwap={(choice) => void flow.swap(choice).then(close)}
+          onClose={close}
+        />
+      )}
+      {overlay === 'list' && (
+        <StationSheet
+          training={training}
+          stations={stations}
+          order={lift.order}
+          onPick={goTo}
+          onStop={() => setOverlay('stop')}
+          onClose={close}
+        >
+          {canChangePlace(training, open) && (
+            <PlaceSwitch location="both" place={session.place} onChange={(place) => void flow.move(place)} />
+          )}
+        </StationSheet>
+      )}
+      {overlay === 'stop' && <StopDialog setsDone={setsDone} onStop={stop} onClose={close} />}
+      {leftOpen && !overlay && !saveError && (
+        <LeftOpenDialog
+          startedAt={session.startedAt}
+          setsDone={setsDone}
+          onContinue={() => void edit((held, { now }) => marked(held, { resumedAt: now }))}
+          onFinish={finish}
+          onStop={stop}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function SessionScreen(): ReactElement | null {
+  const open = useShownSession();
+  if (open === undefined) return null;
+  if (open === null) return <BackToHome />;
+  return open.bookmark.finishedAt === null ? <Logging open={open} /> : <Redirect href="/rate" />;
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { StatTiles } from '@/components/ui/StatTiles';
+import { sessionName } from '@/core/model/session';
+import type { OpenSession } from '@/core/session/open';
+import { doneSetsOf, setsLeft, stationsOf } from '@/core/session/stations';
+import { timeText } from '@/utils/dateText';
+
+import { HeroCard } from './HeroCard';
+
+interface ResumeCardProps {
+  readonly open: OpenSession;
+  readonly onResume: () => void;
+}
+
+export function ResumeCard({ open, onResume }: ResumeCardProps): ReactElement {
+  const { session, bookmark } = open;
+  const done = doneSetsOf(open).length;
+  return (
+    <HeroCard
+      label={bookmark.finishedAt === null ? 'In progress' : 'Ready to rate'}
+      name={sessionName(session.templateIndex)}
+      focus={session.focus}
+    >
+      <StatTiles
+        inset
+        tiles={[
+          { value: String(done), label: done === 1 ? 'set done' : 'sets done' },
+          { value: String(setsLeft(stationsOf(open))), label: 'to go' },
+          { value: timeText(session.startedAt), label: 'started' },
+        ]}
+      />
+      <Button kind="white" icon="play" label="Resume" onPress={onResume} />
+    </HeroCard>
+  );
+}

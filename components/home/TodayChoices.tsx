@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Segments } from '@/components/ui/Segments';
+import { TogglePill } from '@/components/ui/TogglePill';
+import { SESSION_MINUTES } from '@/core/model/vocabulary';
+
+/** Choices for this session alone. */
+export interface Today {
+  readonly minutes?: number;
+  readonly lighter?: boolean;
+}
+
+const SHORT_MINUTES = [15, ...SESSION_MINUTES];
+const MOST_OFFERED = 3;
+
+interface TodayChoicesProps {
+  readonly today: Today;
+  /** The session's length when it is not shortened. */
+  readonly usualMinutes: number;
+  readonly onChange: (today: Today) => void;
+}
+
+export function TodayChoices({ today, usualMinutes, onChange }: TodayChoicesProps): ReactElement {
+  const shorter = SHORT_MINUTES.filter((minutes) => minutes < usualMinutes);
+  // The shortest three, and the longest: a day that has run over is either tight or very tight.
+  const offered = shorter.filter((_, index) => index < MOST_OFFERED || index === shorter.length - 1);
+  const short = today.minutes !== undefined;
+  return (
+    <>
+      <ButtonRow>
+        {(short || offered.length > 0) && (
+          <TogglePill
+            icon="clock"
+            label="Short on time"
+            checked={short}
+            onPress={() => onChange({ ...today, minutes: short ? undefined : offered.at(-1) })}
+          />
+        )}
+        <TogglePill
+          icon="moon"
+          label="Lighter today"
+          checked={today.lighter === true}
+          onPress={() => onChange({ ...today, lighter: !today.lighter })}
+        />
+      </ButtonRow>
+      {short && (
+        <Segments
+          name="Minutes today"
+          options={offered.map((value) => ({ value, label: `${value} min` }))}
+          value={today.minutes}
+          onChange={(minutes) => onChange({ ...today, minutes })}
+        />
+      )}
+      {today.lighter && (
+        <AppText as="caption" tone="muted">
+          About 10% off, for this session only.
+        </AppText>
+      )}
+    </>
+  );
+}

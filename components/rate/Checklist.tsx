@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { OfferButtons } from '@/components/changes/OfferButtons';
+import { AppText } from '@/components/ui/AppText';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { Section } from '@/components/ui/Section';
+import { describeChange } from '@/core/adapt/describe';
+import { finishSession } from '@/core/adapt/finish';
+import type { TickRow } from '@/core/adapt/suggest';
+import type { Verdict } from '@/core/model/change';
+import type { PerformedSession } from '@/core/model/session';
+import type { TrainingState } from '@/core/model/state';
+import { performedText } from '@/utils/liftText';
+
+interface ChecklistProps {
+  readonly training: TrainingState;
+  readonly performed: PerformedSession;
+  readonly rows: readonly TickRow[];
+  readonly verdict: Verdict;
+  readonly onChange: (verdict: Verdict) => void;
+}
+
+/** Each row previews its change with the very rules that Done applies. */
+export function Checklist({ training, performed, rows, verdict, onChange }: ChecklistProps): ReactElement {
+  const { catalogue, preferences } = training;
+  const { changes } = finishSession(training, performed, verdict);
+
+  function toggle(id: string): void {
+    const { [id]: _dropped, ...routes } = verdict.routes;
+    const ticked = verdict.ticked.includes(id)
+      ? verdict.ticked.filter((other) => other !== id)
+      : [...verdict.ticked, id];
+    onChange({ ...verdict, ticked, routes });
+  }
+
+  return (
+    <Section title={verdict.rating === 'easy' ? 'Make these harder' : 'Make these easier'}>
+      {rows.map(({ id, reason }) => {
+        const lift = performed.exercises.find((exercise) => exercise.id === id)!;
+        const { name, load } = catalogue.get(lift.exerciseId);
+        const change = changes.find(({ sessionExerciseId }) => sessionExerciseId === id);
+        const text = change && describeChange(change, catalogue, preferences.units);
+        const ticked = verdict.ticked.includes(id);
+        return (
+          <ChoiceCard
+            key={id}
+            role="checkbox"
+            label={name}
+            helper={performedText(lift, load, preferences.units, reason)}
+            checked={ticked}
+            onPress={() => toggle(id)}
+          >
+            <AppText as={text ? 'row' : 'caption'} tone={text ? 'plain' : 'muted'}>
+              {text?.headline ?? 'Stays as it is'}
+            </AppText>
+            {text && !ticked && (
+              <AppText as="caption" tone="muted">
+                {text.reason}
+              </AppText>
+            )}
+            {change && (
+              <OfferButtons
+                training={training}
+                change={change}
+                onTake={(route) => onChange({ ...verdict, routes: { ...verdict.routes, [id]: route } })}
+              />
+            )}
+          </ChoiceCard>
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { colors, radius, space } from '@/constants/theme';
+import { ceilingProgress } from '@/core/adapt/ceiling';
+import type { PerformedExercise } from '@/core/model/session';
+
+interface CeilingMeterProps {
+  readonly performed: PerformedExercise;
+}
+
+/** How near the lift is to the top of its rep range. */
+export function CeilingMeter({ performed }: CeilingMeterProps): ReactElement {
+  const { atTop, needed, reached } = ceilingProgress(performed);
+  if (reached) {
+    return (
+      <Notice
+        tone="notice"
+        icon="trending-up"
+        title="Top of the range"
+        text={`Every set reached ${performed.repMax} reps. This lift steps up next time.`}
+      />
+    );
+  }
+  return (
+    <View style={styles.meter}>
+      <View style={styles.pips}>
+        {Array.from({ length: needed }, (_, index) => (
+          <View key={index} style={[styles.pip, index < atTop && styles.earned]} />
+        ))}
+      </View>
+      <AppText as="caption" tone="muted">
+        {`${atTop} of ${needed} at ${performed.repMax} reps. Reach them all to step up.`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs },
+  pips: { flexDirection: 'row', gap: 3 },
+  pip: { width: 10, height: 10, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.outline },
+  earned: { borderColor: colors.notice, backgroundColor: colors.notice },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { Section } from '@/components/ui/Section';
+import type { Preferences } from '@/core/model/profile';
+import type { DoneSet } from '@/core/model/session';
+import type { Place } from '@/core/model/vocabulary';
+import type { Entry, Table } from '@/core/session/entries';
+import { ladderFor } from '@/core/weights/ladder';
+
+import { EntrySteppers } from './EntrySteppers';
+import { SetTable, type RowEvents } from './SetTable';
+
+interface LiftTablesProps extends RowEvents {
+  readonly table: Table;
+  readonly earlier: readonly Table[];
+  readonly current: Entry | undefined;
+  readonly preferences: Preferences;
+  readonly place: Place;
+  readonly lastTime: readonly DoneSet[] | undefined;
+}
+
+/** The exercise's rows and their steppers, then any sets done before a swap. */
+export function LiftTables({
+  table,
+  earlier,
+  current,
+  preferences,
+  place,
+  lastTime,
+  onFocus,
+  onType,
+  onToggle,
+}: LiftTablesProps): ReactElement {
+  const { units } = preferences;
+  const shared = { units, current, onFocus, onType, onToggle };
+  return (
+    <>
+      <SetTable {...shared} table={table} lastTime={lastTime} />
+      {current && (
+        <EntrySteppers
+          entry={current}
+          ladder={ladderFor(preferences, place, table.exercise.load)}
+          units={units}
+          onType={(typing) => onType(current, typing)}
+        />
+      )}
+      {earlier.map((before) => (
+        <Section key={before.id} title={`Done as ${before.exercise.name}`}>
+          <SetTable {...shared} table={before} named />
+        </Section>
+      ))}
+    </>
+  );
+}

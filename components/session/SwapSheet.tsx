@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+
+import { AlternativeList } from '@/components/plan/AlternativeList';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { Sheet } from '@/components/ui/Sheet';
+import type { TrainingState } from '@/core/model/state';
+import { swapOptions, type SwapChoice } from '@/core/session/handOver';
+import type { OpenSession } from '@/core/session/open';
+import type { Station } from '@/core/session/stations';
+import { prescriptionText } from '@/utils/liftText';
+
+interface SwapSheetProps {
+  readonly training: TrainingState;
+  readonly open: OpenSession;
+  readonly station: Station;
+  readonly onSwap: (choice: SwapChoice) => void;
+  readonly onClose: () => void;
+}
+
+export function SwapSheet({ training, open, station, onSwap, onClose }: SwapSheetProps): ReactElement {
+  const { catalogue, preferences } = training;
+  const [options] = useState(() => swapOptions(training, open, station));
+  const [keepInPlan, setKeepInPlan] = useState(false);
+  const listed = new Map(
+    options
+      .filter(({ keepable }) => keepable || !keepInPlan)
+      .map(({ prescription }) => [prescription.exerciseId, prescription]),
+  );
+  return (
+    <Sheet title={`Swap ${catalogue.get(station.exercise.exerciseId).name}`} onClose={onClose}>
+      {options.some(({ keepable }) => keepable) && (
+        <ChoiceCard
+          role="checkbox"
+          label="Keep in plan"
+          helper="Otherwise the swap is for this session only."
+          checked={keepInPlan}
+          onPress={() => setKeepInPlan(!keepInPlan)}
+        />
+      )}
+      <AlternativeList
+        alternatives={[...listed.keys()].map(catalogue.get)}
+        helperFor={({ id, load }) => prescriptionText(listed.get(id)!, load, preferences.units)}
+        onPick={({ id }) => onSwap({ sessionExerciseId: station.exercise.id, exerciseId: id, keepInPlan })}
+      />
+    </Sheet>
+  );
+}

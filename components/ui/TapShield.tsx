@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { create } from 'zustand';
+
+const DOUBLE_TAP_MS = 350;
+const SIZE = 56;
+
+const useSpot = create<{ left: number; top: number } | null>(() => null);
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** Covers the spot just tapped for a moment, so that a double tap cannot hit whatever appears there next. */
+export function shieldSpot(press: GestureResponderEvent | undefined): void {
+  // A press from a keyboard or a screen reader has no spot.
+  if (!press?.nativeEvent?.pageY) return;
+  useSpot.setState(
+    { left: press.nativeEvent.pageX - SIZE / 2, top: press.nativeEvent.pageY - SIZE / 2 },
+    true,
+  );
+  clearTimeout(timer);
+  timer = setTimeout(() => useSpot.setState(null, true), DOUBLE_TAP_MS);
+}
+
+export function TapShield(): ReactElement | null {
+  const spot = useSpot();
+  return (
+    spot && (
+      <View
+        aria-hidden
+        collapsable={false}
+        onStartShouldSetResponder={() => true}
+        style={[styles.shield, spot]}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  shield: { position: 'absolute', width: SIZE, height: SIZE },
+});

@@ -1,0 +1,45 @@
+import type { Verdict } from '@/core/model/change';
+import type { Place } from '@/core/model/vocabulary';
+import type { SwapChoice } from '@/core/session/handOver';
+import { completeSession, reopenSession, stopSession } from '@/services/session/ending';
+import {
+  loadOpenSession,
+  moveSession,
+  startSession,
+  swapInSession,
+  type StartOptions,
+} from '@/services/session/open';
+import type { Store } from '@/services/store';
+
+import { useSessionActions } from './session';
+
+/** Each resolves to whether it was saved. */
+export interface SessionFlow {
+  start(options: StartOptions): Promise<boolean>;
+  reopen(sessionId: string): Promise<boolean>;
+  swap(choice: SwapChoice): Promise<boolean>;
+  move(place: Place): Promise<boolean>;
+  complete(sessionId: string, verdict: Verdict): Promise<boolean>;
+  stop(sessionId: string): Promise<boolean>;
+}
+
+export function useSessionFlow(): SessionFlow {
+  const { commit } = useSessionActions();
+
+  function ending(end: (store: Store) => Promise<void>): Promise<boolean> {
+    return commit(async (store) => {
+      await end(store);
+      // Another phone may have left a session open too.
+      return (await loadOpenSession(store)).open;
+    });
+  }
+
+  return {
+    start: (options) => commit((store) => startSession(store, options)),
+    reopen: (sessionId) => commit((store) => reopenSession(store, sessionId)),
+    swap: (choice) => commit((store) => swapInSession(store, choice)),
+    move: (place) => commit((store) => moveSession(store, place)),
+    complete: (sessionId, verdict) => ending((store) => completeSession(store, sessionId, verdict)),
+    stop: (sessionId) => ending((store) => stopSession(store, sessionId)),
+  };
+}

@@ -1,0 +1,45 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import type { Place } from '@/core/model/vocabulary';
+import { takeOffer, type OfferChoice } from '@/services/session/ending';
+import { loadLiftMemory, saveNote, type LiftMemory } from '@/services/session/liftMemory';
+import {
+  loadHomeNews,
+  loadRecap,
+  rememberPlace,
+  type HomeNews,
+  type Recap,
+} from '@/services/session/overview';
+import { changePreferences } from '@/services/training/preferences';
+
+import { useLocalMutation, useLocalQuery } from './localQueries';
+
+export function useHomeNews(): UseQueryResult<HomeNews> {
+  return useLocalQuery(['home-news'], ['history', 'place'], loadHomeNews);
+}
+
+export function useRememberPlace(): UseMutationResult<void, Error, Place> {
+  return useLocalMutation(rememberPlace);
+}
+
+export function useLiftMemory(exerciseId: string, place: Place): UseQueryResult<LiftMemory> {
+  return useLocalQuery(['lift-memory', exerciseId, place], ['history', 'note'], (store) =>
+    loadLiftMemory(store, exerciseId, place),
+  );
+}
+
+export function useSaveNote(): UseMutationResult<void, Error, { id: string; text: string }> {
+  return useLocalMutation(saveNote);
+}
+
+export function useRecap(sessionId: string): UseQueryResult<Recap | null> {
+  return useLocalQuery(['recap', sessionId], ['history', 'session'], (store) => loadRecap(store, sessionId));
+}
+
+export function useTakeOffer(): UseMutationResult<void, Error, OfferChoice> {
+  return useLocalMutation(takeOffer);
+}
+
+export function useMarkRackOffered(): UseMutationResult<void, Error, void> {
+  return useLocalMutation((store) => changePreferences(store, { rackOffered: true }));
+}
