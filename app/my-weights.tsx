@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { EditScreen } from '@/components/plan/EditScreen';
 import { RackEditor } from '@/components/weights/RackEditor';
+import { UnreadNote } from '@/components/weights/UnreadNote';
 import { useRackForm } from '@/components/weights/useRackForm';
 import { useSaveRacks } from '@/stores/plan';
 import { useTraining } from '@/stores/training';
@@ -19,7 +20,13 @@ export default function MyWeights(): ReactElement {
   }
 
   return (
-    <EditScreen title="My weights" isChanged={form.isChanged} saving={saving} onSave={save}>
+    <EditScreen
+      title="My weights"
+      isChanged={form.isChanged}
+      saving={saving}
+      onSave={save}
+      problem={<UnreadNote part={form.unread} />}
+    >
       <RackEditor form={form} inputs={profile} />
     </EditScreen>
   );

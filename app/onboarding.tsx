@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Track } from '@/components/ui/Track';
 import { RackEditor } from '@/components/weights/RackEditor';
+import { UnreadNote } from '@/components/weights/UnreadNote';
 import { useRackForm } from '@/components/weights/useRackForm';
 import { DEFAULT_PREFERENCES, planInputsSchema } from '@/core/model/profile';
 import { STARTING_EQUIPMENT } from '@/core/plan/equipment';
@@ -79,6 +80,7 @@ export default function Onboarding(): ReactElement {
       {inputs && listing && (
         <Sheet title="My weights" onClose={() => setListing(false)}>
           <RackEditor form={weights} inputs={inputs} />
+          <UnreadNote part={weights.unread} />
           <Button label="Done" onPress={() => setListing(!weights.submit(inputs))} />
         </Sheet>
       )}

@@ -14,10 +14,11 @@ const FIRST_SHOWN = 8;
 interface AlternativeListProps {
   /** The closest first. */
   readonly alternatives: readonly Exercise[];
+  readonly helperFor: (exercise: Exercise) => string;
   readonly onPick: (exercise: Exercise) => void;
 }
 
-export function AlternativeList({ alternatives, onPick }: AlternativeListProps): ReactElement {
+export function AlternativeList({ alternatives, helperFor, onPick }: AlternativeListProps): ReactElement {
   const [shown, setShown] = useState(FIRST_SHOWN);
   if (alternatives.length === 0) {
     return (
@@ -31,7 +32,7 @@ export function AlternativeList({ alternatives, onPick }: AlternativeListProps):
           <Row
             key={exercise.id}
             label={exercise.name}
-            helper={exercise.cues[0]}
+            helper={helperFor(exercise)}
             onPress={() => onPick(exercise)}
           >
             <Wrap>

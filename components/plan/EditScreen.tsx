@@ -15,11 +15,20 @@ interface EditScreenProps {
   readonly isChanged: boolean;
   readonly saving: { readonly isPending: boolean; readonly isSuccess: boolean; readonly error: Error | null };
   readonly onSave: () => void;
+  /** Why Save did nothing, shown beside it. */
+  readonly problem?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** A form with Save at its foot. It closes once saved, and asks before any way back drops a change. */
-export function EditScreen({ title, isChanged, saving, onSave, children }: EditScreenProps): ReactElement {
+export function EditScreen({
+  title,
+  isChanged,
+  saving,
+  onSave,
+  problem,
+  children,
+}: EditScreenProps): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   const stay = (): void => setLeaving(undefined);
@@ -31,6 +40,7 @@ export function EditScreen({ title, isChanged, saving, onSave, children }: EditS
 
   const footer = (
     <>
+      {problem}
       <SaveFailure error={saving.error} />
       <Button
         label="Save"

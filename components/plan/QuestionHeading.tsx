@@ -26,5 +26,5 @@ export function QuestionHeading({ question }: QuestionHeadingProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: space.sm, marginBottom: space.xs },
+  heading: { gap: space.sm, marginTop: space.md, marginBottom: space.sm },
 });

@@ -4,11 +4,14 @@ import { AppText } from '@/components/ui/AppText';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Sheet } from '@/components/ui/Sheet';
+import { prescribe } from '@/core/adapt/prescribe';
+import type { Exercise } from '@/core/model/exercise';
 import type { PlanSlot } from '@/core/model/plan';
 import { sessionName } from '@/core/model/session';
 import type { TrainingState } from '@/core/model/state';
 import { alternativesFor } from '@/core/plan/alternatives';
 import { templatesReached, type Replacement } from '@/core/plan/replace';
+import { prescriptionText } from '@/utils/liftText';
 
 import { AlternativeList } from './AlternativeList';
 
@@ -41,6 +44,11 @@ export function ReplaceSheet({
     slots.map((other) => other.exerciseId),
   );
 
+  function targetText({ id, load }: Exercise): string {
+    const lift = prescribe(state, { ...slot, exerciseId: id, standsInFor: prescribe(state, slot) });
+    return prescriptionText(lift, load, state.preferences.units);
+  }
+
   return (
     <Sheet title={`Replace ${state.catalogue.get(shownId).name}`} onClose={onClose}>
       <SaveFailure error={error} />
@@ -58,6 +66,7 @@ export function ReplaceSheet({
       )}
       <AlternativeList
         alternatives={alternativesFor(state, { exerciseId: shownId, place, exclude })}
+        helperFor={targetText}
         onPick={({ id }) => onReplace({ ...scope, toId: id })}
       />
     </Sheet>

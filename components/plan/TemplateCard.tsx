@@ -7,11 +7,11 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Wrap } from '@/components/ui/Wrap';
 import { space } from '@/constants/theme';
-import { loadText, rangeText } from '@/core/adapt/phrases';
 import type { TrainingState } from '@/core/model/state';
 import type { Place } from '@/core/model/vocabulary';
 import { slotsOf } from '@/core/plan/templates';
 import { planSession } from '@/core/plan/today';
+import { prescriptionText } from '@/utils/liftText';
 
 import type { Replacing } from './ReplaceSheet';
 
@@ -44,7 +44,7 @@ export function TemplateCard({ state, place, templateIndex, onReplace }: Templat
             <Row
               key={lift.exerciseId}
               label={exercise.name}
-              helper={`${lift.sets} × ${rangeText(lift)} · ${loadText(lift.targetWeightKg, exercise.load, state.preferences.units)}`}
+              helper={prescriptionText(lift, exercise.load, state.preferences.units)}
               onPress={slot && (() => onReplace({ slot, shownId: lift.exerciseId }))}
             />
           );

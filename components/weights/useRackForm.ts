@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { PlanInputs, Preferences } from '@/core/model/profile';
 import { PLACES, placesOf, type Place } from '@/core/model/vocabulary';
-import { addTyped, partsFor, type RackDraft } from '@/core/plan/rackDraft';
+import { addTyped, partsFor, type RackDraft, type RackPart } from '@/core/plan/rackDraft';
 
 export type Kits = Pick<PlanInputs, 'location' | 'equipment'>;
 
@@ -10,6 +10,8 @@ export interface RackForm {
   /** The place on show to someone who trains at both. */
   readonly place: Place;
   readonly isChanged: boolean;
+  /** The part whose text stopped the last submit, until the next edit. */
+  readonly unread: RackPart | undefined;
   readonly showPlace: (place: Place) => void;
   readonly draftAt: (place: Place) => RackDraft;
   readonly change: (place: Place, draft: RackDraft) => void;
@@ -21,9 +23,15 @@ export function useRackForm(saved: Pick<Preferences, 'units' | 'racks'>, firstPl
   const [drafts, setDrafts] = useState<Partial<Record<Place, RackDraft>>>({});
   const [place = firstPlace, showPlace] = useState<Place>();
 
+  const [unread, setUnread] = useState<RackPart>();
+
   const draftAt = (at: Place): RackDraft =>
     drafts[at] ?? { rack: saved.racks[at] ?? { units: saved.units }, typed: {} };
-  const change = (at: Place, draft: RackDraft): void => setDrafts((all) => ({ ...all, [at]: draft }));
+
+  function change(at: Place, draft: RackDraft): void {
+    setDrafts((all) => ({ ...all, [at]: draft }));
+    setUnread(undefined);
+  }
 
   function submit({ location, equipment }: Kits): Preferences['racks'] | undefined {
     const racks = { ...saved.racks };
@@ -31,7 +39,9 @@ export function useRackForm(saved: Pick<Preferences, 'units' | 'racks'>, firstPl
       const parts = partsFor(equipment[at]);
       const draft = parts.reduce(addTyped, draftAt(at));
       change(at, draft);
-      if (parts.some((part) => draft.typed[part]?.error)) {
+      const faulty = parts.find((part) => draft.typed[part]?.error);
+      if (faulty) {
+        setUnread(faulty);
         showPlace(at);
         return undefined;
       }
@@ -42,5 +52,5 @@ export function useRackForm(saved: Pick<Preferences, 'units' | 'racks'>, firstPl
     return racks;
   }
 
-  return { place, isChanged: PLACES.some((at) => drafts[at]), showPlace, draftAt, change, submit };
+  return { place, isChanged: PLACES.some((at) => drafts[at]), unread, showPlace, draftAt, change, submit };
 }

@@ -26,7 +26,8 @@ export function alternativesFor(
     other.isCompound !== current.isCompound,
     other.family !== current.family,
     needsWeight(other.load) !== needsWeight(current.load),
-    Math.abs(other.difficulty - current.difficulty),
+    other.id !== current.easierId && other.id !== current.harderId,
+    Math.abs(other.difficulty - current.difficulty) > 1,
     other.load !== current.load,
   ]);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 import { openCatalogue } from '@/core/catalogue/open';
