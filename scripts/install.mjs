@@ -18,7 +18,7 @@ function isCurrent() {
 /** @type {(command: string) => void} */
 function install(command) {
   console.log('Installing the dependencies. The first time takes a few minutes.');
-  execSync(`npm ${command} --include=dev --loglevel=warn`, { stdio: 'inherit' });
+  execSync(`npm ${command} --global=false --include=dev --loglevel=warn`, { stdio: 'inherit' });
 }
 
 if (!existsSync(INSTALLED)) install('ci');

@@ -26,6 +26,7 @@ export async function launchServer(settings: Record<string, string> = {}) {
   // Only PATH is inherited, so a developer's DATABASE_URL or SMTP_URL never reaches a test.
   const env = {
     PATH: process.env.PATH,
+    NODE_ENV: 'production' as const,
     HOST: '127.0.0.1',
     PORT: `${port}`,
     DATA_DIR: dataDir,
