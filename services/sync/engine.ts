@@ -48,7 +48,7 @@ export function startSync(store: Store, api: Api, onSignedOut: () => void): Sync
       await store.write(async (tx) => (await releaseHeld(tx)) && tx.announce('queue'));
     }
     if (!thorough && (await store.read((sql) => readQueued(sql, 1))).length === 0) return;
-    await exchange(store, api, (progress) => status.setState({ progress }));
+    await exchange(store, api, (progress) => status.setState({ progress, problem: undefined }));
     if (thorough) await updateCatalogue(store, api);
     const recovered = status.getState().failures > 0;
     status.setState({ failures: 0, problem: undefined });
@@ -83,7 +83,7 @@ export function startSync(store: Store, api: Api, onSignedOut: () => void): Sync
 
   function syncNow(): void {
     asked = true;
-    status.setState({ failures: 0 });
+    status.setState({ failures: 0, problem: undefined });
     schedule(0);
   }
 

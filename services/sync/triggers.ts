@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { ROUTES } from '@/core/sync/protocol';
 
@@ -15,6 +15,9 @@ NetInfo.configure({
   reachabilityShortTimeout: 15_000,
   useNativeReachability: false,
 });
+
+// In Chrome, netinfo listens for changes in the connection's speed and not for this event.
+if (Platform.OS === 'web') addEventListener('online', () => void NetInfo.refresh());
 
 /** Syncs on launch, on coming to the foreground and on reconnecting. Gives the function that ends it. */
 export function wakeOnDeviceEvents(sync: SyncEngine): () => void {
