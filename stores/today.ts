@@ -14,7 +14,12 @@ export function watchClock(listener: () => void): () => void {
   };
 }
 
+/** A fact about the present time, checked each minute and when the app wakes. */
+export function useClockFact<T extends boolean | number | string>(fact: (now: number) => T): T {
+  return useSyncExternalStore(watchClock, () => fact(Date.now()));
+}
+
 /** The start of the local day. It follows midnight and a change of time zone. */
 export function useToday(): number {
-  return useSyncExternalStore(watchClock, () => startOfDay(Date.now()).getTime());
+  return useClockFact((now) => startOfDay(now).getTime());
 }

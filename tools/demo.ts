@@ -6,8 +6,8 @@ import { join } from 'node:path';
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 import { ROOT } from '@/scripts/expo';
 import { buildServer } from '@/server/buildServer';
-import { openSqlite } from '@/server/db/open';
 import { terminalSender } from '@/server/mail';
+import { openSqlite } from '@/server/storage/open';
 import { counted } from '@/utils/format';
 
 import { seedDemo } from './demo/seed';

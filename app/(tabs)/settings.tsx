@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AccountSection } from '@/components/account/AccountSection';
+import { AlertHint } from '@/components/rest/AlertHint';
 import { PlanSection } from '@/components/settings/PlanSection';
 import { PremiumSection } from '@/components/settings/PremiumSection';
 import { RestRow } from '@/components/settings/RestRow';
@@ -12,6 +13,7 @@ import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TopBar } from '@/components/ui/TopBar';
+import { useAlertPermission } from '@/stores/alertPermission';
 import { usePremium, useStoreCall } from '@/stores/premium';
 import { useChangePreferences } from '@/stores/settings';
 import { useTraining } from '@/stores/training';
@@ -20,6 +22,7 @@ export default function SettingsTab(): ReactElement {
   const { profile, preferences } = useTraining();
   const change = useChangePreferences();
   const premium = usePremium();
+  const alertPermission = useAlertPermission();
   const restore = useStoreCall();
 
   return (
@@ -52,6 +55,7 @@ export default function SettingsTab(): ReactElement {
           />
         )}
       </Loaded>
+      <AlertHint permission={alertPermission} />
       <AccountSection />
     </Screen>
   );

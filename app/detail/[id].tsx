@@ -5,6 +5,7 @@ import { DeleteDialog } from '@/components/history/DeleteDialog';
 import { LiftBreakdown } from '@/components/history/LiftBreakdown';
 import { SessionFacts } from '@/components/history/SessionFacts';
 import { LockCard } from '@/components/premium/LockCard';
+import { ReopenButton } from '@/components/summary/ReopenButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
@@ -15,6 +16,7 @@ import { sessionName } from '@/core/model/session';
 import { loggedLifts } from '@/core/stats/lifts';
 import { useDeleteSession, useEndedSession } from '@/stores/history';
 import { usePremium } from '@/stores/premium';
+import { useReopen } from '@/stores/reopen';
 import { useTraining } from '@/stores/training';
 import { goBack } from '@/utils/goBack';
 
@@ -24,6 +26,7 @@ export default function SessionDetail(): ReactElement {
   const { units } = preferences;
   const ended = useEndedSession(id);
   const premium = usePremium().data;
+  const reopen = useReopen(id);
   const deletion = useDeleteSession();
   const [asking, setAsking] = useState(false);
   const title = ended.data ? sessionName(ended.data.session.templateIndex) : 'Session';
@@ -49,6 +52,7 @@ export default function SessionDetail(): ReactElement {
               {premium && !premium.unlocked && (
                 <LockCard feature="sets" status={premium} onOpen={() => router.navigate('/paywall')} />
               )}
+              <ReopenButton {...reopen} />
               <Button
                 small
                 kind="danger"

@@ -32,7 +32,7 @@ export const SessionRow = memo(function SessionRow({
   const volume = volumeText(session.volumeKg, units);
   const outcome = outcomeOf(session.rating);
   return (
-    <Tap aria-label={`${name}, ${day}, ${volume}, ${outcome.label}`} onPress={() => onOpen(session.id)}>
+    <Tap once aria-label={`${name}, ${day}, ${volume}, ${outcome.label}`} onPress={() => onOpen(session.id)}>
       <Card style={[styles.card, !cramped && styles.across]}>
         <View style={[styles.words, !cramped && styles.lead]}>
           <AppText as="button">{name}</AppText>

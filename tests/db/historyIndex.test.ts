@@ -1,0 +1,123 @@
+import fc from 'fast-check';
+
+import { volumeKg } from '@/core/model/session';
+import { MILESTONES_KG } from '@/core/stats/milestones';
+import { MAX_POINTS, periodsBetween } from '@/core/stats/series';
+import { readLiftSeries, readVolumeSeries } from '@/db/historyCharts';
+import { readMilestones } from '@/db/historyMilestones';
+import { readAllTimeTotals } from '@/db/historyTotals';
+
+import { logOf, saveLogs } from '../support/history';
+import { nodeStore } from '../support/nodeStore';
+
+const sum = (numbers) => numbers.reduce((total, each) => total + each, 0);
+const aSet = fc.tuple(fc.integer({ min: 0, max: 200 }), fc.integer({ min: 0, max: 20 }));
+const aSession = fc.record({
+  startedAt: fc.integer({ min: 0, max: 5 }),
+  sets: fc.array(aSet, { maxLength: 3 }),
+  fate: fc.constantFrom('kept', 'kept', 'deleted', 'reopened', 'stopped'),
+});
+
+function versionsOf({ session, exercises, sets }, fate) {
+  const version = (entity, updatedAt) => (payload) => ({
+    entity,
+    entityId: payload.id,
+    op: 'upsert',
+    payload,
+    updatedAt,
+    writeId: 'w',
+  });
+  const later = version('session', 2);
+  const edits = {
+    kept: [],
+    deleted: [{ ...later(session), op: 'delete', payload: null }],
+    reopened: [later({ ...session, status: 'in_progress' })],
+    stopped: [later({ ...session, status: 'abandoned' })],
+  };
+  return [
+    version('session', 1)(session),
+    ...exercises.map(version('sessionExercise', 1)),
+    ...sets.map(version('setLog', 1)),
+    ...edits[fate],
+  ];
+}
+
+test('totals and milestones follow from the sets, in whatever order records arrive', async () => {
+  const arrival = fc.array(aSession, { maxLength: 8 }).chain((sessions) => {
+    const logs = sessions.map(({ startedAt, sets }, index) =>
+      logOf(startedAt, { squat: sets }, { id: `s${index}` }),
+    );
+    const versions = logs.flatMap((log, index) => versionsOf(log, sessions[index].fate));
+    const listed = logs.filter(
+      (log, index) => log.sets.length > 0 && ['kept', 'stopped'].includes(sessions[index].fate),
+    );
+    return fc.tuple(
+      fc.constant(listed),
+      fc.shuffledSubarray(versions, { minLength: versions.length }),
+      fc.integer({ min: 1, max: 9 }),
+    );
+  });
+  await fc.assert(
+    fc.asyncProperty(arrival, async ([listed, versions, pageSize]) => {
+      const store = await nodeStore();
+      for (let from = 0; from < versions.length; from += pageSize) {
+        await store.write((tx) => tx.receive(versions.slice(from, from + pageSize)));
+      }
+      const inOrder = [...listed].sort((a, b) => a.session.startedAt - b.session.startedAt);
+      const volumes = inOrder.map((log) => volumeKg(log.sets));
+      expect(await store.read(readAllTimeTotals)).toEqual({
+        sessions: listed.length,
+        sets: sum(listed.map((log) => log.sets.length)),
+        volumeKg: sum(volumes),
+      });
+      expect((await store.read(readMilestones)).map((each) => each.sessionId)).toEqual(
+        MILESTONES_KG.map(
+          (kg) => inOrder.find((_, index) => sum(volumes.slice(0, index + 1)) >= kg)?.session.id ?? null,
+        ),
+      );
+      await store.close();
+    }),
+    { seed: 7, numRuns: 60 },
+  );
+});
+
+test('a crowded chart gives each period its mean volume and its best lift', async () => {
+  const days = fc.sample(fc.tuple(fc.integer({ min: 1, max: 9000 }), fc.integer({ min: 1, max: 200 })), {
+    seed: 7,
+    numRuns: 300,
+  });
+  const store = await nodeStore();
+  await saveLogs(
+    store,
+    days.map(([at, kg]) => logOf(at, { squat: [[kg, 10]] })),
+  );
+  const inRange = days.filter(([at]) => at >= 2000).sort((a, b) => a[0] - b[0]);
+  const periods = periodsBetween(inRange[0][0], inRange.at(-1)[0])
+    .map(([from, to]) => inRange.filter(([at]) => at >= from && at < to))
+    .filter((period) => period.length > 0);
+  expect(inRange.length).toBeGreaterThan(MAX_POINTS);
+
+  expect(await store.read((sql) => readVolumeSeries(sql, 2000))).toEqual(
+    periods.map((period) => ({
+      at: period.at(-1)[0],
+      sessions: period.length,
+      value: expect.closeTo(sum(period.map(([, kg]) => kg * 10)) / period.length),
+    })),
+  );
+  expect(await store.read((sql) => readLiftSeries(sql, 'squat', 'weightKg', 2000))).toEqual(
+    periods.map((period) => {
+      const [at, value] = period.reduce((best, day) => (day[1] > best[1] ? day : best));
+      return { at, value, sessions: period.length };
+    }),
+  );
+});
+
+test('a set logged in an open session does not touch History', async () => {
+  const store = await nodeStore();
+  const commits = [];
+  store.onCommit(({ topics }) => commits.push(topics.has('history')));
+  const log = logOf(0, { squat: [[60, 8]] }, { status: 'in_progress' });
+  await saveLogs(store, [log]);
+  await store.write((tx) => tx.save('session', [{ ...log.session, status: 'completed' }]));
+  expect(commits).toEqual([false, true]);
+});

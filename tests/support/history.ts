@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import { volumeKg } from '@/core/model/session';
+import { sessionExerciseFor } from '@/core/session/lifecycle';
+
+const DOSE = {
+  place: 'home',
+  sets: 3,
+  repMin: 8,
+  repMax: 12,
+  targetReps: 8,
+  targetWeightKg: 0,
+  restSec: 90,
+  isGuess: false,
+};
+
+/** An ended session of 45 minutes. `lifts` maps each exercise id to its done sets, as [kg, reps]. */
+export function logOf(start, lifts, overrides = {}) {
+  const startedAt = new Date(start).getTime();
+  const sessionId = overrides.id ?? randomUUID();
+  const exercises = Object.keys(lifts).map((exerciseId, order) =>
+    sessionExerciseFor(
+      { ...DOSE, exerciseId },
+      { id: `${sessionId}.${order}`, sessionId, order, turn: 0, swappedFromId: null },
+    ),
+  );
+  const sets = exercises.flatMap(({ id, exerciseId }) =>
+    lifts[exerciseId].map(([weightKg, reps], index) => ({
+      id: `${id}.${index}`,
+      sessionId,
+      sessionExerciseId: id,
+      setNumber: index + 1,
+      weightKg,
+      reps,
+      done: true,
+      loggedAt: startedAt,
+    })),
+  );
+  const session = {
+    id: sessionId,
+    planId: 'plan-1',
+    templateIndex: 0,
+    focus: 'Full body',
+    place: 'home',
+    lighter: false,
+    startedAt,
+    endedAt: startedAt + 45 * 60_000,
+    status: 'completed',
+    rating: 'right',
+    totalVolumeKg: volumeKg(sets),
+    changes: [],
+    ...overrides,
+  };
+  return { session, exercises, sets };
+}
+
+export function saveLogs(store, logs) {
+  return store.write(async (tx) => {
+    await tx.save(
+      'sessionExercise',
+      logs.flatMap((log) => log.exercises),
+    );
+    await tx.save(
+      'setLog',
+      logs.flatMap((log) => log.sets),
+    );
+    await tx.save(
+      'session',
+      logs.map((log) => log.session),
+    );
+  });
+}

@@ -1,0 +1,44 @@
+import { DAY_MS } from '@/core/premium/status';
+import { createApi } from '@/services/api/client';
+import { loadHistoryPage } from '@/services/history/sessions';
+import { exchange } from '@/services/sync/exchange';
+import { loadTrainingState } from '@/services/training/state';
+import { sessionStarts } from '@/tools/demo/calendar';
+import { seedDemo } from '@/tools/demo/seed';
+
+import { nodeStore } from '../support/nodeStore';
+import { startStandIn } from '../support/standIn';
+
+const NOW = Date.UTC(2027, 0, 6);
+
+test.each([
+  [2, 365],
+  [120, 365],
+  [10_000, 13_000],
+])('%d sessions span %d days, in the past and hours apart', (count, days) => {
+  const starts = sessionStarts(count, NOW);
+  expect((starts.at(-1) - starts[0]) / DAY_MS).toBeCloseTo(days);
+  expect(starts[0] > 0 && starts.at(-1) < NOW).toBe(true);
+  expect(Math.min(...starts.slice(1).map((start, index) => start - starts[index]))).toBeGreaterThan(
+    DAY_MS / 4,
+  );
+});
+
+test('a phone that signs in to the demo finds its sessions and the plan that they led to', async () => {
+  const server = await startStandIn();
+  try {
+    const credentials = await seedDemo(server.url, 25);
+    const { token } = await createApi({ baseURL: server.url }).login(credentials);
+    const store = await nodeStore();
+    await exchange(store, createApi({ baseURL: server.url }, token), () => undefined);
+
+    const { sessions } = await loadHistoryPage(store, null);
+    const { plan, progress } = await loadTrainingState(store);
+    expect(sessions).toHaveLength(25);
+    expect(sessions.filter(({ rating }) => rating === null)).toHaveLength(1);
+    expect(plan.nextTemplateIndex).toBe(24 % plan.templateCount);
+    expect(new Set(Object.values(progress).map(({ place }) => place))).toEqual(new Set(['gym', 'home']));
+  } finally {
+    await server.close();
+  }
+}, 30_000);
