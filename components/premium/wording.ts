@@ -11,7 +11,7 @@ export const FEATURES = {
   sets: {
     icon: 'list',
     title: 'Every set of a session',
-    text: 'The weight and reps of each set you logged.',
+    text: 'Each set’s weight and reps.',
   },
   trends: { icon: 'bar-chart-2', title: 'Weekly trends', text: 'This week beside your previous 4 weeks.' },
 } as const satisfies Record<string, { icon: IconName; title: string; text: string }>;
@@ -19,9 +19,9 @@ export const FEATURES = {
 export function statusWords(status: PremiumStatus): { title: string; text: string } {
   if (!status.unlocked) {
     return status.phase === 'new'
-      ? { title: 'Free plan', text: 'Your plan, logging and history are always free.' }
+      ? { title: 'Free plan', text: 'Your plan, logging and full history.' }
       : { title: 'Premium has ended', text: 'Everything you logged is still here.' };
   }
   const title = { trial: 'Premium trial', paid: 'Premium', grace: 'Premium is ending' }[status.phase];
-  return { title, text: `Unlocked until ${dateText(status.until)}, with or without signal.` };
+  return { title, text: `Until ${dateText(status.until)}, offline too.` };
 }

@@ -40,7 +40,8 @@ export function LineChart({ quantity, points }: LineChartProps): ReactElement {
   const point = touched && points.includes(touched) ? touched : points.at(-1)!;
   const plotted = points.map((each) => ({ ...each, value: quantity.plot(each.value) }));
   const grid = gridValues(plotted.map(({ value }) => value));
-  const ends = [...new Set([points[0]!, points.at(-1)!].map(({ at }) => dateText(at)))];
+  const from = dateText(points[0]!.at);
+  const to = dateText(points.at(-1)!.at);
 
   return (
     <View style={styles.chart}>
@@ -70,22 +71,24 @@ export function LineChart({ quantity, points }: LineChartProps): ReactElement {
             onPick={(index) => setTouched(points[index])}
           />
         </View>
-        <Wrap style={ends.length > 1 ? styles.ends : styles.oneDay}>
-          {ends.map((date) => (
-            <AppText key={date} as="tag" tone="muted">
-              {date}
+        {from !== to && (
+          <Wrap style={styles.ends}>
+            <AppText as="tag" tone="muted">
+              {from}
             </AppText>
-          ))}
-        </Wrap>
+            <AppText as="tag" tone="muted">
+              {to}
+            </AppText>
+          </Wrap>
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: space.sm },
+  chart: { gap: space.sm, marginTop: space.sm },
   frame: { flexDirection: 'row', gap: space.sm, marginBottom: space.xs },
   scale: { flexDirection: 'column-reverse', justifyContent: 'space-between', alignItems: 'flex-end' },
   ends: { justifyContent: 'space-between', rowGap: 0 },
-  oneDay: { justifyContent: 'center' },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Units } from '@/core/model/vocabulary';
@@ -25,6 +26,14 @@ function changeText(percent: number): string {
 
 /** A quieter week gets the same colour as a busier one. */
 export function WeekTrends({ week, weeksBefore, units }: WeekTrendsProps): ReactElement {
+  if (weeksBefore.sessions === 0) {
+    return (
+      <Notice
+        icon="bar-chart-2"
+        text={`Weekly trends show when there is a session in the previous ${TREND_WEEKS} weeks to compare with.`}
+      />
+    );
+  }
   return (
     <RowGroup>
       {FIGURES.map(({ figure, label }) => {

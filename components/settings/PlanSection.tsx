@@ -15,11 +15,11 @@ interface PlanSectionProps {
 }
 
 function inputsText(inputs: PlanInputs): string {
-  const answers = QUICK_QUESTIONS.map(
+  const [goal, experience, days, minutes] = QUICK_QUESTIONS.map(
     ({ field, options }) => options.find(({ value }) => value === inputs[field])?.label,
   );
   const places = placesOf(inputs.location).map((place) => PLACE_LABELS[place]);
-  return [...answers, places.join(' + ')].join(' · ');
+  return `${goal} · ${experience}\n${days} · ${minutes} · ${places.join(' + ')}`;
 }
 
 export function PlanSection({ inputs, onEditPlan, onEditWeights }: PlanSectionProps): ReactElement {
@@ -27,12 +27,7 @@ export function PlanSection({ inputs, onEditPlan, onEditWeights }: PlanSectionPr
     <Section title="Plan">
       <RowGroup>
         <Row icon="sliders" label="Edit plan" helper={inputsText(inputs)} onPress={onEditPlan} />
-        <Row
-          icon="disc"
-          label="My weights"
-          helper="The dumbbells and plates you can load"
-          onPress={onEditWeights}
-        />
+        <Row icon="disc" label="My weights" helper="Your dumbbells and plates" onPress={onEditWeights} />
       </RowGroup>
     </Section>
   );

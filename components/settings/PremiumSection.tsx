@@ -41,7 +41,7 @@ export function PremiumSection({
         <Row
           icon="refresh-cw"
           label="Restore purchases"
-          helper={restore.isPending ? 'Asking the store…' : 'On a new phone, or after a wrong clock'}
+          helper={restore.isPending ? 'Asking the store…' : 'After a new phone or a wrong date'}
           onPress={() => !restore.isPending && onRestore()}
         />
       </RowGroup>
