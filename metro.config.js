@@ -14,4 +14,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
+// On the web a module is evaluated when it is first used, which shortens the launch. Phones keep Expo's default.
+config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 module.exports = config;

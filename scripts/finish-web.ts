@@ -5,20 +5,19 @@ import { filesUnder, fingerprint } from './files';
 
 const COMPRESSIBLE = /\.(html|js|css|json|wasm|ttf)$/;
 
-function addServiceWorker(folder: string): void {
-  const page = path.join(folder, 'index.html');
-  writeFileSync(
-    page,
-    readFileSync(page, 'utf8').replace('</body>', '<script src="/offline.js" defer></script></body>'),
-  );
+/** The first screen waits for the fonts, so they load beside the script and not after it. */
+function extendPage(page: string, urls: readonly string[]): void {
+  const fonts = urls.filter((url) => url.endsWith('.ttf'));
+  const tags = [
+    ...fonts.map((url) => `<link rel="preload" as="font" href="${url}" crossorigin>`),
+    '<script src="/offline.js" defer></script>',
+  ];
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${tags.join('\n')}</head>`));
+}
 
-  const files = filesUnder(folder);
-  const urls = files.map((file) =>
-    file === page ? '/' : `/${path.relative(folder, file).replaceAll(path.sep, '/')}`,
-  );
-  const header = `const BUILD = '${fingerprint(folder, files)}';\nconst FILES = ${JSON.stringify(urls)};\n`;
+function serviceWorker(build: string, urls: readonly string[]): string {
   const body = readFileSync(path.join(__dirname, 'service-worker.js'), 'utf8');
-  writeFileSync(path.join(folder, 'service-worker.js'), header + body);
+  return `const BUILD = '${build}';\nconst FILES = ${JSON.stringify(urls)};\n${body}`;
 }
 
 function precompress(file: string): void {
@@ -30,7 +29,13 @@ function precompress(file: string): void {
 /** Turns Expo's export into what the server hands out: able to open offline, and compressed ahead of time. */
 export function finishWeb(folder: string): void {
   rmSync(path.join(folder, 'metadata.json'));
-  addServiceWorker(folder);
+  const page = path.join(folder, 'index.html');
+  const files = filesUnder(folder);
+  const urls = files.map((file) =>
+    file === page ? '/' : `/${path.relative(folder, file).replaceAll(path.sep, '/')}`,
+  );
+  extendPage(page, urls);
+  writeFileSync(path.join(folder, 'service-worker.js'), serviceWorker(fingerprint(folder, files), urls));
   filesUnder(folder)
     .filter((file) => COMPRESSIBLE.test(file))
     .forEach(precompress);

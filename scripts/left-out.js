@@ -11,16 +11,18 @@ const UNUSED_EXPORTS = [
   ['react-native-gesture-handler/src/index.ts', /^\.\/components\/(?!GestureHandlerRootView$)/],
   ['react-native-svg/src/elements.ts', /^\.\/elements\/filters\//],
   ['react-native-svg/src/ReactNativeSVG.ts', /^\.\/xml$/],
+  ['react-native-svg/lib/module/ReactNativeSVG.web.js', /^\.\/xml$/],
   ['expo-router/build/exports.js', /^\.\/layouts\/experimental-stack$/],
 ];
 
-/** Called only behind the library's own `__DEV__` or web check. */
+/** Called only in development, or only on another platform than the one that bundles this file. */
 const NEVER_RUN_IN_RELEASE = [
   [
     'react-native-reanimated/src/createAnimatedComponent/AnimatedComponent.tsx',
     /^\.\.\/layoutReanimation\/web/,
   ],
   ['react-native-reanimated/src/platform-specific/workletsVersion.ts', /validate-worklets-version$/],
+  ['react-native-svg/lib/module/lib/extract/extractTransform.js', /^\.\/transform(ToRn)?$/],
   ['expo-sqlite/build/SQLiteDevToolsClient.js', /^expo\/devtools$/],
 ];
 

@@ -10,7 +10,7 @@ import { expect, test } from './support/test';
 const expectWelcome = (page: Page) => expect(page.getByRole('textbox', { name: /e-?mail/i })).toBeVisible();
 
 async function visit(page: Page, origin = '') {
-  await page.goto(`${origin}/welcome`);
+  await page.goto(`${origin}/`);
   await expectWelcome(page);
   await buildIsKept(page);
 }
