@@ -1,8 +1,8 @@
 // Metro bundles all that a library's entry file re-exports. These lists cut the large parts that the app never
 // touches. Each entry is [importing file, what it imports]; any other importer still gets the real module.
 
-/** Re-exported only. They are cut in development too, so that using one fails at once: then delete it here. */
-const UNUSED_EXPORTS = [
+/** Cut in development too, so that using one fails at once: then delete it here. */
+const UNUSED_FEATURES = [
   ['react-native-reanimated/src/layoutReanimation/index.ts', /^\.\/default(Animations|Transitions)$/],
   [
     'react-native-reanimated/src/index.ts',
@@ -12,6 +12,13 @@ const UNUSED_EXPORTS = [
   ['react-native-svg/src/elements.ts', /^\.\/elements\/filters\//],
   ['react-native-svg/src/ReactNativeSVG.ts', /^\.\/xml$/],
   ['react-native-svg/lib/module/ReactNativeSVG.web.js', /^\.\/xml$/],
+  ['react-native-svg/lib/module/web/WebShape.js', /SvgTouchableMixin$/],
+  [
+    'react-native-web/dist/index.js',
+    /\/(CheckBox|LayoutAnimation|PanResponder|Picker|ProgressBar|Switch|Touchable)$/,
+  ],
+  ['axios/lib/adapters/adapters.js', /^\.\/fetch\.js$/],
+  ['expo-crypto/build/Crypto.js', /^\.\/aes$/],
   ['expo-router/build/exports.js', /^\.\/layouts\/experimental-stack$/],
 ];
 
@@ -28,6 +35,6 @@ const NEVER_RUN_IN_RELEASE = [
 
 /** @type {(importer: string, name: string, dev: boolean) => boolean} */
 exports.isLeftOut = (importer, name, dev) =>
-  [...UNUSED_EXPORTS, ...(dev ? [] : NEVER_RUN_IN_RELEASE)].some(
+  [...UNUSED_FEATURES, ...(dev ? [] : NEVER_RUN_IN_RELEASE)].some(
     ([file, names]) => names.test(name) && importer.replaceAll('\\', '/').endsWith(`/node_modules/${file}`),
   );
