@@ -47,7 +47,7 @@ export async function launchServer(settings: Record<string, string> = {}) {
 
   async function start() {
     child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], { cwd: ROOT, env });
-    for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+    for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (output += chunk));
     while (!(await healthy())) {
       if (!running()) throw new Error(`The server did not start:\n${output}`);
       await sleep(50);
