@@ -28,7 +28,7 @@ import { useLogger } from '@/stores/logger';
 import { useShownSession, useSessionActions, useSessionState } from '@/stores/session';
 import { useSessionFlow } from '@/stores/sessionFlow';
 import { useHomeNews, useLiftMemory, useSaveNote } from '@/stores/sessionQueries';
-import { useClockFact } from '@/stores/clockFact';
+import { useClockFact } from '@/stores/today';
 import { useTraining } from '@/stores/training';
 import { goBack } from '@/utils/goBack';
 import { useKeyboardShown } from '@/utils/keyboard';
