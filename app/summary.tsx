@@ -51,12 +51,12 @@ function RecapView({ log, milestonesKg, revocable }: Recap): ReactElement {
       />
       <StatTiles
         tiles={[
-          { icon: 'bar-chart-2', value: volumeNumber(volumeKg(sets), units), label: `${units} volume` },
-          { icon: 'layers', value: String(sets.length), label: sets.length === 1 ? 'set done' : 'sets done' },
+          { icon: 'bar-chart-2', value: volumeNumber(volumeKg(sets), units), label: `Volume (${units})` },
+          { icon: 'layers', value: String(sets.length), label: 'Sets done' },
           {
             icon: 'clock',
             value: durationText((session.endedAt ?? session.startedAt) - session.startedAt),
-            label: 'time',
+            label: 'Time',
           },
         ]}
       />

@@ -1,17 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { notifications } from '@/services/device/notifications';
 import type { AlertPermission } from '@/types/notifications';
 
 import { watchClock } from './today';
 
-/** Follows a change made in the system's settings while the app was away. */
+/** Read each time the screen comes into view, and after a visit to the system's settings. */
 export function useAlertPermission(): AlertPermission | undefined {
   const [permission, setPermission] = useState<AlertPermission>();
-  useEffect(() => {
-    const check = (): void => void notifications.permission().then(setPermission);
-    check();
-    return watchClock(check);
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      const check = (): void => void notifications.permission().then(setPermission);
+      check();
+      return watchClock(check);
+    }, []),
+  );
   return permission;
 }

@@ -1,7 +1,7 @@
 import type { ChangeText } from '@/core/adapt/describe';
 import { loadText, rangeText } from '@/core/adapt/phrases';
 import { workingWeightKg } from '@/core/adapt/sets';
-import type { Change } from '@/core/model/change';
+import type { Change, LiftTarget } from '@/core/model/change';
 import type { DoneSet, PerformedExercise, Prescription } from '@/core/model/session';
 import { needsWeight, type Load, type Units } from '@/core/model/vocabulary';
 import { sameWeight, weightNumber } from '@/core/weights/units';
@@ -41,4 +41,9 @@ export function performedText(lift: PerformedExercise, load: Load, units: Units,
 /** "Back squat: 60 → 62.5 kg". A variation's headline already names the lift. */
 export function changeLine(change: Change, { name, headline }: ChangeText): string {
   return change.route === 'variation' ? headline : `${name}: ${headline}`;
+}
+
+/** "8 reps · 12 kg each". */
+export function targetText(target: LiftTarget, load: Load, units: Units): string {
+  return `${target.targetReps} reps · ${weightOrKind(target.weightKg, load, units)}`;
 }

@@ -62,9 +62,9 @@ function NextSession({
         <StatTiles
           inset
           tiles={[
-            { value: String(planned.exercises.length), label: 'exercises' },
-            { value: String(sets), label: 'sets' },
-            { value: String(planned.estimatedMinutes), label: 'minutes' },
+            { value: String(planned.exercises.length), label: 'Exercises' },
+            { value: String(sets), label: 'Sets' },
+            { value: String(planned.estimatedMinutes), label: 'Minutes' },
           ]}
         />
         <TodayChoices today={today} usualMinutes={usual.estimatedMinutes} onChange={setToday} />

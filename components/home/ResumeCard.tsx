@@ -26,9 +26,9 @@ export function ResumeCard({ open, onResume }: ResumeCardProps): ReactElement {
       <StatTiles
         inset
         tiles={[
-          { value: String(done), label: done === 1 ? 'set done' : 'sets done' },
-          { value: String(setsLeft(stationsOf(open))), label: 'to go' },
-          { value: timeText(session.startedAt), label: 'started' },
+          { value: String(done), label: 'Sets done' },
+          { value: String(setsLeft(stationsOf(open))), label: 'To go' },
+          { value: timeText(session.startedAt), label: 'Started' },
         ]}
       />
       <Button kind="white" icon="play" label="Resume" onPress={onResume} />

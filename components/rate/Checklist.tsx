@@ -10,7 +10,7 @@ import type { TickRow } from '@/core/adapt/suggest';
 import type { Verdict } from '@/core/model/change';
 import type { PerformedSession } from '@/core/model/session';
 import type { TrainingState } from '@/core/model/state';
-import { performedText } from '@/utils/liftText';
+import { performedText, targetText } from '@/utils/liftText';
 
 interface ChecklistProps {
   readonly training: TrainingState;
@@ -53,6 +53,11 @@ export function Checklist({ training, performed, rows, verdict, onChange }: Chec
             <AppText as={text ? 'row' : 'caption'} tone={text ? 'plain' : 'muted'}>
               {text?.headline ?? 'Stays as it is'}
             </AppText>
+            {change?.route === 'variation' && (
+              <AppText as="caption" tone="muted">
+                {`Starts at ${targetText(change.to, catalogue.get(change.to.exerciseId).load, preferences.units)}`}
+              </AppText>
+            )}
             {text && !ticked && (
               <AppText as="caption" tone="muted">
                 {text.reason}

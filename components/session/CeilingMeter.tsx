@@ -32,7 +32,7 @@ export function CeilingMeter({ performed }: CeilingMeterProps): ReactElement {
         ))}
       </View>
       <AppText as="caption" tone="muted">
-        {`${atTop} of ${needed} at ${performed.repMax} reps. Reach them all to step up.`}
+        {`${performed.repMax} reps on every set steps it up: ${atTop} of ${needed}`}
       </AppText>
     </View>
   );

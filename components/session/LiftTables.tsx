@@ -31,8 +31,7 @@ export function LiftTables({
   onType,
   onToggle,
 }: LiftTablesProps): ReactElement {
-  const { units } = preferences;
-  const shared = { units, current, onFocus, onType, onToggle };
+  const shared = { units: preferences.units, current, onFocus, onType, onToggle };
   return (
     <>
       <SetTable {...shared} table={table} lastTime={lastTime} />
@@ -40,7 +39,6 @@ export function LiftTables({
         <EntrySteppers
           entry={current}
           ladder={ladderFor(preferences, place, table.exercise.load)}
-          units={units}
           onType={(typing) => onType(current, typing)}
         />
       )}

@@ -27,7 +27,7 @@ export function SwapSheet({ training, open, station, onSwap, onClose }: SwapShee
       .map(({ prescription }) => [prescription.exerciseId, prescription]),
   );
   return (
-    <Sheet title={`Swap ${catalogue.get(station.exercise.exerciseId).name}`} onClose={onClose}>
+    <Sheet title={`Instead of ${catalogue.get(station.exercise.exerciseId).name}`} onClose={onClose}>
       {options.some(({ keepable }) => keepable) && (
         <ChoiceCard
           role="checkbox"
