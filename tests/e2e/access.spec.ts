@@ -1,0 +1,160 @@
+import { seedDemo } from '@/tools/demo/seed';
+
+import { fillCredentials, signUp } from './support/account';
+import { audit } from './support/audit';
+import { openTab, sessionRows, trialOffer } from './support/history';
+import {
+  button,
+  heading,
+  newUser,
+  repsField,
+  shown,
+  start,
+  tick,
+  tickBox,
+  weightField,
+} from './support/journey';
+import { expect, test } from './support/test';
+
+const SIZES = [
+  { width: 390, height: 844, text: '100%' },
+  { width: 320, height: 640, text: '200%' },
+];
+const row = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) });
+const radio = (page, label) => page.getByRole('radio', { name: new RegExp(`^${label}`) });
+
+/** Opens a sheet or a dialog, checks it and closes it. */
+async function overlay(page, name, opener) {
+  await opener.click();
+  await audit(page, name, page.getByRole('dialog'));
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function screenBehind(page, name, opener, title) {
+  await opener.click();
+  await audit(page, name, heading(page, title));
+  await button(page, 'Back').click();
+}
+
+for (const { width, height, text } of SIZES) {
+  test.describe(`at ${width} wide with ${text} text, axe finds nothing and nothing is cut off`, () => {
+    test.use({ viewport: { width, height }, contextOptions: { reducedMotion: 'reduce' } });
+    test.slow();
+    test.beforeEach(({ context }) =>
+      context.addInitScript((size) => {
+        const sheet = new CSSStyleSheet();
+        sheet.replaceSync(`html { font-size: ${size} }`);
+        document.adoptedStyleSheets = [sheet];
+      }, text),
+    );
+
+    test('signing in, setting up and the empty tabs', async ({ page }) => {
+      await page.goto('/link#token=unknown');
+      await button(page, 'Sign in here').click();
+      await audit(page, 'link', page.getByRole('alert'));
+      await button(page, 'Back to sign-in').click();
+      await audit(page, 'welcome', button(page, 'Create account'));
+      await button(page, 'Create account').click();
+      await audit(page, 'welcome-errors', page.getByRole('alert'));
+      await signUp(page);
+      for (const [step, answer] of ['Build muscle', 'Experienced', '4 days', '60 min'].entries()) {
+        await audit(page, `onboarding-${step + 1}`, radio(page, answer));
+        await radio(page, answer).click();
+      }
+      await radio(page, 'Both').click();
+      await audit(page, 'onboarding-5', button(page, 'Finish'));
+      await button(page, 'Finish').click();
+      await page.getByRole('checkbox', { name: 'Short on time' }).click();
+      await page.getByRole('checkbox', { name: 'Lighter today' }).click();
+      await page.context().setOffline(true);
+      await audit(page, 'home-choices', shown(page, 'Offline'));
+      await button(page, 'Whole rotation').click();
+      await audit(page, 'rotation', page.getByRole('group', { name: 'Session A' }));
+      await overlay(
+        page,
+        'replace',
+        page.getByRole('group', { name: 'Session A' }).getByRole('button').first(),
+      );
+      await button(page, 'Back').click();
+      await openTab(page, 'History');
+      await audit(page, 'history-empty', shown(page, 'No sessions yet'));
+      await openTab(page, 'Progress');
+      await audit(page, 'progress-empty', heading(page, 'Milestones'));
+    });
+
+    test('a session, its rating and its summary', async ({ page }) => {
+      await newUser(page, { location: 'Both' });
+      await audit(page, 'home-first', button(page, 'Start'));
+      await start(page);
+      await overlay(page, 'discard', button(page, 'Finish'));
+      await weightField(page, 1).fill('600');
+      await audit(page, 'session-error', page.getByRole('alert'));
+      await tick(page, 1, { weight: 102.5, reps: 12 });
+      await repsField(page, 2).fill('12');
+      await audit(page, 'session', page.getByRole('timer'));
+      for (const part of [weightField(page, 2), repsField(page, 2), tickBox(page, 2)]) {
+        await part.scrollIntoViewIfNeeded();
+        await expect(part).toBeInViewport({ ratio: 0.98 });
+      }
+      await overlay(page, 'swap', button(page, 'Swap'));
+      await overlay(page, 'exercises', button(page, 'All exercises'));
+      await overlay(page, 'note', row(page, 'Add a note'));
+      for (const set of [2, 3]) await tick(page, set, { reps: 12 });
+      await audit(page, 'session-ceiling', shown(page, 'Top of the range'));
+      await button(page, 'Back').click();
+      await audit(page, 'home-resume', button(page, 'Resume'));
+
+      await page.clock.setFixedTime(Date.now() + 30 * 86_400_000);
+      await page.reload();
+      await audit(page, 'left-open', heading(page, 'This session is still open'));
+      await button(page, 'Finish and rate').last().click();
+      await audit(page, 'rate', button(page, 'Too hard'));
+      await button(page, 'Too hard').click();
+      await audit(page, 'rate-hard', heading(page, 'Make these easier'));
+      await button(page, 'Too easy').click();
+      await button(page, 'Done').click();
+      await audit(page, 'summary', heading(page, 'Highlights'));
+      await button(page, 'Done').click();
+      await audit(page, 'home-back', shown(page, 'Welcome back'));
+    });
+
+    test('a year of history, Premium and Settings', async ({ page, server }) => {
+      const { email, password } = await seedDemo(server.url, 150);
+      await page.goto('/');
+      await button(page, 'I already have an account').click();
+      await fillCredentials(page, email, password);
+      await button(page, 'Sign in').click();
+      await audit(page, 'home', button(page, 'Start'));
+      await openTab(page, 'History');
+      await audit(page, 'history', sessionRows(page));
+      await sessionRows(page).first().click();
+      await audit(page, 'detail-free', button(page, 'Delete session'));
+      await overlay(page, 'delete-session', button(page, 'Delete session'));
+      await button(page, 'Back').click();
+      await openTab(page, 'Progress');
+      await audit(page, 'progress', trialOffer(page));
+      await trialOffer(page).click();
+      await audit(page, 'paywall', button(page, 'Start free trial'));
+      await button(page, 'Start free trial').click();
+      await overlay(page, 'choose-exercise', page.getByRole('button', { name: /Choose an exercise/ }));
+      await audit(page, 'progress-premium', heading(page, 'By exercise'));
+      await openTab(page, 'History');
+      await sessionRows(page).first().click();
+      await audit(page, 'detail-premium', button(page, 'Delete session'));
+      await button(page, 'Back').click();
+
+      await openTab(page, 'Settings');
+      await audit(page, 'settings', heading(page, 'Settings'));
+      await overlay(page, 'default-rest', row(page, 'Default rest'));
+      await overlay(page, 'sign-out', row(page, 'Sign out'));
+      await overlay(page, 'delete-account', row(page, 'Delete account'));
+      await screenBehind(page, 'edit-plan', row(page, 'Edit plan'), 'Edit plan');
+      await screenBehind(page, 'my-weights', row(page, 'My weights'), 'My weights');
+      await screenBehind(page, 'set-password', row(page, 'Set a password'), 'Set a password');
+      const otherTab = await page.context().newPage();
+      await otherTab.goto('/');
+      await audit(otherTab, 'other-tab', otherTab.getByRole('dialog'));
+    });
+  });
+}

@@ -1,0 +1,156 @@
+import { stationsOf } from '@/core/session/stations';
+import { readRecentSessions } from '@/db/recentSessions';
+import { readSessionLog } from '@/db/sessionLogs';
+import { openStore } from '@/db/store';
+import { finishSetup } from '@/services/plan/setup';
+import { completeSession, reopenSession, stopSession, takeOffer } from '@/services/session/ending';
+import { loadLiftMemory, saveNote } from '@/services/session/liftMemory';
+import { loadOpenSession, saveSet, startSession } from '@/services/session/open';
+import { loadHomeNews, loadRecap } from '@/services/session/overview';
+import { loadTrainingState } from '@/services/training/state';
+
+import { nodeConnection } from '../../support/nodeStore';
+import { inputsFor } from '../../support/plans';
+import { address, newId } from '../../support/sessions';
+
+const JUST_RIGHT = { rating: 'right', ticked: [], routes: {} };
+let store, clock, failAfter;
+
+beforeEach(async () => {
+  clock = 0;
+  failAfter = Infinity;
+  const connection = nodeConnection();
+  const run = (...call) =>
+    failAfter-- > 0 ? connection.run(...call) : Promise.reject(new Error('disk full'));
+  store = await openStore({ ...connection, run }, { now: () => (clock += 1000), newId });
+  await finishSetup(store, { inputs: inputsFor(), units: 'kg', racks: {} });
+});
+
+const everything = () =>
+  store.read(async (sql) =>
+    Promise.all(
+      ['records', 'sync_queue', 'device_values', 'session_totals'].map((table) =>
+        sql.all(`SELECT * FROM ${table}`),
+      ),
+    ),
+  );
+const rules = async () => (({ plan, progress }) => ({ plan, progress }))(await loadTrainingState(store));
+
+async function logAll(reps = 12) {
+  const open = await startSession(store, { place: 'home' });
+  for (const { exercise, rows } of stationsOf(open)) {
+    for (const { number } of rows)
+      await saveSet(store, address(open, exercise.order, number), {
+        weightKg: exercise.targetWeightKg,
+        reps,
+      });
+  }
+  return {
+    id: open.session.id,
+    easy: { rating: 'easy', ticked: open.exercises.map(({ id }) => id), routes: {} },
+    open,
+  };
+}
+
+test('Start, a tick and Done each count once when sent twice at once', async () => {
+  const [one, two] = await Promise.all([1, 2].map(() => startSession(store, { place: 'home' })));
+  expect(two.session.id).toBe(one.session.id);
+  await Promise.all([1, 2].map(() => saveSet(store, address(one, 0, 1), { weightKg: 10, reps: 12 })));
+  expect((await loadOpenSession(store)).open.sets).toHaveLength(1);
+
+  const verdict = {
+    rating: 'easy',
+    ticked: [one.exercises[0].id],
+    routes: { [one.exercises[0].id]: 'weight' },
+  };
+  await Promise.all([1, 2].map(() => completeSession(store, one.session.id, verdict)));
+  const { plan, progress } = await rules();
+  expect([plan.nextTemplateIndex, progress['home:goblet_squat'].targetWeightKg]).toEqual([1, 11]);
+});
+
+test.each([
+  ['a tick', ({ open }) => saveSet(store, address(open, 0, 1), { weightKg: 5, reps: 5 })],
+  ['a finish', ({ id, easy }) => completeSession(store, id, easy)],
+])('%s that fails at any statement leaves nothing behind', async (_name, write) => {
+  const session = await logAll();
+  const before = await everything();
+  let failures = 0;
+  for (; ; failures++) {
+    failAfter = failures;
+    if (
+      await write(session).then(
+        () => true,
+        () => false,
+      )
+    )
+      break;
+    expect(await everything()).toEqual(before);
+  }
+  expect(failures).toBeGreaterThanOrEqual(3);
+});
+
+test('Stop keeps the sets in History and neither adapts nor advances the plan', async () => {
+  const before = await rules();
+  const { id } = await logAll();
+  await stopSession(store, id);
+  expect(await rules()).toEqual(before);
+  expect(
+    (await store.read((sql) => readRecentSessions(sql, 5))).map(({ session }) => session.status),
+  ).toEqual(['abandoned']);
+});
+
+test('a session with no done set leaves no trace in History', async () => {
+  await stopSession(store, (await startSession(store, { place: 'home' })).session.id);
+  expect([(await loadHomeNews(store)).lastStartedAt, (await loadOpenSession(store)).open]).toEqual([
+    null,
+    null,
+  ]);
+});
+
+test('reopening takes back the changes and the step, and keeps the sets and the end', async () => {
+  const before = await rules();
+  const { id, easy } = await logAll();
+  await completeSession(store, id, easy);
+  const finished = await rules();
+  const { endedAt } = (await loadRecap(store, id)).log.session;
+  expect(finished).not.toEqual(before);
+
+  expect((await reopenSession(store, id)).sets).toHaveLength(15);
+  expect(await rules()).toEqual(before);
+  await completeSession(store, id, easy);
+  expect(await rules()).toEqual(finished);
+  expect((await store.read((sql) => readSessionLog(sql, id))).session.endedAt).toBe(endedAt);
+});
+
+test('only the latest session can be reopened, and only until another starts', async () => {
+  const { id } = await logAll(9);
+  await completeSession(store, id, JUST_RIGHT);
+  expect((await loadRecap(store, id)).revocable).toBe(true);
+  const second = await logAll(9);
+  await expect(reopenSession(store, id)).rejects.toThrow(/latest/);
+  await stopSession(store, second.id);
+  expect((await loadRecap(store, id)).revocable).toBe(false);
+});
+
+test('an offer taken on the summary replaces the change and advances nothing further', async () => {
+  const { id, easy } = await logAll();
+  await completeSession(store, id, easy);
+  const change = (await loadHomeNews(store)).changes.find(({ route }) => route === 'variation');
+  await takeOffer(store, { sessionId: id, sessionExerciseId: change.sessionExerciseId, route: 'weight' });
+  const { plan, progress } = await rules();
+  expect(plan.nextTemplateIndex).toBe(1);
+  expect(plan.slots.some((slot) => slot.exerciseId === change.from.exerciseId)).toBe(true);
+  expect(progress[`home:${change.from.exerciseId}`].targetWeightKg).toBe(change.offers[0].to.weightKg);
+});
+
+test('last time and the note come back', async () => {
+  const { id } = await logAll(9);
+  await saveNote(store, { id: 'goblet_squat', text: ' heels on a plate ' });
+  await completeSession(store, id, JUST_RIGHT);
+  const { lastTime, note } = await loadLiftMemory(store, 'goblet_squat', 'gym');
+  expect([lastTime.place, lastTime.sets.map((set) => set.reps), note]).toEqual([
+    'home',
+    [9, 9, 9],
+    'heels on a plate',
+  ]);
+});

@@ -1,0 +1,19 @@
+import { planSession } from '@/core/plan/today';
+import { beginSession } from '@/core/session/lifecycle';
+import { tickSet } from '@/core/session/logging';
+import { stationsOf } from '@/core/session/stations';
+
+let count = 0;
+export const newId = () => `id-${++count}`;
+
+export function opened(state, options = {}) {
+  return beginSession(planSession(state, { place: 'home', ...options }), state.plan.id, { now: 0, newId });
+}
+
+export function address(open, order, number) {
+  return { sessionExerciseId: stationsOf(open)[order].exercise.id, number };
+}
+
+export function ticked(open, order, number, { weightKg = 10, reps = 10, now = 0 } = {}) {
+  return tickSet(open, address(open, order, number), { weightKg, reps }, { now, newId });
+}
