@@ -13,10 +13,7 @@ const UNUSED_FEATURES = [
   ['react-native-svg/src/ReactNativeSVG.ts', /^\.\/xml$/],
   ['react-native-svg/lib/module/ReactNativeSVG.web.js', /^\.\/xml$/],
   ['react-native-svg/lib/module/web/WebShape.js', /SvgTouchableMixin$/],
-  [
-    'react-native-web/dist/index.js',
-    /\/(CheckBox|LayoutAnimation|PanResponder|Picker|ProgressBar|Switch|Touchable)$/,
-  ],
+  ['react-native-web/dist/index.js', /\/(CheckBox|LayoutAnimation|PanResponder|Picker|Switch|Touchable)$/],
   ['axios/lib/adapters/adapters.js', /^\.\/fetch\.js$/],
   ['expo-crypto/build/Crypto.js', /^\.\/aes$/],
   ['expo-router/build/exports.js', /^\.\/layouts\/experimental-stack$/],
