@@ -1,7 +1,5 @@
 import type { PerformedExercise } from '../model/session';
 
-import { setsDue } from './sets';
-
 export interface CeilingProgress {
   /** Prescribed sets done at the top of the range or over it. Extra sets count neither way. */
   readonly atTop: number;
@@ -9,8 +7,9 @@ export interface CeilingProgress {
   readonly reached: boolean;
 }
 
+/** A lift that passed sets to a swap has not done them all, so it earns no ceiling. */
 export function ceilingProgress(exercise: PerformedExercise): CeilingProgress {
-  const needed = setsDue(exercise);
+  const needed = exercise.sets;
   const atTop = exercise.doneSets.slice(0, needed).filter((set) => set.reps >= exercise.repMax).length;
   return { atTop, needed, reached: needed > 0 && atTop === needed };
 }

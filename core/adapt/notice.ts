@@ -18,7 +18,7 @@ function weightNotice({ from, to }: Change, catalogue: Catalogue, units: Units):
 function variationNotice({ to }: Change, catalogue: Catalogue, units: Units): string {
   const { name, load } = catalogue.get(to.exerciseId);
   const weight = needsWeight(load) ? ` with ${loadText(to.weightKg, load, units)}` : '';
-  return `Ready to add weight: ${name} is your step up. Start at ${to.targetReps} reps${weight}.`;
+  return `Time to add weight or move up. You move up to ${name}, for ${to.targetReps} reps${weight}.`;
 }
 
 /** Why reps, or nothing, took the place of a heavier weight. */

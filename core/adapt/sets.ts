@@ -17,6 +17,13 @@ export function setsDue({ sets, handedOverSets }: PerformedExercise): number {
   return sets - handedOverSets;
 }
 
+/** The later entry wins back sets that the first handed over. */
+function resumed(first: PerformedExercise, later: PerformedExercise): PerformedExercise {
+  const due = setsDue(first) + setsDue(later);
+  const sets = Math.max(first.sets, due);
+  return { ...first, sets, handedOverSets: sets - due, doneSets: [...first.doneSets, ...later.doneSets] };
+}
+
 /**
  * One entry for each exercise at a place, under the id of its first. A lift that was swapped out and back in
  * is still one lift, and takes one change.
@@ -26,12 +33,7 @@ export function distinctLifts(exercises: readonly PerformedExercise[]): Performe
   for (const entry of exercises) {
     const key = progressId(entry.place, entry.exerciseId);
     const first = lifts.get(key);
-    lifts.set(
-      key,
-      first
-        ? { ...first, sets: first.sets + setsDue(entry), doneSets: [...first.doneSets, ...entry.doneSets] }
-        : entry,
-    );
+    lifts.set(key, first ? resumed(first, entry) : entry);
   }
   return [...lifts.values()];
 }

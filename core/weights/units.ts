@@ -21,7 +21,7 @@ export function fromKg(kg: number, units: Units): number {
 /** Quarters, as plates are marked, are shown whole (61.25). Anything else gets one decimal (132.3). */
 export function weightNumber(kg: number, units: Units): string {
   const value = fromKg(kg, units);
-  return String(Number.isInteger(value * 4) ? value : Math.round(value * 10) / 10);
+  return String(Number.isInteger(value * 4) ? value : Math.round((kg / KG_PER_UNIT[units]) * 10) / 10);
 }
 
 export function weightText(kg: number, units: Units): string {

@@ -12,6 +12,7 @@ test.each([
   [60, 'lb', '132.3 lb'],
   [toKg(135, 'lb'), 'lb', '135 lb'],
   [toKg(135, 'lb'), 'kg', '61.2 kg'],
+  [10, 'lb', '22 lb'],
   [0, 'kg', '0 kg'],
 ])('%d kg shown in %s reads %s', (kg, units, text) => {
   expect(weightText(kg, units)).toBe(text);
