@@ -4,21 +4,20 @@ import { planSession } from '@/core/plan/today';
 import { stateWith } from '@/tools/replay/profile';
 import { changeLine } from '@/utils/liftText';
 
-import { button, signUp } from './support/account';
-import { onboard } from './support/onboarding';
+import { button, leaveSummary, newUser } from './support/journey';
 import {
   chooseRating,
   expectHomeToFollowRules,
   expectSummary,
-  leaveSummary,
-  logSession,
+  confirmRating,
+  logAsPerformed,
   performNext,
-  shown,
-  tickBox,
+  exactly,
+  checklistRow,
 } from './support/ratedSession';
 import { expect, test } from './support/test';
 
-/** What `onboard` answers by default. */
+/** What `newUser` answers by default. */
 const USER = stateWith({
   goal: 'muscle',
   experience: 'some',
@@ -32,13 +31,12 @@ const nameOf = (id) => USER.catalogue.get(id).name;
 const plannedLifts = (page) => page.getByTestId('planned-lifts');
 
 test.beforeEach(async ({ page }) => {
-  await signUp(page);
-  await onboard(page);
+  await newUser(page);
 });
 
 async function train(page, rating, effort) {
   const performed = performNext(USER, 'home', effort);
-  await logSession(page, USER, performed);
+  await logAsPerformed(page, USER, performed);
   await chooseRating(page, USER, performed, rating);
 }
 
@@ -50,22 +48,20 @@ for (const { exerciseId } of SESSION_A) {
   }) => {
     await train(page, 'easy', (lift) => ({ reps: lift.exerciseId === exerciseId ? 12 : 10 }));
     await expect(page.getByRole('checkbox', { checked: true })).toHaveText(new RegExp(`^${name}`));
-    await button(page, 'Done').click();
-    await leaveSummary(page);
+    await confirmRating(page);
 
     await expect(page.getByText(`${name} → ${nameOf(harderId)}`).filter({ visible: true })).toBeVisible();
     await button(page, 'Whole rotation').click();
-    await expect(shown(page, nameOf(harderId)).first()).toBeVisible();
-    await expect(shown(page, name)).toHaveCount(0);
+    await expect(exactly(page, nameOf(harderId)).first()).toBeVisible();
+    await expect(exactly(page, name)).toHaveCount(0);
   });
 }
 
 test('check 4: one tap takes 5% more weight in place of the variation', async ({ page }) => {
   await train(page, 'easy', (_, index) => (index === 0 ? { reps: 12, weightKg: 40 } : { reps: 10 }));
   await button(page, 'Goblet squat: Use 42 kg each instead').click();
-  await expect(shown(page, '40 → 42 kg each')).toBeVisible();
-  await button(page, 'Done').click();
-  await leaveSummary(page);
+  await expect(exactly(page, '40 → 42 kg each')).toBeVisible();
+  await confirmRating(page);
   await expect(plannedLifts(page)).toContainText('Goblet squat3 × 8–12 · 42 kg each');
 });
 
@@ -73,22 +69,21 @@ test('check 5: after "too hard" only the exercise left ticked is eased', async (
   await train(page, 'hard', () => ({ reps: 6 }));
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(5);
   const others = SESSION_A.filter(({ exerciseId }) => exerciseId !== 'dumbbell_bench_press');
-  for (const { exerciseId } of others) await tickBox(page, nameOf(exerciseId)).click();
-  await button(page, 'Done').click();
-  await leaveSummary(page);
+  for (const { exerciseId } of others) await checklistRow(page, nameOf(exerciseId)).click();
+  await confirmRating(page);
 
   await expect(plannedLifts(page)).toContainText('Dumbbell bench press3 × 8–12 · 9 kg each');
-  await expect(shown(page, 'Eased')).toHaveCount(1);
+  await expect(exactly(page, 'Eased')).toHaveCount(1);
   await button(page, 'Whole rotation').click();
   for (const { exerciseId, targetWeightKg } of others) {
-    const row = shown(page, nameOf(exerciseId)).first().locator('..');
+    const row = exactly(page, nameOf(exerciseId)).first().locator('..');
     await expect(row).toContainText(`${targetWeightKg} kg each`);
   }
 });
 
 test('check 6: 12 reps on every set and "just right" adds weight and resets to 8 reps', async ({ page }) => {
   await train(page, 'right', (_, index) => ({ reps: index === 0 ? 12 : 10 }));
-  await expect(shown(page, 'Add weight: 12 → 13 kg each, and start again at 8 reps.')).toBeVisible();
+  await expect(exactly(page, 'Add weight: 12 → 13 kg each, and start again at 8 reps.')).toBeVisible();
   await leaveSummary(page);
 
   await button(page, 'Start').click();
@@ -107,7 +102,7 @@ test('through 12 sessions of mixed ratings, every screen agrees with the rules',
       reps: [repMax, repMin + 1, repMin - 2, repMax - 1][(day + index) % 4],
       weightKg: targetWeightKg + ((day + index) % 7 === 6 ? 2 : 0),
     }));
-    await logSession(page, state, performed);
+    await logAsPerformed(page, state, performed);
     const finished = finishSession(state, performed, await chooseRating(page, state, performed, rating));
     const told = finished.changes.map((change) => ({
       change,
@@ -117,18 +112,18 @@ test('through 12 sessions of mixed ratings, every screen agrees with the rules',
 
     if (rating !== 'right') {
       for (const { text } of told)
-        await expect(tickBox(page, text.name).locator('..')).toContainText(text.headline);
+        await expect(checklistRow(page, text.name).locator('..')).toContainText(text.headline);
       await button(page, 'Done').click();
     }
     await expectSummary(page);
     for (const { change, text } of told) {
-      await expect(shown(page, changeLine(change, text))).toBeVisible();
-      if (text.notice) await expect(shown(page, text.notice).first()).toBeVisible();
+      await expect(exactly(page, changeLine(change, text))).toBeVisible();
+      if (text.notice) await expect(exactly(page, text.notice).first()).toBeVisible();
     }
     await leaveSummary(page);
     for (const { change, text } of told) {
       await expect(page.getByText(changeLine(change, text)).filter({ visible: true })).toBeVisible();
-      await expect(shown(page, text.reason)).toBeVisible();
+      await expect(exactly(page, text.reason)).toBeVisible();
     }
   }
   await expectHomeToFollowRules(page, state, 'home');

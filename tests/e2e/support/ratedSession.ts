@@ -7,12 +7,11 @@ import { weightNumber } from '@/core/weights/units';
 import { begun } from '@/tools/replay/answer';
 import { prescriptionText } from '@/utils/liftText';
 
-import { button } from './account';
+import { button, heading, leaveSummary, repsField, start, tick, weightField } from './journey';
 
-/** Earlier screens stay mounted under the one on show. */
-export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+export const exactly = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
-export const tickBox = (page, name) => page.getByRole('checkbox').filter({ has: shown(page, name) });
+export const checklistRow = (page, name) => page.getByRole('checkbox').filter({ has: exactly(page, name) });
 
 /** The next session by the rules, with `effort(lift, index)` giving each lift's `reps` and perhaps a `weightKg`. */
 export function performNext(state, place, effort) {
@@ -25,22 +24,15 @@ export function performNext(state, place, effort) {
 }
 
 /** Logs a session from Home to the rating, checking each lift's name and what its first row asks for. */
-export async function logSession(page, { catalogue, preferences: { units } }, { exercises }) {
-  await button(page, 'Start').click();
+export async function logAsPerformed(page, { catalogue, preferences: { units } }, { exercises }) {
+  await start(page);
   for (const [index, lift] of exercises.entries()) {
     if (index > 0) await button(page, 'Next exercise').click();
-    await expect(
-      page.getByRole('heading', { name: catalogue.get(lift.exerciseId).name, exact: true }),
-    ).toBeVisible();
-    await expect(page.getByLabel(`Set 1 weight in ${units}`)).toHaveValue(
-      weightNumber(lift.targetWeightKg, units),
-    );
-    await expect(page.getByLabel('Set 1 reps')).toHaveValue(String(lift.targetReps));
+    await expect(heading(page, catalogue.get(lift.exerciseId).name)).toBeVisible();
+    await expect(weightField(page, 1)).toHaveValue(weightNumber(lift.targetWeightKg, units));
+    await expect(repsField(page, 1)).toHaveValue(String(lift.targetReps));
     for (const [row, { weightKg, reps }] of lift.doneSets.entries()) {
-      await page.getByLabel(`Set ${row + 1} weight in ${units}`).fill(weightNumber(weightKg, units));
-      await page.getByLabel(`Set ${row + 1} reps`).fill(String(reps));
-      await page.getByRole('checkbox', { name: `Set ${row + 1} done` }).click();
-      await expect(page.getByRole('checkbox', { name: `Set ${row + 1} done` })).toBeChecked();
+      await tick(page, row + 1, { weight: weightNumber(weightKg, units), reps });
     }
   }
   await button(page, 'Finish and rate').click();
@@ -51,18 +43,19 @@ export async function chooseRating(page, state, performed, rating) {
   await page.getByRole('button', { name: RATING_LOOK[rating].label }).click();
   const rows = rating === 'right' ? [] : suggestTicks(performed, rating);
   for (const { id, suggested, reason } of rows) {
-    await expect(tickBox(page, state.catalogue.get(id).name)).toBeChecked({ checked: suggested });
-    await expect(tickBox(page, state.catalogue.get(id).name)).toContainText(reason);
+    await expect(checklistRow(page, state.catalogue.get(id).name)).toBeChecked({ checked: suggested });
+    await expect(checklistRow(page, state.catalogue.get(id).name)).toContainText(reason);
   }
   return { rating, ticked: rows.filter((row) => row.suggested).map((row) => row.id), routes: {} };
 }
 
 export const expectSummary = (page) => expect(page.getByRole('heading', { name: 'Next time' })).toBeVisible();
 
-export async function leaveSummary(page) {
-  await expectSummary(page);
+/** From the checklist, through the summary, to Home. */
+export async function confirmRating(page) {
   await button(page, 'Done').click();
-  await expect(button(page, 'Start')).toBeVisible();
+  await expectSummary(page);
+  await leaveSummary(page);
 }
 
 export async function expectHomeToFollowRules(page, state, place) {
