@@ -12,7 +12,8 @@ import { FIRST_SCREEN, useStage } from '@/stores/stage';
 
 /** The link is used only on a press, because a mail scanner may open it and run its scripts. */
 export default function SignInLink(): ReactElement {
-  const token = /token=([\w-]+)/.exec(useLocalSearchParams<{ '#'?: string }>()['#'] ?? '')?.[1];
+  const params = useLocalSearchParams<{ token?: string; '#'?: string }>();
+  const token = params.token ?? /token=([\w-]+)/.exec(params['#'] ?? '')?.[1];
   const { account } = usePresence();
   const stage = useStage();
   const entry = useLinkEntry();

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from './app';
+import { fireEvent, screen } from './app';
 
 export const EMAIL = 'nurse@example.com';
 export const PASSWORD = 'night shift 42';
@@ -8,5 +8,5 @@ export async function signUp() {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), EMAIL);
   fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
   fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
-  await waitFor(() => expect(screen.queryByLabelText('E-mail')).toBeNull());
+  await screen.findByText('Build muscle');
 }
