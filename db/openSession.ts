@@ -32,7 +32,6 @@ export async function saveSessionLog(
   before: SessionLog | undefined,
   after: SessionLog,
 ): Promise<void> {
-  if (after.session !== before?.session) await tx.save('session', [after.session]);
   await tx.save(
     'sessionExercise',
     after.exercises.filter((exercise) => !before?.exercises.includes(exercise)),
@@ -41,6 +40,8 @@ export async function saveSessionLog(
     'setLog',
     after.sets.filter((set) => !before?.sets.includes(set)),
   );
+  // Last, so that a session that is ending enters History once and whole.
+  if (after.session !== before?.session) await tx.save('session', [after.session]);
 }
 
 export async function saveOpenSession(

@@ -42,6 +42,8 @@ export function refreshOnCommit(store: Store, client: QueryClient): () => void {
       predicate: (query: { meta?: { topics?: unknown } }): boolean =>
         (query.meta?.topics as Topic[] | undefined)?.some((topic) => topics.has(topic)) ?? false,
     };
+    // What no screen shows is dropped, so that it never flashes up out of date.
+    client.removeQueries({ ...filter, type: 'inactive' });
     // A first load that began before this commit would otherwise be kept as fresh.
     void client.cancelQueries(filter);
     void client.invalidateQueries(filter);

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
@@ -42,7 +43,11 @@ function actionsFor(store: Store, { getState, setState }: StoreApi<SessionState>
   };
   const commit: SessionActions['commit'] = (write) =>
     write(store).then((open) => {
-      setState({ open, saveError: null, ...(!open && { typings: {} }) });
+      setState({
+        open: replaceEqualDeep(getState().open, open),
+        saveError: null,
+        ...(!open && { typings: {} }),
+      });
       return true;
     }, failed);
 

@@ -2,14 +2,7 @@ import type { Verdict } from '@/core/model/change';
 import type { Place } from '@/core/model/vocabulary';
 import type { SwapChoice } from '@/core/session/handOver';
 import { completeSession, reopenSession, stopSession } from '@/services/session/ending';
-import {
-  loadOpenSession,
-  moveSession,
-  startSession,
-  swapInSession,
-  type StartOptions,
-} from '@/services/session/open';
-import type { Store } from '@/services/store';
+import { moveSession, startSession, swapInSession, type StartOptions } from '@/services/session/open';
 
 import { useSessionActions } from './session';
 
@@ -25,21 +18,12 @@ export interface SessionFlow {
 
 export function useSessionFlow(): SessionFlow {
   const { commit } = useSessionActions();
-
-  function ending(end: (store: Store) => Promise<void>): Promise<boolean> {
-    return commit(async (store) => {
-      await end(store);
-      // Another phone may have left a session open too.
-      return (await loadOpenSession(store)).open;
-    });
-  }
-
   return {
     start: (options) => commit((store) => startSession(store, options)),
     reopen: (sessionId) => commit((store) => reopenSession(store, sessionId)),
     swap: (choice) => commit((store) => swapInSession(store, choice)),
     move: (place) => commit((store) => moveSession(store, place)),
-    complete: (sessionId, verdict) => ending((store) => completeSession(store, sessionId, verdict)),
-    stop: (sessionId) => ending((store) => stopSession(store, sessionId)),
+    complete: (sessionId, verdict) => commit((store) => completeSession(store, sessionId, verdict)),
+    stop: (sessionId) => commit((store) => stopSession(store, sessionId)),
   };
 }

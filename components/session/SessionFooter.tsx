@@ -51,7 +51,9 @@ export function SessionFooter({
       {rest && <RestPanel rest={rest} upNext={upNext} onAdjust={onAdjustRest} onSkip={onSkipRest} />}
       <View style={styles.actions}>
         <RoundButton icon="list" name="All exercises" onPress={onList} />
-        <Button {...main} style={styles.main} />
+        <View style={styles.main}>
+          <Button {...main} />
+        </View>
       </View>
     </>
   );

@@ -1,19 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  Animated,
-  Platform,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, GLOW, radius, space, tones, type Tone } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { useReducedMotion } from './reducedMotion';
-import { Tap } from './Tap';
+import { SpringTap } from './SpringTap';
 
 const KINDS = {
   main: 'inverse',
@@ -35,7 +27,6 @@ interface ButtonProps {
   readonly disabled?: boolean;
   /** For screen readers, where the label alone would be ambiguous. It should contain the label. */
   readonly name?: string;
-  readonly style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
@@ -47,43 +38,30 @@ export function Button({
   busy,
   disabled,
   name,
-  style,
 }: ButtonProps): ReactElement {
-  const [scale] = useState(() => new Animated.Value(1));
-  const reduced = useReducedMotion();
   const tone = KINDS[kind];
   const compact = small || kind === 'link';
 
-  function springTo(toValue: number): void {
-    if (!reduced)
-      Animated.spring(scale, { toValue, speed: 40, useNativeDriver: Platform.OS !== 'web' }).start();
-  }
-
   return (
-    <Animated.View style={[style, { transform: [{ scale }] }]}>
-      <Tap
-        aria-label={name ?? label}
-        aria-busy={busy}
-        disabled={disabled}
-        once
-        onPress={() => busy || onPress()}
-        onPressIn={() => springTo(0.97)}
-        onPressOut={() => springTo(1)}
-        style={[styles.pill, !compact && styles.tall, styles[kind]]}
-      >
-        {busy && <ActivityIndicator aria-hidden color={tones[tone].text} />}
-        {!busy && icon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />}
-        <AppText as={compact ? 'row' : 'button'} tone={tone} center>
-          {label}
-        </AppText>
-      </Tap>
-    </Animated.View>
+    <SpringTap
+      aria-label={name ?? label}
+      aria-busy={busy}
+      disabled={disabled}
+      once
+      onPress={() => busy || onPress()}
+      style={[styles.pill, !compact && styles.tall, styles[kind]]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={tones[tone].text} />}
+      {!busy && icon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />}
+      <AppText as={compact ? 'row' : 'button'} tone={tone} center>
+        {label}
+      </AppText>
+    </SpringTap>
   );
 }
 
 const styles = StyleSheet.create({
   pill: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,14 +5,16 @@ import { TOUCH } from '@/constants/theme';
 
 import { shieldSpot } from './TapShield';
 
-interface TapProps extends Omit<PressableProps, 'style'> {
+export interface TapProps extends Omit<PressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
+  /** Added while it is held down. */
+  readonly pressedStyle?: StyleProp<ViewStyle>;
   /** A double tap counts as one. */
   readonly once?: boolean;
 }
 
 /** The base of everything that can be tapped: thumb-sized, a button by default, and it shows the press. */
-export function Tap({ style, once, onPress, ...rest }: TapProps): ReactElement {
+export function Tap({ style, pressedStyle, once, onPress, ...rest }: TapProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -23,7 +25,7 @@ export function Tap({ style, once, onPress, ...rest }: TapProps): ReactElement {
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && [styles.pressed, pressedStyle],
         rest.disabled && styles.disabled,
       ]}
       {...rest}

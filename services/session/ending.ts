@@ -46,24 +46,30 @@ async function applyVerdict(tx: Transaction, log: SessionLog, verdict: Verdict, 
   await lastFinish.write(tx, { sessionId: session.id, verdict, undo });
 }
 
-/** Ends the open session if it is this one, so that a repeat does nothing. */
+/** Ends the open session if it is this one, so that a repeat does nothing. Gives the one that is open afterwards. */
 function end(
   store: Store,
   sessionId: string,
   write: (tx: Transaction, open: OpenSession) => Promise<void>,
-): Promise<void> {
+): Promise<OpenSession | null> {
   return store.write(async (tx) => {
     const open = await readOpenSession(tx);
-    if (open?.session.id !== sessionId) return;
+    if (open?.session.id !== sessionId) return open ?? null;
     await write(tx, open);
     await saveMilestones(tx);
     await savedBookmark.clear(tx);
     await savedTypings.clear(tx);
+    // Another phone may have left one open too.
+    return (await readOpenSession(tx)) ?? null;
   });
 }
 
 /** Completion, rating, changes and rotation are one transaction. */
-export function completeSession(store: Store, sessionId: string, verdict: Verdict): Promise<void> {
+export function completeSession(
+  store: Store,
+  sessionId: string,
+  verdict: Verdict,
+): Promise<OpenSession | null> {
   return end(store, sessionId, (tx, open) =>
     applyVerdict(tx, open, verdict, open.bookmark.finishedAt ?? store.now()),
   );
@@ -73,7 +79,7 @@ export function completeSession(store: Store, sessionId: string, verdict: Verdic
  * Ends the session without adapting or advancing the plan. With no done set it never shows in History. It is
  * not deleted, because another phone may hold sets of it that have not arrived.
  */
-export function stopSession(store: Store, sessionId: string): Promise<void> {
+export function stopSession(store: Store, sessionId: string): Promise<OpenSession | null> {
   return end(store, sessionId, (tx, open) =>
     tx.save('session', [endedSession(open, 'abandoned', store.now())]),
   );
