@@ -13,7 +13,6 @@ export interface Today {
 }
 
 const SHORT_MINUTES = [15, ...SESSION_MINUTES];
-const MOST_OFFERED = 3;
 
 interface TodayChoicesProps {
   readonly today: Today;
@@ -23,14 +22,12 @@ interface TodayChoicesProps {
 }
 
 export function TodayChoices({ today, usualMinutes, onChange }: TodayChoicesProps): ReactElement {
-  const shorter = SHORT_MINUTES.filter((minutes) => minutes < usualMinutes);
-  // The shortest three, and the longest: a day that has run over is either tight or very tight.
-  const offered = shorter.filter((_, index) => index < MOST_OFFERED || index === shorter.length - 1);
+  const offered = SHORT_MINUTES.filter((minutes) => minutes < usualMinutes || minutes === today.minutes);
   const short = today.minutes !== undefined;
   return (
     <>
       <ButtonRow>
-        {(short || offered.length > 0) && (
+        {offered.length > 0 && (
           <TogglePill
             icon="clock"
             label="Short on time"
