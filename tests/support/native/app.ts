@@ -12,7 +12,15 @@ export let server: TestServer;
 export { phone };
 
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
-let quit: (() => void) | undefined;
+let unmount: (() => void) | undefined;
+
+// Killed first, so that unmounting saves nothing, and again for the timers that unmounting starts.
+function forceQuit() {
+  phone.killApp();
+  unmount?.();
+  unmount = undefined;
+  phone.killApp();
+}
 
 beforeEach(async () => {
   server = await launchServer();
@@ -20,19 +28,17 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  quit?.();
-  quit = undefined;
+  forceQuit();
   await server.dispose();
 });
 
 /** Opens the real app. A second call is a force-quit and reopen: only what the phone stored is left. */
 export async function launchApp(initialUrl = '/', routes: Library.MockContextConfig = './app') {
-  phone.killApp();
-  quit?.();
+  forceQuit();
   jest.resetModules();
   const library = jest.requireActual('expo-router/testing-library');
   library.configure({ asyncUtilTimeout: 15_000 });
-  quit = library.renderRouter(routes, { initialUrl }).unmount;
+  unmount = library.renderRouter(routes, { initialUrl }).unmount;
   ({ screen, fireEvent, act, waitFor, within } = library);
   // renderRouter turns fake timers on, and the server answers in real time.
   act(() => jest.runOnlyPendingTimers());

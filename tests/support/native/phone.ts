@@ -1,4 +1,5 @@
 import { storage } from './sqlite';
+import { stopTimers } from './timers';
 
 const settings = () => ({
   online: true,
@@ -36,6 +37,7 @@ export const phone = {
   },
   killApp() {
     storage.kill();
+    stopTimers();
     phone.networkListeners.clear();
     phone.appStateListeners.clear();
     phone.awakeTags.clear();
