@@ -13,6 +13,8 @@ module.exports = {
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}'],
       setupFilesAfterEnv: ['<rootDir>/tests/support/native/setup.ts'],
+      // These presets would take the unit tests' snapshots for obsolete ones, which fails the run.
+      modulePathIgnorePatterns: ['__snapshots__'],
       // The router's test library fakes timers for a moment, and a fake immediate cannot be cleared for real.
       fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
       // There is no native networking under Jest, so axios reaches the test server through Node's.
