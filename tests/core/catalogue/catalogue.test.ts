@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 import { FAMILIES } from '@/core/catalogue/families';
 import { catalogueDataSchema, fitsKit } from '@/core/model/exercise';
@@ -18,12 +20,8 @@ test('there are at least 150 exercises, each with its own id', () => {
 });
 
 test('published ids stay, since plans and history name them: retire an exercise, never rename it', () => {
-  expect(
-    exercises
-      .map(({ id }) => id)
-      .sort()
-      .join(' '),
-  ).toMatchSnapshot();
+  const published = readFileSync(`${__dirname}/published-ids.txt`, 'utf8').trim().split('\n');
+  expect(exercises.map(({ id }) => id).sort()).toEqual(published);
 });
 
 test('each has two or three cues and a rest of 60 to 180 s', () => {

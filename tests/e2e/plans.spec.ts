@@ -1,0 +1,178 @@
+import { button, signUp } from './support/account';
+import { heading, leaveSummary, rate, start, tick, weightField } from './support/journey';
+import { answerQuestions, onboard } from './support/onboarding';
+import { expect, test } from './support/test';
+
+const lifts = (page) => page.getByTestId('planned-lifts');
+const targets = (page) => lifts(page).getByText(/^\d × /);
+const radio = (page, name) => page.getByRole('radio', { name });
+const box = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
+const row = (scope, label) => scope.getByRole('button', { name: new RegExp(`^${label}`) });
+
+async function finishJustRight(page) {
+  await button(page, 'Finish').click();
+  await rate(page);
+  await leaveSummary(page);
+}
+
+/** One set of the first exercise, rated "just right". */
+async function trainOneSet(page, weight) {
+  await start(page);
+  await tick(page, 1, { weight });
+  await finishJustRight(page);
+}
+
+async function openSetting(page, label) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await row(page, label).click();
+}
+
+async function saveAndGoHome(page) {
+  await button(page, 'Save').click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+}
+
+test.beforeEach(({ page }) => signUp(page));
+
+test('check 1: 3 days, 45 min, home and dumbbells give Session A with 5 exercises and no barbell', async ({
+  page,
+}) => {
+  await page.evaluate(() =>
+    addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),
+  );
+  await onboard(page);
+  await expect(heading(page, 'Session A')).toBeVisible();
+  await expect(lifts(page).getByText(/^[A-Z]/)).toHaveText([
+    'Goblet squat',
+    'Dumbbell bench press',
+    'One-arm dumbbell row',
+    'Dumbbell Romanian deadlift',
+    'Dumbbell shoulder press',
+  ]);
+  await start(page);
+  await tick(page, 1);
+  expect(await page.evaluate(() => window.taps)).toBe(9);
+});
+
+test('a gym day, a home day, then a gym day with its targets intact', async ({ page }) => {
+  await answerQuestions(page, { location: 'Both' });
+  const gym = page.getByRole('group', { name: 'Gym equipment' });
+  await box(gym, 'Bodyweight only').click();
+  await box(gym, 'Dumbbells').click();
+  await button(page, 'Finish').click();
+
+  await trainOneSet(page, '24');
+  await radio(page, 'Home').click();
+  await expect(radio(page, 'Home')).toBeChecked();
+  await expect(heading(page, 'Session B')).toBeVisible();
+  await trainOneSet(page, '8');
+
+  await expect(radio(page, 'Home')).toBeChecked();
+  await expect(targets(page).first()).toHaveText('3 × 8–12 · 8 kg each');
+  await radio(page, 'Gym').click();
+  await expect(heading(page, 'Session C')).toBeVisible();
+  await expect(targets(page).first()).toHaveText('3 × 8–12 · 24 kg each');
+});
+
+test('a change of place mid-session moves the sets that remain and keeps the one done', async ({ page }) => {
+  await onboard(page, { location: 'Both' });
+  await start(page);
+  await tick(page, 1, { weight: 50 });
+  await button(page, 'All exercises').click();
+  const sheet = page.getByRole('dialog');
+  await radio(sheet, 'Home').click();
+  await expect(sheet.getByText('Dumbbell bench press')).toBeVisible();
+  await button(sheet, 'Close').click();
+  await expect(heading(page, 'Goblet squat')).toBeVisible();
+  await expect(page.getByLabel('Back squat set 1 done')).toBeChecked();
+
+  await finishJustRight(page);
+  await expect(radio(page, 'Home')).toBeChecked();
+  await radio(page, 'Gym').click();
+  await expect(lifts(page)).toContainText('Back squat3 × 8–12 · 50 kg');
+});
+
+test('a short day drops exercises for that session alone', async ({ page }) => {
+  await onboard(page);
+  await box(page, 'Short on time').click();
+  await radio(page, '20 min').click();
+  await expect(targets(page)).toHaveCount(3);
+  await start(page);
+  await expect(page.getByText('Exercise 1 of 3')).toBeVisible();
+  await tick(page, 1);
+  await finishJustRight(page);
+  await expect(heading(page, 'Session B')).toBeVisible();
+  await expect(targets(page)).toHaveCount(5);
+});
+
+test('a lighter day takes weight off and leaves the stored target', async ({ page }) => {
+  await onboard(page);
+  await trainOneSet(page, '20');
+  await box(page, 'Lighter today').click();
+  await expect(targets(page).first()).toContainText('18 kg');
+  await start(page);
+  await expect(weightField(page, 1)).toHaveValue('18');
+  await tick(page, 1);
+  await finishJustRight(page);
+  await expect(heading(page, 'Session C')).toBeVisible();
+  await expect(targets(page).first()).toContainText('20 kg');
+});
+
+test('an edit from 4 days to 2 keeps the position and the weights', async ({ page }) => {
+  await onboard(page, { days: 4 });
+  await trainOneSet(page, '16');
+  await expect(page.getByText('Lower body', { exact: true })).toBeVisible();
+  await openSetting(page, 'Edit plan');
+  await row(page, 'Days a week').click();
+  await radio(page, /^2 days/).click();
+  await expect(page.getByText('Next up: Session B · Full body')).toBeVisible();
+  await saveAndGoHome(page);
+  await expect(heading(page, 'Session B')).toBeVisible();
+  await expect(lifts(page)).toContainText('Dumbbell bench press3 × 8–12 · 16 kg each');
+  await button(page, 'Whole rotation').click();
+  await expect(page.getByRole('group', { name: /^Session / })).toHaveCount(2);
+});
+
+test('an exercise replaced for good is in every session, also after a reload', async ({ page }) => {
+  await onboard(page);
+  await button(page, 'Whole rotation').click();
+  await row(page.getByRole('group', { name: 'Session B' }), 'Goblet squat').click();
+  await row(page.getByRole('dialog'), 'Dumbbell front squat').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(row(page, 'Dumbbell front squat')).toHaveCount(3);
+  await page.reload();
+  await button(page, 'Back').click();
+  await expect(lifts(page)).toContainText('Dumbbell front squat3 × 8–12 · 8 kg each');
+});
+
+test('My weights: listed at setup, corrected in Settings, and the only ones prescribed', async ({ page }) => {
+  await answerQuestions(page);
+  await row(page, 'My weights').click();
+  await box(page, '4 kg').click();
+  await page.getByLabel('Other dumbbells (kg)').fill('7,5; 20kg');
+  await button(page, 'Done').click();
+  await button(page, 'Finish').click();
+  await expect(targets(page)).toContainText(['7.5 kg', '7.5 kg', '7.5 kg', '7.5 kg', '4 kg']);
+
+  await openSetting(page, 'My weights');
+  const field = page.getByLabel('Other dumbbells (kg)');
+  await field.fill('10,12');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('can be read in two ways');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(field).toHaveValue('10,12');
+  await field.fill('10, 12');
+  await saveAndGoHome(page);
+  await expect(targets(page)).toContainText(['12 kg', '10 kg', '12 kg', '10 kg', '4 kg']);
+});
+
+test('leaving Edit plan without saving changes nothing', async ({ page }) => {
+  await onboard(page);
+  await openSetting(page, 'Edit plan');
+  await box(page, 'Bodyweight only').click();
+  await button(page, 'Back').click();
+  await button(page, 'Leave').click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(lifts(page)).toContainText('Goblet squat');
+});
