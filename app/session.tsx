@@ -20,7 +20,7 @@ import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
 import { progressId } from '@/core/model/progress';
 import { canChangePlace } from '@/core/session/handOver';
-import { askForRating, wasLeftOpen } from '@/core/session/lifecycle';
+import { wasLeftOpen } from '@/core/session/lifecycle';
 import { addRow, adjustRest, dropRow, setSkipped } from '@/core/session/logging';
 import { marked, type OpenSession } from '@/core/session/open';
 import { doneSetsOf, isDone, performedOf, setsLeft, stationAfter, stationsOf } from '@/core/session/stations';
@@ -60,8 +60,7 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
 
   const close = (): void => setOverlay(undefined);
   const goTo = (order: number): void => void edit((held) => marked(held, { order })).then(close);
-  const finish = (): void =>
-    setsDone === 0 ? setOverlay('stop') : void edit((held, { now }) => askForRating(held, now));
+  const finish = (): void => (setsDone === 0 ? setOverlay('stop') : void flow.finish());
   const stop = (): void => void flow.stop(session.id).then(close);
 
   const header = (

@@ -1,7 +1,7 @@
 import type { Verdict } from '@/core/model/change';
 import type { Place } from '@/core/model/vocabulary';
 import type { SwapChoice } from '@/core/session/handOver';
-import { completeSession, reopenSession, stopSession } from '@/services/session/ending';
+import { completeSession, reopenSession, requestRating, stopSession } from '@/services/session/ending';
 import { moveSession, startSession, swapInSession, type StartOptions } from '@/services/session/open';
 
 import { useSessionActions } from './session';
@@ -12,6 +12,7 @@ export interface SessionFlow {
   reopen(sessionId: string): Promise<boolean>;
   swap(choice: SwapChoice): Promise<boolean>;
   move(place: Place): Promise<boolean>;
+  finish(): Promise<boolean>;
   complete(sessionId: string, verdict: Verdict): Promise<boolean>;
   stop(sessionId: string): Promise<boolean>;
 }
@@ -23,6 +24,7 @@ export function useSessionFlow(): SessionFlow {
     reopen: (sessionId) => commit((store) => reopenSession(store, sessionId)),
     swap: (choice) => commit((store) => swapInSession(store, choice)),
     move: (place) => commit((store) => moveSession(store, place)),
+    finish: () => commit(requestRating),
     complete: (sessionId, verdict) => commit((store) => completeSession(store, sessionId, verdict)),
     stop: (sessionId) => commit((store) => stopSession(store, sessionId)),
   };

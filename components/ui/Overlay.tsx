@@ -1,9 +1,26 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
 import { useReducedMotion } from './reducedMotion';
+
+const IOS_DISMISS_MS = 500;
+let mounted = 0;
+
+/** iOS never shows a modal that is presented while another is leaving, so one that takes over waits for it. */
+function useTurnToShow(): boolean {
+  const [ready, setReady] = useState(() => Platform.OS !== 'ios' || mounted === 0);
+  useEffect(() => {
+    mounted++;
+    const timer = setTimeout(() => setReady(true), IOS_DISMISS_MS);
+    return () => {
+      mounted--;
+      clearTimeout(timer);
+    };
+  }, []);
+  return ready;
+}
 
 interface OverlayProps {
   readonly name: string;
@@ -15,8 +32,10 @@ interface OverlayProps {
 /** A scrim over the screen. A tap on it, Android's back button and Escape all close it. */
 export function Overlay({ name, place, onClose, children }: OverlayProps): ReactElement {
   const reduced = useReducedMotion();
+  const visible = useTurnToShow();
   return (
     <Modal
+      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -6,7 +6,7 @@ import {
   type SessionLog,
 } from '../model/session';
 import type { PlannedSession } from '../plan/today';
-import { freshBookmark, marked, type Moment, type OpenSession } from './open';
+import { freshBookmark, type Moment, type OpenSession } from './open';
 import { doneSetsOf } from './stations';
 
 const HOUR_MS = 3_600_000;
@@ -61,10 +61,6 @@ export function lastSetAt(log: SessionLog): number {
 
 export function wasLeftOpen(open: OpenSession, now: number): boolean {
   return now - Math.max(lastSetAt(open), open.bookmark.resumedAt) > LEFT_OPEN_MS;
-}
-
-export function askForRating(open: OpenSession, now: number): OpenSession {
-  return marked(open, { finishedAt: now, rest: null, verdict: null });
 }
 
 /** The session's record once it has ended. One that was reopened keeps its first end. */

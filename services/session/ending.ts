@@ -2,8 +2,9 @@ import { finishSession } from '@/core/adapt/finish';
 import { undoFinish, type Undo } from '@/core/adapt/undo';
 import type { Route, Verdict } from '@/core/model/change';
 import type { SessionLog } from '@/core/model/session';
+import { withCorrections } from '@/core/session/corrections';
 import { endedSession } from '@/core/session/lifecycle';
-import { freshBookmark, type OpenSession } from '@/core/session/open';
+import { freshBookmark, marked, type Moment, type OpenSession } from '@/core/session/open';
 import { performedSession } from '@/core/session/stations';
 import type { Sql } from '@/db/connection';
 import { deviceValue } from '@/db/deviceValues';
@@ -17,9 +18,11 @@ import {
 import { readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
 import type { Store } from '@/db/store';
-import { requireTrainingState, saveTrainingState } from '@/db/trainingState';
+import { readTrainingBase, requireTrainingState, saveTrainingState } from '@/db/trainingState';
 import type { Transaction } from '@/db/transaction';
 import { saveMilestones } from '@/services/history/milestones';
+
+import { editSession } from './open';
 
 interface LastFinish {
   readonly sessionId: string;
@@ -64,6 +67,24 @@ function end(
   });
 }
 
+async function corrections(
+  tx: Transaction,
+  open: OpenSession,
+  moment: Moment,
+): Promise<ReturnType<typeof withCorrections>> {
+  return withCorrections(open, (await savedTypings.read(tx)) ?? {}, await readTrainingBase(tx), moment);
+}
+
+/** Finish: leads on to the rating, or else back to a ticked row whose change cannot be read. */
+export function requestRating(store: Store): Promise<OpenSession | null> {
+  return editSession(store, async (held, moment, tx) => {
+    const { open, unreadableOrder } = await corrections(tx, held, moment);
+    return unreadableOrder === undefined
+      ? marked(open, { finishedAt: moment.now, rest: null, verdict: null })
+      : marked(open, { order: unreadableOrder, resumedAt: moment.now });
+  });
+}
+
 /** Completion, rating, changes and rotation are one transaction. */
 export function completeSession(
   store: Store,
@@ -80,9 +101,11 @@ export function completeSession(
  * not deleted, because another phone may hold sets of it that have not arrived.
  */
 export function stopSession(store: Store, sessionId: string): Promise<OpenSession | null> {
-  return end(store, sessionId, (tx, open) =>
-    tx.save('session', [endedSession(open, 'abandoned', store.now())]),
-  );
+  return end(store, sessionId, async (tx, held) => {
+    const now = store.now();
+    const { open } = await corrections(tx, held, { now, newId: store.newId });
+    await saveSessionLog(tx, held, { ...open, session: endedSession(open, 'abandoned', now) });
+  });
 }
 
 /** The finish that can still be taken back: made on this device, of the latest session, with none open. */

@@ -182,3 +182,18 @@ test('sets can be added and removed, and a skipped exercise taken back', async (
   await tickAll(page);
   await expect(button(page, 'Next exercise')).toBeVisible();
 });
+
+test('Finish saves a change to a ticked set, and goes back to one that it cannot read', async ({ page }) => {
+  await newUser(page);
+  await start(page);
+  for (const set of [1, 2]) await tick(page, set, { reps: 12 });
+  await repsField(page, 1).fill('9');
+  await repsField(page, 2).fill('900');
+  await goToLift(page, 'Dumbbell bench press');
+  await button(page, 'Finish').click();
+  await expect(page.getByRole('alert')).toHaveText(/between 0 and 100/);
+  await repsField(page, 2).fill('10');
+  await button(page, 'Finish').click();
+  await button(page, 'Too easy').click();
+  await expect(shown(page, /9, 10: within the range/)).toBeVisible();
+});
