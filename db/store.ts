@@ -27,7 +27,7 @@ export async function openStore(connection: Connection, sources: Sources): Promi
     ...sources,
     read: (task) => inTurn(() => task(connection)),
     async write(task) {
-      const commit: Commit = { topics: new Set(), received: false };
+      const commit: Commit = { topics: new Set() };
       const result = await inTurn(() =>
         inTransaction(connection, () => task(transactionOver(connection, sources, commit))),
       );

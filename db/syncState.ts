@@ -19,5 +19,6 @@ export async function emptyDatabase(tx: Transaction): Promise<void> {
   const tables = await tx.all<{ name: string }>(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
   for (const { name } of tables) await tx.run(`DELETE FROM ${name}`);
   const entities = Object.keys(ENTITY_SCHEMAS) as Entity[];
-  for (const topic of [...entities, 'history', 'queue', 'catalogue', 'device'] as const) tx.announce(topic);
+  for (const topic of [...entities, 'history', 'queue', 'catalogue', 'device', 'received'] as const)
+    tx.announce(topic);
 }

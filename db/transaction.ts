@@ -6,8 +6,11 @@ import { refreshHistoryIndex } from './historyIndex';
 import { keyOf, readStamps, sessionIdOf, writeVersions } from './records';
 import { enqueue } from './syncQueue';
 
-/** What a commit can touch: a kind of record, the ended sessions, the sync queue, the catalogue or a device value. */
-export type Topic = Entity | 'history' | 'queue' | 'catalogue' | 'place' | 'device';
+/**
+ * What a commit can touch: a kind of record, the ended sessions, the sync queue, or a value kept on the device.
+ * `received` says that the server brought the change about.
+ */
+export type Topic = Entity | 'history' | 'queue' | 'catalogue' | 'place' | 'device' | 'received';
 
 export interface Sources {
   readonly now: () => number;
@@ -16,8 +19,6 @@ export interface Sources {
 
 export interface Commit {
   readonly topics: Set<Topic>;
-  /** Whether it stored records from the server. */
-  received: boolean;
 }
 
 export interface Transaction extends Sql {
@@ -69,7 +70,7 @@ export function transactionOver(sql: Sql, sources: Sources, commit: Commit): Tra
       });
       if (winners.length === 0) return;
       await store(winners);
-      commit.received = true;
+      commit.topics.add('received');
     },
     announce: (topic) => void commit.topics.add(topic),
   };

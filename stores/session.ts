@@ -97,9 +97,8 @@ function follow(store: Store): LiveSession {
     if (endsAt === undefined) cancelRestAlert();
     else setRestAlert(endsAt);
   });
-  store.onCommit(({ received, topics }) => {
-    if (received && (topics.has('session') || topics.has('sessionExercise') || topics.has('setLog')))
-      void actions.reload();
+  store.onCommit(({ topics }) => {
+    if (topics.has('received')) void actions.reload();
   });
   void actions.reload();
   return { state, actions };

@@ -1,13 +1,18 @@
-import { notifyManager, QueriesObserver, useQueryClient } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueriesObserver,
+  useQueryClient,
+  type QueryObserverOptions,
+} from '@tanstack/react-query';
 import type { Href } from 'expo-router';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { usePresence } from '@/contexts/AccountContext';
 import type { Store } from '@/services/store';
 import { loadRestored } from '@/services/sync/state';
-import { loadTrainingState } from '@/services/training/state';
 
 import { localQueryOptions } from './localQueries';
+import { trainingQuery } from './training';
 
 /** Which screens are open to the user. `opening` is the moment between signing in and the first read. */
 export type Stage = 'signedOut' | 'opening' | 'restoring' | 'onboarding' | 'training';
@@ -21,13 +26,9 @@ export const FIRST_SCREEN: Record<Stage, Href> = {
 };
 
 // Reads run in turn, so in this order a restored plan is loaded before the restore counts as finished.
-function stageQueries(store: Store): ConstructorParameters<typeof QueriesObserver>[1] {
+function stageQueries(store: Store): QueryObserverOptions[] {
   return [
-    {
-      queryKey: ['training'],
-      queryFn: () => loadTrainingState(store),
-      ...localQueryOptions(['profile', 'preferences', 'plan', 'progress', 'catalogue']),
-    },
+    trainingQuery(store) as QueryObserverOptions,
     { queryKey: ['restored'], queryFn: () => loadRestored(store), ...localQueryOptions(['device']) },
   ];
 }
