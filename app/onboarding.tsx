@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { CallProblem } from '@/components/account/CallProblem';
 import { Choices } from '@/components/plan/Choices';
 import { KitPicker } from '@/components/plan/KitPicker';
 import { QuestionHeading } from '@/components/plan/QuestionHeading';
@@ -18,6 +19,7 @@ import { UnreadNote } from '@/components/weights/UnreadNote';
 import { useRackForm } from '@/components/weights/useRackForm';
 import { DEFAULT_PREFERENCES, planInputsSchema } from '@/core/model/profile';
 import { STARTING_EQUIPMENT } from '@/core/plan/equipment';
+import { useSignOut } from '@/stores/account';
 import { useFinishSetup } from '@/stores/plan';
 
 const STEP_COUNT = QUICK_QUESTIONS.length + 1;
@@ -29,6 +31,7 @@ export default function Onboarding(): ReactElement {
   const [listing, setListing] = useState(false);
   const weights = useRackForm({ units, racks: {} }, answers.location === 'home' ? 'home' : 'gym');
   const setup = useFinishSetup();
+  const signOut = useSignOut();
 
   const question = QUICK_QUESTIONS[index] ?? LOCATION_QUESTION;
   const isLast = question === LOCATION_QUESTION;
@@ -53,13 +56,19 @@ export default function Onboarding(): ReactElement {
       </AppText>
     </>
   );
-  const footer = index > 0 && (
-    <StepButtons onBack={back}>
-      {isLast && (
-        <Button label="Finish" icon="check" disabled={!inputs} busy={setup.isPending} onPress={finish} />
-      )}
-    </StepButtons>
-  );
+  const footer =
+    index === 0 ? (
+      <>
+        <CallProblem error={signOut.error} />
+        <Button kind="link" label="Use another account" onPress={() => signOut.mutate()} />
+      </>
+    ) : (
+      <StepButtons onBack={back}>
+        {isLast && (
+          <Button label="Finish" icon="check" disabled={!inputs} busy={setup.isPending} onPress={finish} />
+        )}
+      </StepButtons>
+    );
 
   return (
     <Screen backdrop="fade" header={header} footer={footer} scrollKey={`${index} ${setup.failureCount}`}>

@@ -31,7 +31,8 @@ interface OverlayProps {
 
 /** A scrim over the screen. A tap on it, Android's back button and Escape all close it. */
 export function Overlay({ name, place, onClose, children }: OverlayProps): ReactElement {
-  const reduced = useReducedMotion();
+  // A fade that is called off halfway never reports its end, and the modal never takes the focus.
+  const [reduced] = useState(useReducedMotion());
   const visible = useTurnToShow();
   return (
     <Modal
