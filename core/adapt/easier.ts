@@ -1,4 +1,4 @@
-import type { LiftTarget, Obstacle } from '../model/change';
+import type { LiftTarget } from '../model/change';
 import type { Exercise } from '../model/exercise';
 import { progressId } from '../model/progress';
 import { GOAL_RANGE, needsWeight } from '../model/vocabulary';
@@ -6,17 +6,14 @@ import { alternativesFor } from '../plan/alternatives';
 import { equivalentReps } from '../weights/epley';
 import { ladderFor, loweredKg } from '../weights/ladder';
 
+import { isWideGap, leadingUp } from './gap';
 import { recall, typicalKg } from './recall';
-import { HIGHEST_TOP, STRETCH_REPS, stretchedTop, withFewerReps, withinRange } from './reps';
+import { HIGHEST_TOP, STRETCH_REPS, withFewerReps, withinRange, withTop } from './reps';
 import { asDone, firstOpen, type Move, type Moves, type Situation } from './situation';
 
 /** As it was done, aiming no higher than its lowest set or than before. */
 function noHarder(at: Situation): LiftTarget {
   return { ...asDone(at), targetReps: withinRange(Math.min(at.lowest, at.from.targetReps), at.from) };
-}
-
-function isNearlyThere({ lowest, from }: Situation): boolean {
-  return lowest >= from.repMin / 2;
 }
 
 function stepDownTo(at: Situation, exerciseId: string | undefined): Move | undefined {
@@ -27,7 +24,7 @@ function stepDownTo(at: Situation, exerciseId: string | undefined): Move | undef
   const { target } = recall(state, lift.place, exerciseId, managed);
   const comesBack = progressId(lift.place, exerciseId) in state.progress;
   const stretches = comesBack && state.catalogue.get(exerciseId).load === 'bodyweight';
-  return { route: 'variation', to: stretches ? { ...target, repMax: stretchedTop(target) } : target };
+  return { route: 'variation', to: stretches ? withTop(target, target.repMax + STRETCH_REPS) : target };
 }
 
 /** How heavy an exercise is at its lightest, as a share of what is usually lifted on it. */
@@ -55,54 +52,50 @@ function lighterExercise(at: Situation): Move | undefined {
   return move && { ...move, obstacle: 'lightest' };
 }
 
-/** The reps at a lighter weight that show the working weight to be within reach, with a rep to spare. */
-function repsToReturn({ from, goal }: Situation, lighterKg: number): number {
-  return Math.ceil(equivalentReps(GOAL_RANGE[goal].repMin + 1, from.weightKg, lighterKg));
-}
-
 /**
- * When one step up has been too hard twice, the step back comes with a higher top. Otherwise the next ceiling
- * would put the weight straight back on. A listed rack needs none, since its ceilings bridge the gap.
+ * A weight that the user worked up to and fell short on comes off with a top that leads back up to it, or the next
+ * ceiling would put it straight back on. A listed rack's ceilings do that themselves, where any range can.
  */
-function lessWeight(at: Situation): (Move | undefined)[] {
+function lessWeight(at: Situation): Move | undefined {
   const { from, ladder } = at;
   const weightKg = loweredKg(ladder, from.weightKg);
-  if (weightKg === undefined) return [];
+  if (weightKg === undefined) return undefined;
   const to = { ...noHarder(at), weightKg };
-  const bounces = at.wasTooHard && needsWeight(at.exercise.load) && weightKg === ladder.below(from.weightKg);
-  if (!bounces) return [{ route: 'weight', to }];
-
-  const repMax = Math.max(to.repMax, repsToReturn(at, weightKg));
-  // No range makes up for so light a weight, so a lift that is nearly there keeps the heavier one.
-  if (repMax > HIGHEST_TOP) return [isNearlyThere(at) ? fewerReps(at) : undefined, { route: 'weight', to }];
-  return [{ route: 'weight', to: ladder.listed ? to : { ...to, repMax } }];
+  if (at.lift.isGuess || at.lowest >= from.repMin || !needsWeight(at.exercise.load))
+    return { route: 'weight', to };
+  const bridged = leadingUp(at, to);
+  if (bridged.repMax < HIGHEST_TOP) return { route: 'weight', to: ladder.listed ? to : bridged };
+  // So much lighter a weight starts near the reps that the heavier one showed.
+  const shownReps = Math.floor(equivalentReps(at.lowest, from.weightKg, weightKg)) - STRETCH_REPS;
+  return { route: 'weight', to: { ...bridged, targetReps: withinRange(shownReps, bridged) } };
 }
 
-/** Reps that were added in place of weight come off first, since the next weight down may be far lighter. */
+/** Added reps come off first where the next listed weight down is far lighter, or there is none. */
 function lessStretch(at: Situation): Move | undefined {
-  const { from, lowest } = at;
+  const { from, ladder } = at;
   const repMax = Math.max(GOAL_RANGE[at.goal].repMax, from.repMax - STRETCH_REPS);
-  if (repMax >= from.repMax || lowest < from.repMin || !needsWeight(at.exercise.load)) return undefined;
+  const isSteep = ladder.listed && isWideGap(ladder.below(from.weightKg) ?? 0, from.weightKg);
+  if (!isSteep || repMax >= from.repMax || at.lowest < from.repMin) return undefined;
   const to = noHarder(at);
   return { route: 'reps', to: { ...to, repMax, targetReps: Math.min(to.targetReps, repMax) } };
 }
 
-function fewerReps(at: Situation, obstacle?: Obstacle): Move | undefined {
+function fewerReps(at: Situation): Move | undefined {
   const to = withFewerReps(noHarder(at));
-  return to && { route: 'reps', to, obstacle };
+  return to && { route: 'reps', to, obstacle: 'lightest' };
 }
 
 function waysDown(at: Situation): (Move | undefined)[] {
   const variation = stepDownTo(at, at.exercise.easierId);
-  const sameExercise = [lessStretch(at), ...lessWeight(at)];
+  const sameExercise = [lessStretch(at), lessWeight(at)];
   // Stepping down a second time would have two variations take turns.
   const stays = at.memory?.steppedDown === true;
   if (sameExercise.some(Boolean)) return stays ? [...sameExercise, variation] : [variation, ...sameExercise];
 
   const other = variation ?? lighterExercise(at);
-  const reps = fewerReps(at, 'lightest');
+  const reps = fewerReps(at);
   const repsFirst = stays || (!variation && !needsWeight(at.exercise.load));
-  return repsFirst && isNearlyThere(at) ? [reps, other] : [other, reps];
+  return repsFirst && !at.fellFarShort ? [reps, other] : [other, reps];
 }
 
 export function hardMoves(at: Situation): Moves {

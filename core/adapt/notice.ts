@@ -39,13 +39,16 @@ function waitingNotice(change: Change, catalogue: Catalogue, units: Units): stri
 }
 
 export function noticeFor(change: Change, catalogue: Catalogue, units: Units): string | undefined {
-  const { route, addWeight, obstacle, from } = change;
-  if (route === 'weight') return addWeight ? weightNotice(change, catalogue, units) : undefined;
+  const { route, addWeight, obstacle, from, to } = change;
+  if (route === 'weight' && addWeight) return weightNotice(change, catalogue, units);
+  if (route === 'weight' && change.cause === 'hard' && to.repMax > from.repMax) {
+    return `Build up to ${to.repMax} reps before the weight goes up again.`;
+  }
   if (route === 'variation' && addWeight) return variationNotice(change, catalogue, units);
 
   const { load } = catalogue.get(from.exerciseId);
   if (!needsWeight(load)) return undefined;
   if (obstacle === 'lightest') return 'There is no lighter weight for this exercise.';
-  const waits = route !== 'variation' && (obstacle === 'wide_gap' || obstacle === 'heaviest');
+  const waits = obstacle === 'wide_gap' || obstacle === 'heaviest';
   return waits ? waitingNotice(change, catalogue, units) : undefined;
 }

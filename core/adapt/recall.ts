@@ -51,13 +51,16 @@ export function recall(
   const here = state.progress[progressId(place, exerciseId)];
   const known = here ?? state.progress[progressId(place === 'gym' ? 'home' : 'gym', exerciseId)];
   const isGuess = !here || here.isGuess === true;
+  // Reps that stood in for weight turn back into weight under another goal, or with another place's weights.
+  const addedReps =
+    known && needsWeight(exercise.load) ? Math.max(0, known.targetReps - GOAL_RANGE[known.goal].repMax) : 0;
 
-  if (known?.goal === state.profile.goal) {
+  if (known?.goal === state.profile.goal && (here || addedReps === 0)) {
     const weightKg = (here ? ladder.nearest : ladder.atMost)(known.targetWeightKg);
     return { target: { ...targetOf(known), weightKg }, isGuess };
   }
   const weightKg = known
-    ? equivalentKg(known.targetWeightKg, known.repMin, range.repMin)
+    ? equivalentKg(known.targetWeightKg, known.repMin + addedReps, range.repMin)
     : guessKg(state, exercise, range.repMin, replaces);
   return { target: startOfRange(exerciseId, ladder.atMost(weightKg), range), isGuess };
 }

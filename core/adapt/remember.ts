@@ -9,9 +9,16 @@ function recordOf(place: Place, goal: Goal, { weightKg, ...target }: LiftTarget)
   return { id: progressId(place, target.exerciseId), place, goal, targetWeightKg: weightKg, ...target };
 }
 
+/** What the lift itself goes back to. One that is left far out of reach will return at its lighter weight. */
+function ownTarget(at: Situation, change: Change | undefined): LiftTarget {
+  if (change?.route !== 'variation') return change?.to ?? asDone(at);
+  const lighter = change.offers.find(({ route }) => route === 'weight');
+  return change.cause === 'hard' && at.fellFarShort && lighter ? lighter.to : asDone(at);
+}
+
 /** The weight that was too hard is remembered until the lift is past it. */
 function setback(at: Situation, change: Change | undefined, weightKg: number): Partial<LiftProgress> {
-  const eased = change?.cause === 'hard' && change.route === 'weight';
+  const eased = change?.cause === 'hard' && (change.route === 'weight' || weightKg < asDone(at).weightKg);
   const easedFromKg = eased ? at.from.weightKg : at.memory?.easedFromKg;
   return easedFromKg === undefined || weightKg > easedFromKg + TOLERANCE_KG ? {} : { easedFromKg };
 }
@@ -19,7 +26,7 @@ function setback(at: Situation, change: Change | undefined, weightKg: number): P
 function ownRecord(at: Situation, change: Change | undefined): LiftProgress {
   const { lift, memory } = at;
   const moved = change?.route === 'variation';
-  const target = change && !moved ? change.to : asDone(at);
+  const target = ownTarget(at, change);
   return {
     ...recordOf(lift.place, at.goal, target),
     ...setback(at, change, target.weightKg),

@@ -12,8 +12,9 @@ export function withinRange(reps: number, { repMin, repMax }: RepRange): number 
   return Math.min(repMax, Math.max(repMin, reps));
 }
 
-export function stretchedTop({ repMax }: RepRange): number {
-  return Math.min(HIGHEST_TOP, repMax + STRETCH_REPS);
+/** Raises the top to `reps`, as far as a range may go. It never lowers it. */
+export function withTop(target: LiftTarget, reps: number): LiftTarget {
+  return { ...target, repMax: Math.max(target.repMax, Math.min(HIGHEST_TOP, reps)) };
 }
 
 export function shifted(target: LiftTarget, reps: number): LiftTarget {

@@ -1,15 +1,27 @@
 import { progressId } from '../model/progress';
-import type { PerformedExercise } from '../model/session';
+import type { DoneSet, PerformedExercise } from '../model/session';
 
-/** The median of the done sets, the lower of two middles. With no done set the target stands in. */
+/**
+ * The median of the done sets, the lower of two middles. With no done set the target stands in, and so it does for
+ * a heavier weight that was not lifted even once.
+ */
 export function workingWeightKg({ doneSets, targetWeightKg }: PerformedExercise): number {
-  const weights = doneSets.map((set) => set.weightKg).sort((a, b) => a - b);
+  const weights = doneSets
+    .map(({ weightKg, reps }) => (reps > 0 ? weightKg : Math.min(weightKg, targetWeightKg)))
+    .sort((a, b) => a - b);
   return weights[Math.floor((weights.length - 1) / 2)] ?? targetWeightKg;
 }
 
-/** The fewest reps in a done set. With no done set the target stands in. */
-export function lowestReps({ doneSets, targetReps }: PerformedExercise): number {
-  return doneSets.length > 0 ? Math.min(...doneSets.map((set) => set.reps)) : targetReps;
+/** Where the prescribed number were done at the working weight or more, lighter sets were warm-ups or drop sets. */
+export function workSets(lift: PerformedExercise): readonly DoneSet[] {
+  const workingKg = workingWeightKg(lift);
+  const heavy = lift.doneSets.filter((set) => set.weightKg >= workingKg);
+  return heavy.length >= lift.sets ? heavy : lift.doneSets;
+}
+
+/** The fewest reps in a work set. With no done set the target stands in. */
+export function lowestReps(lift: PerformedExercise): number {
+  return lift.doneSets.length > 0 ? Math.min(...workSets(lift).map((set) => set.reps)) : lift.targetReps;
 }
 
 /** The prescribed sets that did not pass to a swap or to the other place. */

@@ -6,7 +6,6 @@ import type { TrainingState } from '../model/state';
 import { GOAL_RANGE, GOALS, type Goal, type RepRange } from '../model/vocabulary';
 import { canReplace } from '../plan/replace';
 import { ladderFor, type Ladder } from '../weights/ladder';
-import { sameWeight } from '../weights/units';
 
 import { ceilingProgress } from './ceiling';
 import { recall, targetOf } from './recall';
@@ -26,8 +25,8 @@ export interface Situation {
   readonly from: LiftTarget;
   readonly lowest: number;
   readonly atCeiling: boolean;
-  /** Whether "too hard" has eased the lift down from its working weight before. */
-  readonly wasTooHard: boolean;
+  /** Whether a set fell under half of the range's bottom. */
+  readonly fellFarShort: boolean;
   readonly staysUnweighted: boolean;
   /** Whether this exercise may take the lift's place in the plan. */
   readonly canMoveTo: (exerciseId: string) => boolean;
@@ -84,7 +83,7 @@ export function situationOf(
       : { ...targetOf(lift), weightKg: workingKg },
     lowest: lowestReps(lift),
     atCeiling: !session.lighter && ceilingProgress(lift).reached,
-    wasTooHard: sameWeight(workingKg, memory?.easedFromKg ?? -1),
+    fellFarShort: lowestReps(lift) < lift.repMin / 2,
     staysUnweighted: exercise.load === 'bodyweight' && declinesWeight(lift, memory),
     canMoveTo: (toId) =>
       lift.swappedFromId === null &&

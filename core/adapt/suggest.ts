@@ -1,6 +1,6 @@
 import type { PerformedExercise, PerformedSession } from '../model/session';
 
-import { distinctLifts, lowestReps, setsDue } from './sets';
+import { distinctLifts, setsDue } from './sets';
 
 /** A row of the checklist on Rate Session. */
 export interface TickRow {
@@ -16,8 +16,8 @@ function rowFor(lift: PerformedExercise, rating: 'easy' | 'hard'): TickRow {
   const skippedText = `${skipped} ${skipped === 1 ? 'set' : 'sets'} skipped`;
   if (doneSets.length === 0) return { id, suggested: true, reason: skippedText };
 
-  const atTop = lowestReps(lift) >= lift.repMax;
-  const under = lowestReps(lift) < lift.repMin;
+  const atTop = doneSets.every((set) => set.reps >= lift.repMax);
+  const under = doneSets.some((set) => set.reps < lift.repMin);
   const standing = atTop ? 'top of the range' : under ? `under ${lift.repMin} reps` : 'within the range';
   const logged = `${doneSets.map((set) => set.reps).join(', ')}: ${standing}`;
   return {

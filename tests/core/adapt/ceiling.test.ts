@@ -33,8 +33,15 @@ describe('the ceiling', () => {
     [[12, 11, 12], {}, { atTop: 2, needed: 3, reached: false }],
     [[14, 13, 12, 6], {}, { atTop: 3, needed: 3, reached: true }],
     [[12, 12], { handedOverSets: 1 }, { atTop: 2, needed: 3, reached: false }],
+    [[12], { sets: 1 }, { atTop: 1, needed: 2, reached: false }],
   ])('needs every prescribed set: %j with %j', (reps, more, progress) => {
     expect(ceilingProgress(did(user, 'bench', 60, reps, more))).toEqual(progress);
+  });
+
+  test('a warm-up or a drop set beside the prescribed sets counts neither way', () => {
+    expect(lift(user, 'bench', [20, 60, 60, 60], [12, 12, 12, 9]).changes).toEqual([]);
+    expect(lift(user, 'bench', [20, 60, 60, 60], [5, ...TOP]).change.to.weightKg).toBe(62.5);
+    expect(next(lift(user, 'bench', [60, 60, 60, 40], [10, 10, 10, 5]).state, 'bench').targetReps).toBe(11);
   });
 
   test('at 500 kg the weight stays', () => {
@@ -78,6 +85,28 @@ describe('a listed rack of 4, 8 and 12 kg', () => {
     expect(lift(user, 'row', 8, [10, 10, 10], 'easy').change.to).toMatchObject({ weightKg: 8, repMax: 15 });
   });
 
+  test('the top rises past the reps that were done', () => {
+    expect(lift(user, 'row', 8, [20, 20, 20]).change.to).toMatchObject({ repMax: 21, targetReps: 21 });
+  });
+
+  test('"too easy" crosses the gap only on the reps that were done, and else says why it waits', () => {
+    const { state } = lift(user, 'row', 4, [29, 29, 29]);
+    const result = lift(state, 'row', 4, [15, 15, 15], 'easy');
+    expect(result.text.headline).toBe('No change: the next weight is a big jump');
+    expect(offers(result)).toEqual(['Use 8 kg each anyway']);
+  });
+
+  test('a weight under the lightest goes up to it', () => {
+    expect(lift(user, 'row', 3, TOP).text.headline).toBe('3 → 4 kg each');
+  });
+
+  test('added reps turn back into weight at the other place and under another goal', () => {
+    const { state } = lift(user, 'row', 8, [23, 23, 23]);
+    expect(next(state, 'row', { place: 'gym' })).toMatchObject({ targetWeightKg: 10, repMax: 12 });
+    const general = { ...state, profile: { ...state.profile, goal: 'general' } };
+    expect(next(general, 'row')).toMatchObject({ targetWeightKg: 8, repMax: 15 });
+  });
+
   test('"too hard" takes added reps back before it halves the weight', () => {
     const { state } = lift(user, 'row', 8, TOP);
     expect(lift(state, 'row', 8, [13, 12, 11], 'hard').change.to).toMatchObject({ weightKg: 8, repMax: 12 });
@@ -93,6 +122,34 @@ describe('a listed rack of 4, 8 and 12 kg', () => {
       headline: 'No change: there is no harder step from here',
       notice: expect.stringContaining('12 kg each is the heaviest available'),
     });
+  });
+});
+
+describe('a gap that 30 reps do not bridge', () => {
+  function triedAndEased(id, kit) {
+    const user = userWith([[id]], { dumbbells: [4, 8], kit });
+    const tried = topOut(lift(user, id, 4, [29, 29, 29]).state, id, 4);
+    expect(tried.change.to).toMatchObject({ weightKg: 8, repMax: 12 });
+    return lift(tried.state, id, 8, [1, 0, 0], 'hard');
+  }
+
+  test('is tried once, and "too hard" gives back the reps that were earned', () => {
+    expect(triedAndEased('row').change.to).toMatchObject({ weightKg: 4, repMax: 30, targetReps: 27 });
+  });
+
+  test('then leads to the harder variation, else to a bodyweight one, with the weight on offer', () => {
+    const [variation, bodyweight] = [undefined, ['dumbbells']].map((kit) =>
+      topOut(triedAndEased('goblet', kit).state, 'goblet', 4),
+    );
+    expect([variation, bodyweight].map(({ text }) => text.headline)).toEqual([
+      'goblet → front',
+      'goblet → pistol',
+    ]);
+    expect(offers(bodyweight)).toEqual(['Use 8 kg each instead']);
+  });
+
+  test('is tried again where there is no other exercise', () => {
+    expect(topOut(triedAndEased('row').state, 'row', 4).change.to.weightKg).toBe(8);
   });
 });
 

@@ -31,6 +31,7 @@ const exercise = (id, pattern, load, difficulty, kg, links = {}) => ({
 const EXERCISES = [
   exercise('goblet', 'squat', 'dumbbell', 2, 16, { harderId: 'front' }),
   exercise('front', 'squat', 'barbell', 3, 32, { easierId: 'goblet' }),
+  exercise('pistol', 'squat', 'bodyweight', 4, 0),
   exercise('bench', 'push_h', 'barbell', 3, 60),
   exercise('chest-press', 'push_h', 'machine', 2, 30),
   exercise('knee-push-up', 'push_h', 'bodyweight', 1, 0, { harderId: 'push-up' }),

@@ -27,9 +27,13 @@ function expectAll(cases, holds) {
 }
 
 /** 1 for harder, -1 for easier, 0 for neither. */
-function direction({ from, to, state }) {
+function direction({ cause, from, to, state }) {
   const exercise = state.catalogue.get(from.exerciseId);
-  if (to.exerciseId !== from.exerciseId) return to.exerciseId === exercise.harderId ? 1 : -1;
+  if (to.exerciseId !== from.exerciseId) {
+    const { load, difficulty } = state.catalogue.get(to.exerciseId);
+    const outgrown = from.repMax === 30 && cause !== 'hard' && load === 'bodyweight';
+    return to.exerciseId === exercise.harderId || (outgrown && difficulty >= exercise.difficulty) ? 1 : -1;
+  }
   const step = to.weightKg - from.weightKg;
   return Math.sign(Math.abs(step) > 1e-6 ? step : to.repMin - from.repMin || to.repMax - from.repMax);
 }
