@@ -32,6 +32,10 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
   const { edit } = useSessionActions();
   const saveError = useSessionState((state) => state.saveError);
   const [verdict, setVerdict] = useState(open.bookmark.verdict);
+  const { overtaken } = open.bookmark;
+  const effect = overtaken
+    ? 'You have trained since, so the plan stays as it is.'
+    : 'Your answer shapes the next session.';
   const performed = performedSession(open);
   const left = setsLeft(stationsOf(open));
 
@@ -41,7 +45,7 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
   }
 
   function choose(rating: Rating): void {
-    if (rating === 'right') return onDone({ rating, ticked: [], routes: {} });
+    if (rating === 'right' || overtaken) return onDone({ rating, ticked: [], routes: {} });
     if (rating === verdict?.rating) return;
     const suggested = suggestTicks(performed, rating).filter((row) => row.suggested);
     answer({ rating, ticked: suggested.map((row) => row.id), routes: {} });
@@ -75,7 +79,7 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
           <Banner
             icon="check"
             title="How was it?"
-            text={`${counted(doneSetsOf(open).length, 'set')} done${left > 0 ? `, ${left} left out` : ''}. Your answer shapes the next session.`}
+            text={`${counted(doneSetsOf(open).length, 'set')} done${left > 0 ? `, ${left} left out` : ''}. ${effect}`}
           />
         )}
         <RatingTiles chosen={verdict?.rating} onChoose={choose} />

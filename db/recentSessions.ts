@@ -4,6 +4,9 @@ import type { RecentSession } from '@/core/session/news';
 import type { Sql } from './connection';
 import { readSessionLogs } from './sessionLogs';
 
+/** Two turns of the longest rotation, which covers training at two places in turn. */
+export const LOOK_BACK_SESSIONS = 12;
+
 /** The newest sessions of History, newest first. */
 export async function readRecentSessions(sql: Sql, count: number): Promise<RecentSession[]> {
   const rows = await sql.all<{ payload: string; exerciseIds: string }>(

@@ -28,7 +28,7 @@ export function NextTime({ training, changes, onTake }: NextTimeProps): ReactEle
           <Row
             icon="repeat"
             label="The same lifts and weights"
-            helper="Each aims for one more rep, until it reaches the top of its range."
+            helper="A lift steps up once every set reaches the top of its range."
           />
         )}
         {changes.map((change) => {

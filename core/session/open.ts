@@ -14,6 +14,8 @@ export interface Bookmark {
   readonly rest: Rest | null;
   /** When Finish was tapped. Set while the session waits for its rating. */
   readonly finishedAt: number | null;
+  /** Set at Finish when a later session has been completed, so that this one's rating changes nothing. */
+  readonly overtaken?: boolean;
   /** The answer so far on Rate Session. */
   readonly verdict: Verdict | null;
   /** When the user started, reopened or chose to continue. */

@@ -3,7 +3,7 @@ import { undoFinish, type Undo } from '@/core/adapt/undo';
 import type { Route, Verdict } from '@/core/model/change';
 import type { SessionLog } from '@/core/model/session';
 import { withCorrections } from '@/core/session/corrections';
-import { endedSession } from '@/core/session/lifecycle';
+import { endedSession, lastSetAt } from '@/core/session/lifecycle';
 import { freshBookmark, marked, type Moment, type OpenSession } from '@/core/session/open';
 import { performedSession } from '@/core/session/stations';
 import type { Sql } from '@/db/connection';
@@ -15,7 +15,7 @@ import {
   saveOpenSession,
   saveSessionLog,
 } from '@/db/openSession';
-import { readRecentSessions } from '@/db/recentSessions';
+import { LOOK_BACK_SESSIONS, readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
 import type { Store } from '@/db/store';
 import { readTrainingBase, requireTrainingState, saveTrainingState } from '@/db/trainingState';
@@ -75,25 +75,37 @@ async function corrections(
   return withCorrections(open, (await savedTypings.read(tx)) ?? {}, await readTrainingBase(tx), moment);
 }
 
+/** Whether a later session was completed, on another phone, while this one lay open. */
+async function isOvertaken(sql: Sql, log: SessionLog, now: number): Promise<boolean> {
+  const recent = await readRecentSessions(sql, LOOK_BACK_SESSIONS);
+  // One dated in the future came from a wrong clock, and must not stop the plan from adapting.
+  return recent.some(
+    ({ session: { status, startedAt } }) =>
+      status === 'completed' && startedAt > lastSetAt(log) && startedAt <= now,
+  );
+}
+
 /** Finish: leads on to the rating, or else back to a ticked row whose change cannot be read. */
 export function requestRating(store: Store): Promise<OpenSession | null> {
   return editSession(store, async (held, moment, tx) => {
     const { open, unreadableOrder } = await corrections(tx, held, moment);
-    return unreadableOrder === undefined
-      ? marked(open, { finishedAt: moment.now, rest: null, verdict: null })
-      : marked(open, { order: unreadableOrder, resumedAt: moment.now });
+    if (unreadableOrder !== undefined) return marked(open, { order: unreadableOrder, resumedAt: moment.now });
+    const overtaken = await isOvertaken(tx, open, moment.now);
+    return marked(open, { finishedAt: moment.now, rest: null, verdict: null, overtaken });
   });
 }
 
-/** Completion, rating, changes and rotation are one transaction. */
+/** Completion, rating, changes and rotation are one transaction. An overtaken session leaves the plan alone. */
 export function completeSession(
   store: Store,
   sessionId: string,
   verdict: Verdict,
 ): Promise<OpenSession | null> {
-  return end(store, sessionId, (tx, open) =>
-    applyVerdict(tx, open, verdict, open.bookmark.finishedAt ?? store.now()),
-  );
+  return end(store, sessionId, async (tx, open) => {
+    const at = open.bookmark.finishedAt ?? store.now();
+    if (!(await isOvertaken(tx, open, store.now()))) return applyVerdict(tx, open, verdict, at);
+    await tx.save('session', [{ ...endedSession(open, 'completed', at), rating: verdict.rating }]);
+  });
 }
 
 /**

@@ -3,15 +3,12 @@ import type { SessionLog } from '@/core/model/session';
 import type { Place } from '@/core/model/vocabulary';
 import { untriedChanges } from '@/core/session/news';
 import { savedPlace } from '@/db/openSession';
-import { readRecentSessions } from '@/db/recentSessions';
+import { LOOK_BACK_SESSIONS, readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
 import type { Store } from '@/db/store';
 import { milestonesReachedBy } from '@/services/history/milestones';
 
 import { readRevocable } from './ending';
-
-/** Two turns of the longest rotation, which covers training at two places in turn. */
-const LOOK_BACK_SESSIONS = 12;
 
 export interface HomeNews {
   readonly lastStartedAt: number | null;

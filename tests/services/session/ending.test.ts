@@ -154,3 +154,23 @@ test('last time and the note come back', async () => {
     'heels on a plate',
   ]);
 });
+
+test.each([
+  ['that lay open while a later one was completed leaves the plan alone', 1, 0],
+  ['still adapts beside one from a clock a year ahead', 365 * 86_400, 1],
+])('a session %s', async (_name, secondsLater, nextTemplateIndex) => {
+  const { id, easy, open } = await logAll();
+  const later = { ...open.session, id: 'later', status: 'completed', startedAt: clock + secondsLater * 1000 };
+  await store.write(async (tx) => {
+    await tx.save('session', [later]);
+    await tx.save('setLog', [{ id: 'set', sessionId: 'later', weightKg: 40, reps: 8, done: true }]);
+  });
+  await completeSession(store, id, easy);
+  const { session } = (await loadRecap(store, id)).log;
+  expect([session.status, session.rating, session.changes.length > 0]).toEqual([
+    'completed',
+    'easy',
+    nextTemplateIndex > 0,
+  ]);
+  expect((await rules()).plan.nextTemplateIndex).toBe(nextTemplateIndex);
+});
