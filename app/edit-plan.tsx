@@ -12,6 +12,7 @@ import { sessionName } from '@/core/model/session';
 import { keptPosition, sameInputs } from '@/core/plan/setup';
 import { templateFocus } from '@/core/plan/templates';
 import { useEditPlan } from '@/stores/plan';
+import { useSessionState } from '@/stores/session';
 import { useTraining } from '@/stores/training';
 
 export default function EditPlan(): ReactElement {
@@ -21,7 +22,11 @@ export default function EditPlan(): ReactElement {
   const saving = useEditPlan();
 
   const inputs = { ...profile, ...changes };
-  const next = keptPosition(plan, inputs);
+  const underWay = useSessionState(({ open }) => open?.session.templateIndex);
+  const next = keptPosition(
+    underWay === undefined ? plan : { ...plan, nextTemplateIndex: underWay + 1 },
+    inputs,
+  );
 
   function answer(change: Answers): void {
     setChanges({ ...changes, ...change });

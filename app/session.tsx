@@ -134,7 +134,8 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
       <LiftNotes
         exercise={exercise}
         note={memory?.note ?? ''}
-        onSave={(text) => saveNote.mutateAsync({ id: exercise.id, text })}
+        error={saveNote.error}
+        onSave={(text) => saveNote.mutate({ id: exercise.id, text })}
       />
 
       {overlay === 'swap' && (

@@ -8,9 +8,11 @@ import { colors, radius, space } from '@/constants/theme';
 import { describeChange } from '@/core/adapt/describe';
 import { nextTemplateWith } from '@/core/adapt/upcoming';
 import type { Change } from '@/core/model/change';
+import { progressId } from '@/core/model/progress';
 import { sessionName } from '@/core/model/session';
 import type { TrainingState } from '@/core/model/state';
 import type { PlannedSession } from '@/core/plan/today';
+import { sameWeight } from '@/core/weights/units';
 import { changeLine } from '@/utils/liftText';
 
 interface ChangeNoteProps {
@@ -28,11 +30,16 @@ function whereText({ training, planned }: ChangeNoteProps, change: Change): stri
   return index === planned.templateIndex ? '' : ` (in ${sessionName(index)})`;
 }
 
+/** A session that was deleted since, or one on another phone, may have moved the lift again. */
+function stillStands({ progress }: TrainingState, { place, to }: Change): boolean {
+  return sameWeight(progress[progressId(place, to.exerciseId)]?.targetWeightKg ?? to.weightKg, to.weightKg);
+}
+
 /** Every change from the last session, under its reason. */
 export function ChangeNote(props: ChangeNoteProps): ReactElement | null {
   const { catalogue, preferences } = props.training;
   const made = props.changes
-    .filter((change) => change.route)
+    .filter((change) => change.route && stillStands(props.training, change))
     .map((change) => ({ change, text: describeChange(change, catalogue, preferences.units) }));
   if (made.length === 0) return null;
   return (

@@ -20,7 +20,8 @@ interface EditScreenProps {
   readonly children: ReactNode;
 }
 
-/** A form with Save at its foot. It closes once saved, and asks before any way back drops a change. */
+/** A form with Save at its foot. It closes once saved, and asks before going back drops a change.
+ * A browser's own back button cannot be held. */
 export function EditScreen({
   title,
   isChanged,

@@ -12,22 +12,18 @@ import { MAX_NOTE_LENGTH } from '@/core/model/extras';
 interface LiftNotesProps {
   readonly exercise: Exercise;
   readonly note: string;
-  readonly onSave: (text: string) => Promise<unknown>;
+  readonly error: Error | null;
+  readonly onSave: (text: string) => void;
 }
 
-/** The user's own note and the form cues. The note is saved however its sheet is closed. */
-export function LiftNotes({ exercise, note, onSave }: LiftNotesProps): ReactElement {
+/** The user's own note and the form cues. The note is saved as it is typed. */
+export function LiftNotes({ exercise, note, error, onSave }: LiftNotesProps): ReactElement {
   const [text, setText] = useState<string>();
-  const [error, setError] = useState<Error>();
+  const close = (): void => setText(undefined);
 
-  function close(): void {
-    setText(undefined);
-    setError(undefined);
-  }
-
-  function save(): void {
-    if (text === undefined || text === note) close();
-    else onSave(text).then(close, setError);
+  function write(typed: string): void {
+    setText(typed);
+    onSave(typed);
   }
 
   return (
@@ -42,18 +38,18 @@ export function LiftNotes({ exercise, note, onSave }: LiftNotesProps): ReactElem
         {exercise.cues.length > 0 && <Row icon="info" label="Form" helper={exercise.cues.join('\n')} />}
       </RowGroup>
       {text !== undefined && (
-        <Sheet title={exercise.name} onClose={error ? close : save}>
+        <Sheet title={exercise.name} onClose={close}>
           <Field
             label="Note"
             autoFocus
             value={text}
             maxLength={MAX_NOTE_LENGTH}
-            onChangeText={setText}
+            onChangeText={write}
             returnKeyType="done"
-            onSubmitEditing={save}
+            onSubmitEditing={close}
           />
           <SaveFailure error={error} />
-          <Button label="Save note" onPress={save} />
+          <Button label={error ? 'Try again' : 'Done'} onPress={error ? () => onSave(text) : close} />
         </Sheet>
       )}
     </>

@@ -15,7 +15,7 @@ interface RoundButtonProps {
 
 export function RoundButton({ icon, name, onPress, disabled }: RoundButtonProps): ReactElement {
   return (
-    <Tap aria-label={name} onPress={onPress} disabled={disabled} style={styles.round}>
+    <Tap once aria-label={name} onPress={onPress} disabled={disabled} style={styles.round}>
       <Icon name={icon} />
     </Tap>
   );
