@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { tones, type, type Tone, type TypeRole } from '@/constants/theme';
+import { type, type Tone, type TypeRole } from '@/constants/theme';
+
+import { inks } from './toneStyles';
 
 interface AppTextProps extends TextProps {
   readonly as?: TypeRole;
@@ -11,7 +13,7 @@ interface AppTextProps extends TextProps {
   readonly heading?: 1 | 2;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   as = 'body',
   tone = 'plain',
   center,
@@ -23,11 +25,11 @@ export function AppText({
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={2}
-      style={[faces[as], { color: tones[tone].text }, styles.text, center && styles.center, style]}
+      style={[faces[as], inks[tone], styles.text, center && styles.center, style]}
       {...rest}
     />
   );
-}
+});
 
 const faces = StyleSheet.create(type);
 const styles = StyleSheet.create({

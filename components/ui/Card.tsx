@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { radius, space, tones, type Tone } from '@/constants/theme';
+import { radius, space, type Tone } from '@/constants/theme';
+
+import { grounds } from './toneStyles';
 
 interface CardProps extends ViewProps {
   readonly tone?: Tone;
 }
 
 export function Card({ tone = 'plain', style, ...rest }: CardProps): ReactElement {
-  const { fill, border } = tones[tone];
-  return <View style={[styles.card, { backgroundColor: fill, borderColor: border }, style]} {...rest} />;
+  return <View style={[styles.card, grounds[tone], style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

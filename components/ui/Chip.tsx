@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, tones, type Tone } from '@/constants/theme';
+import { radius, space, type Tone } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { grounds } from './toneStyles';
 
 interface ChipProps {
   readonly label: string;
@@ -13,16 +14,16 @@ interface ChipProps {
 }
 
 /** A fact in a pill. It cannot be tapped. */
-export function Chip({ label, icon, tone = 'muted' }: ChipProps): ReactElement {
+export const Chip = memo(function Chip({ label, icon, tone = 'muted' }: ChipProps): ReactElement {
   return (
-    <View style={[styles.chip, { backgroundColor: tones[tone].fill, borderColor: tones[tone].border }]}>
+    <View style={[styles.chip, grounds[tone]]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <AppText as="tag" tone={tone}>
         {label}
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

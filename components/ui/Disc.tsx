@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GLOW, radius, tones, type Tone } from '@/constants/theme';
+import { GLOW, radius, type Tone } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { grounds } from './toneStyles';
 
 interface DiscProps {
   readonly icon: IconName;
@@ -12,19 +13,15 @@ interface DiscProps {
   readonly size?: number;
 }
 
-export function Disc({ icon, tone = 'accent', size = 40 }: DiscProps): ReactElement {
+export const Disc = memo(function Disc({ icon, tone = 'accent', size = 40 }: DiscProps): ReactElement {
   return (
     <View
-      style={[
-        styles.disc,
-        { width: size, height: size, backgroundColor: tones[tone].fill },
-        tone === 'inverse' && styles.glow,
-      ]}
+      style={[styles.disc, grounds[tone], { width: size, height: size }, tone === 'inverse' && styles.glow]}
     >
       <Icon name={icon} size={Math.round(size * 0.46)} tone={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 import { tones, type Tone } from '@/constants/theme';
 
@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** Decoration only: whatever holds it carries the accessible name. */
-export function Icon({ name, size = 20, tone = 'plain' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'plain' }: IconProps): ReactElement {
   return <Feather name={name} size={size} color={tones[tone].text} aria-hidden />;
-}
+});
