@@ -1,9 +1,13 @@
-import { isIPv4 } from 'node:net';
+import { isIP, isIPv4 } from 'node:net';
 import { resolve } from 'node:path';
 import * as z from 'zod/mini';
 
 function address(protocol: RegExp, example: string): z.ZodMiniOptional<z.ZodMiniURL> {
   return z.optional(z.url({ protocol, error: `must be an address like ${example}` }));
+}
+
+function isAddressList(text: string): boolean {
+  return text.split(',').every((range) => isIP(range.trim().replace(/\/\d+$/, '')));
 }
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
@@ -24,11 +28,7 @@ const environmentSchema = z.object({
   MAIL_FROM: z.optional(z.string().check(z.regex(/^.+@.+$/, 'must be an e-mail address'))),
   PUBLIC_URL: address(/^https?$/, 'https://train.example.com'),
   TRUST_PROXY: z.optional(
-    z
-      .string()
-      .check(
-        z.regex(/^[\da-f/, ]*[.:][\da-f.:/, ]+$/i, "must list your proxies' IP addresses, like 127.0.0.1"),
-      ),
+    z.string().check(z.refine(isAddressList, "must list your proxies' IP addresses, like 127.0.0.1")),
   ),
 });
 

@@ -35,6 +35,7 @@ test.each([
   [{ PUBLIC_URL: 'train.example.com' }, 'PUBLIC_URL must be an address like https://'],
   [{ PUBLIC_URL: 'https://example.com/train' }, 'PUBLIC_URL must not have a path'],
   [{ TRUST_PROXY: 'true' }, "TRUST_PROXY must list your proxies' IP addresses"],
+  [{ TRUST_PROXY: '10.0.0.0/8, 1.2.3' }, "TRUST_PROXY must list your proxies' IP addresses"],
   [{ HOST: '0.0.0.0', SMTP_URL: 'smtp://mail.example.com' }, 'Set PUBLIC_URL'],
 ])('%j is refused by name', (environment, message) => {
   expect(() => readSettings(environment)).toThrow(message);
