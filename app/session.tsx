@@ -18,10 +18,11 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
+import { ceilingProgress } from '@/core/adapt/ceiling';
 import { progressId } from '@/core/model/progress';
 import { canChangePlace } from '@/core/session/handOver';
 import { wasLeftOpen } from '@/core/session/lifecycle';
-import { addRow, adjustRest, dropRow, setSkipped } from '@/core/session/logging';
+import { addRow, adjustRest, canDropRow, dropRow, MAX_ROWS, setSkipped } from '@/core/session/logging';
 import { marked, type OpenSession } from '@/core/session/open';
 import { doneSetsOf, isDone, performedOf, setsLeft, stationAfter, stationsOf } from '@/core/session/stations';
 import { useLogger } from '@/stores/logger';
@@ -109,15 +110,12 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
           />
         </Notice>
       )}
-      <LiftTables
-        {...logger}
-        preferences={preferences}
-        place={lift.place}
-        lastTime={memory?.lastTime?.sets}
-      />
-      {!session.lighter && <CeilingMeter performed={performedOf(station)} />}
+      <LiftTables {...logger} preferences={preferences} lastTime={memory?.lastTime?.sets} />
+      {!session.lighter && <CeilingMeter {...ceilingProgress(performedOf(station))} repMax={lift.repMax} />}
       <LiftActions
-        station={station}
+        finished={station.left === 0}
+        canAdd={station.rows.length < MAX_ROWS}
+        canDrop={canDropRow(station)}
         onSwap={() => setOverlay('swap')}
         onSkip={() => void edit((held) => setSkipped(held, lift.id, true))}
         onAddRow={() => void edit((held) => addRow(held, lift.id))}

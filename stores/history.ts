@@ -7,6 +7,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { SessionLog } from '@/core/model/session';
@@ -25,6 +26,11 @@ import type { Store } from '@/services/store';
 import { localQueryOptions, useLocalMutation, useLocalQuery } from './localQueries';
 import { useTraining } from './training';
 
+/** A tab that is out of view reads again when it is next shown, and not while a session is being saved. */
+function useWhileInView(): ReturnType<typeof localQueryOptions> & { subscribed: boolean } {
+  return { ...localQueryOptions(['history']), subscribed: useIsFocused() };
+}
+
 export function useHistoryPages(): UseInfiniteQueryResult<InfiniteData<HistoryPage>> {
   const { store } = useAccount();
   return useInfiniteQuery({
@@ -32,7 +38,7 @@ export function useHistoryPages(): UseInfiniteQueryResult<InfiniteData<HistoryPa
     queryFn: ({ pageParam }) => loadHistoryPage(store, pageParam),
     initialPageParam: null as ListCursor | null,
     getNextPageParam: (page) => page.next,
-    ...localQueryOptions(['history']),
+    ...useWhileInView(),
   });
 }
 
@@ -43,7 +49,7 @@ function useHistoryQuery<T>(key: readonly unknown[], load: (store: Store) => Pro
     queryKey: ['history', ...key],
     queryFn: () => load(store),
     placeholderData: keepPreviousData,
-    ...localQueryOptions(['history']),
+    ...useWhileInView(),
   });
 }
 

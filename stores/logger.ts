@@ -33,6 +33,7 @@ export function useLogger(station: Station): Logger {
     return {
       id: lift.exercise.id,
       exercise,
+      place: lift.exercise.place,
       entries: entriesOf(lift, typings, preferences.units, exercise.load),
     };
   });

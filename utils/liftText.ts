@@ -3,7 +3,7 @@ import { loadText, rangeText } from '@/core/adapt/phrases';
 import { workingWeightKg } from '@/core/adapt/sets';
 import type { Change, LiftTarget } from '@/core/model/change';
 import type { DoneSet, PerformedExercise, Prescription } from '@/core/model/session';
-import { needsWeight, type Load, type Units } from '@/core/model/vocabulary';
+import { needsWeight, type Load, type Place, type Units } from '@/core/model/vocabulary';
 import { sameWeight, weightNumber } from '@/core/weights/units';
 
 function weightOrKind(kg: number, load: Load, units: Units): string {
@@ -46,4 +46,9 @@ export function changeLine(change: Change, { name, headline }: ChangeText): stri
 /** "8 reps · 12 kg each". */
 export function targetText(target: LiftTarget, load: Load, units: Units): string {
   return `${target.targetReps} reps · ${weightOrKind(target.weightKg, load, units)}`;
+}
+
+/** " (gym)", when the list that it is shown in covers both places. */
+export function placeSuffix(place: Place, listed: readonly { readonly place: Place }[]): string {
+  return listed.some((other) => other.place !== place) ? ` (${place})` : '';
 }

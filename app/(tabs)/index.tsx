@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { SyncChips } from '@/components/account/SyncChips';
@@ -93,7 +93,10 @@ function Resume(): ReactElement | null {
   const open = useSessionState((state) => state.open);
   const interrupted = useSessionState((state) => state.interrupted);
   useFocusEffect(useCallback(() => void (interrupted && showSession()), [interrupted]));
-  return open ? <ResumeCard open={open} onResume={showSession} /> : null;
+  // Under the session screen it keeps what it last showed, so that a tick has less to draw.
+  const [shown, setShown] = useState(open);
+  if (useIsFocused() && shown !== open) setShown(open);
+  return shown ? <ResumeCard open={shown} onResume={showSession} /> : null;
 }
 
 export default function HomeScreen(): ReactElement {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { StatTiles } from '@/components/ui/StatTiles';
+import { steady } from '@/components/ui/steady';
 import { sessionName } from '@/core/model/session';
 import type { OpenSession } from '@/core/session/open';
 import { doneSetsOf, setsLeft, stationsOf } from '@/core/session/stations';
@@ -14,7 +15,7 @@ interface ResumeCardProps {
   readonly onResume: () => void;
 }
 
-export function ResumeCard({ open, onResume }: ResumeCardProps): ReactElement {
+export const ResumeCard = steady(function ResumeCard({ open, onResume }: ResumeCardProps): ReactElement {
   const { session, bookmark } = open;
   const done = doneSetsOf(open).length;
   return (
@@ -34,4 +35,4 @@ export function ResumeCard({ open, onResume }: ResumeCardProps): ReactElement {
       <Button kind="white" icon="play" label="Resume" onPress={onResume} />
     </HeroCard>
   );
-}
+});

@@ -24,7 +24,7 @@ function changeText(percent: number): string {
   return `${percent > 0 ? '+' : '−'}${Math.abs(percent)}%`;
 }
 
-/** A quieter week gets the same colour as a busier one. */
+/** A quieter week gets the same colour as a busier one, and one that has not begun gets no percentage. */
 export function WeekTrends({ week, weeksBefore, units }: WeekTrendsProps): ReactElement {
   if (weeksBefore.sessions === 0) {
     return (
@@ -43,7 +43,7 @@ export function WeekTrends({ week, weeksBefore, units }: WeekTrendsProps): React
             key={figure}
             label={`${label} so far`}
             helper={`Previous ${TREND_WEEKS} weeks: ${figure === 'volumeKg' ? volumeText(mean, units) : mean} a week`}
-            value={percent === null ? undefined : changeText(percent)}
+            value={percent === null || week.sessions === 0 ? undefined : changeText(percent)}
           />
         );
       })}

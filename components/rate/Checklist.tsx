@@ -10,7 +10,7 @@ import type { TickRow } from '@/core/adapt/suggest';
 import type { Verdict } from '@/core/model/change';
 import type { PerformedSession } from '@/core/model/session';
 import type { TrainingState } from '@/core/model/state';
-import { performedText, targetText } from '@/utils/liftText';
+import { performedText, placeSuffix, targetText } from '@/utils/liftText';
 
 interface ChecklistProps {
   readonly training: TrainingState;
@@ -45,7 +45,7 @@ export function Checklist({ training, performed, rows, verdict, onChange }: Chec
           <ChoiceCard
             key={id}
             role="checkbox"
-            label={name}
+            label={name + placeSuffix(lift.place, performed.exercises)}
             helper={performedText(lift, load, preferences.units, reason)}
             checked={ticked}
             onPress={() => toggle(id)}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { steady } from '@/components/ui/steady';
 import type { Preferences } from '@/core/model/profile';
 import type { Place } from '@/core/model/vocabulary';
 import { platesPerSide, warmUpSets } from '@/core/weights/barbell';
@@ -24,7 +25,7 @@ function platesText({ preferences, place, weightKg }: BarbellHelpProps): string 
     : `${loading.plates.join(' + ')} ${loading.units}, on the ${bar}`;
 }
 
-export function BarbellHelp(props: BarbellHelpProps): ReactElement {
+export const BarbellHelp = steady(function BarbellHelp(props: BarbellHelpProps): ReactElement {
   const { preferences, place, weightKg, warmingUp } = props;
   const warmUps = warmingUp ? warmUpSets(preferences, place, weightKg) : [];
   return (
@@ -45,4 +46,4 @@ export function BarbellHelp(props: BarbellHelpProps): ReactElement {
       )}
     </RowGroup>
   );
-}
+});

@@ -3,24 +3,28 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
+import { steady } from '@/components/ui/steady';
 import { colors, radius, space } from '@/constants/theme';
-import { ceilingProgress } from '@/core/adapt/ceiling';
-import type { PerformedExercise } from '@/core/model/session';
+import type { CeilingProgress } from '@/core/adapt/ceiling';
 
-interface CeilingMeterProps {
-  readonly performed: PerformedExercise;
+interface CeilingMeterProps extends CeilingProgress {
+  readonly repMax: number;
 }
 
 /** How near the lift is to the top of its rep range. */
-export function CeilingMeter({ performed }: CeilingMeterProps): ReactElement {
-  const { atTop, needed, reached } = ceilingProgress(performed);
+export const CeilingMeter = steady(function CeilingMeter({
+  atTop,
+  needed,
+  reached,
+  repMax,
+}: CeilingMeterProps): ReactElement {
   if (reached) {
     return (
       <Notice
         tone="notice"
         icon="trending-up"
         title="Top of the range"
-        text={`Every set reached ${performed.repMax} reps. This lift steps up next time.`}
+        text={`Every set reached ${repMax} reps. This lift steps up next time.`}
       />
     );
   }
@@ -32,11 +36,11 @@ export function CeilingMeter({ performed }: CeilingMeterProps): ReactElement {
         ))}
       </View>
       <AppText as="caption" tone="muted">
-        {`${performed.repMax} reps on every set steps it up: ${atTop} of ${needed}`}
+        {`${repMax} reps on every set steps it up: ${atTop} of ${needed}`}
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   meter: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs },

@@ -14,19 +14,22 @@ interface EntrySteppersProps {
 
 /** Moves the current row by one loadable weight or one rep, so that the keyboard is optional. */
 export function EntrySteppers({ entry, ladder, onType }: EntrySteppersProps): ReactElement {
+  const step = (typing: Typing | undefined): (() => void) | undefined => typing && (() => onType(typing));
   return (
     <ButtonRow>
       <Stepper
         label="Weight"
-        names={['Less weight', 'More weight']}
-        step={(by) => steppedWeight(entry, ladder, by)}
-        onStep={onType}
+        lessName="Less weight"
+        moreName="More weight"
+        onLess={step(steppedWeight(entry, ladder, -1))}
+        onMore={step(steppedWeight(entry, ladder, 1))}
       />
       <Stepper
         label="Reps"
-        names={['One rep fewer', 'One rep more']}
-        step={(by) => steppedReps(entry, by)}
-        onStep={onType}
+        lessName="One rep fewer"
+        moreName="One rep more"
+        onLess={step(steppedReps(entry, -1))}
+        onMore={step(steppedReps(entry, 1))}
       />
     </ButtonRow>
   );

@@ -2,25 +2,27 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { canDropRow, MAX_ROWS } from '@/core/session/logging';
-import type { Station } from '@/core/session/stations';
+import { steady } from '@/components/ui/steady';
 
 interface LiftActionsProps {
-  readonly station: Station;
+  readonly finished: boolean;
+  readonly canAdd: boolean;
+  readonly canDrop: boolean;
   readonly onSwap: () => void;
   readonly onSkip: () => void;
   readonly onAddRow: () => void;
   readonly onDropRow: () => void;
 }
 
-export function LiftActions({
-  station,
+export const LiftActions = steady(function LiftActions({
+  finished,
+  canAdd,
+  canDrop,
   onSwap,
   onSkip,
   onAddRow,
   onDropRow,
 }: LiftActionsProps): ReactElement {
-  const finished = station.left === 0;
   return (
     <>
       <ButtonRow>
@@ -35,21 +37,9 @@ export function LiftActions({
         />
       </ButtonRow>
       <ButtonRow>
-        <Button
-          kind="link"
-          icon="plus"
-          label="Add a set"
-          disabled={station.rows.length >= MAX_ROWS}
-          onPress={onAddRow}
-        />
-        <Button
-          kind="link"
-          icon="minus"
-          label="Remove a set"
-          disabled={!canDropRow(station)}
-          onPress={onDropRow}
-        />
+        <Button kind="link" icon="plus" label="Add a set" disabled={!canAdd} onPress={onAddRow} />
+        <Button kind="link" icon="minus" label="Remove a set" disabled={!canDrop} onPress={onDropRow} />
       </ButtonRow>
     </>
   );
-}
+});

@@ -5,6 +5,7 @@ import { ChangeMarker } from '@/components/changes/ChangeMarker';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Wrap } from '@/components/ui/Wrap';
+import { steady } from '@/components/ui/steady';
 import { PLACE_LABELS } from '@/constants/planWording';
 import { space } from '@/constants/theme';
 import type { Change } from '@/core/model/change';
@@ -37,7 +38,7 @@ function historyLine({ exercise, lift, units, memory }: LiftHeadingProps): strin
   return `Last time${where}: ${setsText(lastTime.sets, exercise.load, units)}`;
 }
 
-export function LiftHeading(props: LiftHeadingProps): ReactElement {
+export const LiftHeading = steady(function LiftHeading(props: LiftHeadingProps): ReactElement {
   const { position, exercise, lift, units, untried } = props;
   const cramped = useCramped();
   return (
@@ -59,7 +60,7 @@ export function LiftHeading(props: LiftHeadingProps): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { gap: space.sm },

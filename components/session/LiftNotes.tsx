@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Sheet } from '@/components/ui/Sheet';
+import { steady } from '@/components/ui/steady';
 import type { Exercise } from '@/core/model/exercise';
 import { MAX_NOTE_LENGTH } from '@/core/model/extras';
 
@@ -17,7 +18,12 @@ interface LiftNotesProps {
 }
 
 /** The user's own note and the form cues. The note is saved as it is typed. */
-export function LiftNotes({ exercise, note, error, onSave }: LiftNotesProps): ReactElement {
+export const LiftNotes = steady(function LiftNotes({
+  exercise,
+  note,
+  error,
+  onSave,
+}: LiftNotesProps): ReactElement {
   const [text, setText] = useState<string>();
   const close = (): void => setText(undefined);
 
@@ -54,4 +60,4 @@ export function LiftNotes({ exercise, note, error, onSave }: LiftNotesProps): Re
       )}
     </>
   );
-}
+});

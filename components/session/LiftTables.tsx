@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/Section';
 import type { Preferences } from '@/core/model/profile';
 import type { DoneSet } from '@/core/model/session';
-import type { Place } from '@/core/model/vocabulary';
 import type { Entry, Table } from '@/core/session/entries';
 import { ladderFor } from '@/core/weights/ladder';
+import { placeSuffix } from '@/utils/liftText';
 
 import { EntrySteppers } from './EntrySteppers';
 import { SetTable, type RowEvents } from './SetTable';
@@ -15,7 +15,6 @@ interface LiftTablesProps extends RowEvents {
   readonly earlier: readonly Table[];
   readonly current: Entry | undefined;
   readonly preferences: Preferences;
-  readonly place: Place;
   readonly lastTime: readonly DoneSet[] | undefined;
 }
 
@@ -25,7 +24,6 @@ export function LiftTables({
   earlier,
   current,
   preferences,
-  place,
   lastTime,
   onFocus,
   onType,
@@ -38,12 +36,15 @@ export function LiftTables({
       {current && (
         <EntrySteppers
           entry={current}
-          ladder={ladderFor(preferences, place, table.exercise.load)}
+          ladder={ladderFor(preferences, table.place, table.exercise.load)}
           onType={(typing) => onType(current, typing)}
         />
       )}
       {earlier.map((before) => (
-        <Section key={before.id} title={`Done as ${before.exercise.name}`}>
+        <Section
+          key={before.id}
+          title={`Done as ${before.exercise.name}${placeSuffix(before.place, [table])}`}
+        >
           <SetTable {...shared} table={before} named />
         </Section>
       ))}

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
+import { steady } from '@/components/ui/steady';
 import { colors, radius, space, tones, TOUCH, type } from '@/constants/theme';
 import type { Units } from '@/core/model/vocabulary';
 import { faultsOf, type Entry, type Typing } from '@/core/session/entries';
@@ -37,7 +38,7 @@ const INPUT: TextInputProps = {
   maxLength: 12,
 };
 
-export function SetEntry({
+export const SetEntry = steady(function SetEntry({
   entry,
   name,
   units,
@@ -125,7 +126,7 @@ export function SetEntry({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -3,47 +3,50 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { steady } from '@/components/ui/steady';
 import { Tap } from '@/components/ui/Tap';
 import { colors, radius } from '@/constants/theme';
 import { feelChoice } from '@/utils/haptics';
 
-interface StepperProps<Step> {
+interface StepperProps {
   readonly label: string;
-  /** The names of the minus and plus buttons. */
-  readonly names: readonly [string, string];
-  /** What one step would give. Undefined disables that button. */
-  readonly step: (by: 1 | -1) => Step | undefined;
-  readonly onStep: (step: Step) => void;
+  readonly lessName: string;
+  readonly moreName: string;
+  /** Left out at the end of the range, which disables the button. */
+  readonly onLess?: () => void;
+  readonly onMore?: () => void;
 }
 
-export function Stepper<Step>({ label, names, step, onStep }: StepperProps<Step>): ReactElement {
-  function button(by: 1 | -1): ReactElement {
-    const result = step(by);
-    return (
-      <Tap
-        aria-label={names[by > 0 ? 1 : 0]}
-        disabled={result === undefined}
-        onPress={() => {
-          feelChoice();
-          if (result !== undefined) onStep(result);
-        }}
-        style={styles.button}
-      >
-        <Icon name={by > 0 ? 'plus' : 'minus'} />
-      </Tap>
-    );
+function stepButton(icon: 'minus' | 'plus', name: string, step: (() => void) | undefined): ReactElement {
+  function press(): void {
+    feelChoice();
+    step?.();
   }
 
   return (
+    <Tap aria-label={name} disabled={!step} onPress={press} style={styles.button}>
+      <Icon name={icon} />
+    </Tap>
+  );
+}
+
+export const Stepper = steady(function Stepper({
+  label,
+  lessName,
+  moreName,
+  onLess,
+  onMore,
+}: StepperProps): ReactElement {
+  return (
     <View style={styles.stepper}>
-      {button(-1)}
+      {stepButton('minus', lessName, onLess)}
       <AppText as="tag" tone="muted" center>
         {label}
       </AppText>
-      {button(1)}
+      {stepButton('plus', moreName, onMore)}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stepper: {

@@ -6,6 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { describeChange } from '@/core/adapt/describe';
 import type { Change } from '@/core/model/change';
 import type { TrainingState } from '@/core/model/state';
+import { placeSuffix } from '@/utils/liftText';
 import { milestoneText } from '@/utils/milestoneText';
 
 interface HighlightsProps {
@@ -41,7 +42,7 @@ export function Highlights({
               key={change.sessionExerciseId}
               icon="trending-up"
               tone="notice"
-              label={name}
+              label={name + placeSuffix(change.place, changes)}
               helper={notice}
             />
           );

@@ -11,7 +11,7 @@ import { space } from '@/constants/theme';
 import { describeChange } from '@/core/adapt/describe';
 import type { Change, Route } from '@/core/model/change';
 import type { TrainingState } from '@/core/model/state';
-import { changeLine } from '@/utils/liftText';
+import { changeLine, placeSuffix } from '@/utils/liftText';
 
 interface NextTimeProps {
   readonly training: TrainingState;
@@ -39,7 +39,7 @@ export function NextTime({ training, changes, onTake }: NextTimeProps): ReactEle
               key={change.sessionExerciseId}
               icon={icon}
               tone={tone}
-              label={changeLine(change, text)}
+              label={changeLine(change, text) + placeSuffix(change.place, changes)}
               helper={text.reason}
             >
               {!change.addWeight && text.notice !== undefined && (

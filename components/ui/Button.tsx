@@ -6,6 +6,7 @@ import { colors, GLOW, radius, space, tones, type Tone } from '@/constants/theme
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SpringTap } from './SpringTap';
+import { steady } from './steady';
 
 const KINDS = {
   main: 'inverse',
@@ -29,7 +30,7 @@ interface ButtonProps {
   readonly name?: string;
 }
 
-export function Button({
+export const Button = steady(function Button({
   label,
   onPress,
   kind = 'main',
@@ -58,7 +59,7 @@ export function Button({
       </AppText>
     </SpringTap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -5,6 +5,7 @@ import { colors, radius } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
+import { steady } from './steady';
 
 interface RoundButtonProps {
   readonly icon: IconName;
@@ -13,13 +14,18 @@ interface RoundButtonProps {
   readonly disabled?: boolean;
 }
 
-export function RoundButton({ icon, name, onPress, disabled }: RoundButtonProps): ReactElement {
+export const RoundButton = steady(function RoundButton({
+  icon,
+  name,
+  onPress,
+  disabled,
+}: RoundButtonProps): ReactElement {
   return (
     <Tap once aria-label={name} onPress={onPress} disabled={disabled} style={styles.round}>
       <Icon name={icon} />
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   round: {

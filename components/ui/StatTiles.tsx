@@ -15,6 +15,7 @@ interface StatTilesProps {
 
 export function StatTiles({ tiles, inset }: StatTilesProps): ReactElement {
   const cramped = useCramped();
+  const long = tiles.some(({ value }) => value.length > 6);
   return (
     <View style={[styles.tiles, !cramped && styles.across]}>
       {tiles.map(({ value, label, icon }) => (
@@ -24,7 +25,7 @@ export function StatTiles({ tiles, inset }: StatTilesProps): ReactElement {
           style={[styles.tile, !cramped && styles.column, inset ? styles.inset : styles.card]}
         >
           {icon && <Icon name={icon} size={18} tone="accent" />}
-          <AppText as={value.length > 6 ? 'row' : 'section'} center>
+          <AppText as={long ? 'row' : 'section'} center>
             {value}
           </AppText>
           <AppText as="tag" tone="muted" center>

@@ -1,9 +1,9 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { tones, type Tone } from '@/constants/theme';
 
 // Registered styles cost a browser far less than inline ones.
-function byTone(style: (tone: (typeof tones)[Tone]) => TextStyle): Record<Tone, TextStyle> {
+function byTone<Style>(style: (tone: (typeof tones)[Tone]) => Style): Record<Tone, Style> {
   const entries = Object.entries(tones).map(([name, tone]) => [name, style(tone)]);
   return StyleSheet.create(Object.fromEntries(entries));
 }

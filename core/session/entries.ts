@@ -2,7 +2,7 @@ import type { Parsed } from '../input/number';
 import { parseReps, parseWeightKg } from '../input/set';
 import type { Exercise } from '../model/exercise';
 import type { DoneSet } from '../model/session';
-import { MAX_REPS, type Load, type Units } from '../model/vocabulary';
+import { MAX_REPS, type Load, type Place, type Units } from '../model/vocabulary';
 import type { Ladder } from '../weights/ladder';
 import { sameWeight, weightNumber } from '../weights/units';
 import type { RowAddress } from './logging';
@@ -37,6 +37,7 @@ export interface Entry extends RowAddress {
 export interface Table {
   readonly id: string;
   readonly exercise: Exercise;
+  readonly place: Place;
   readonly entries: readonly Entry[];
 }
 
