@@ -2,6 +2,7 @@ import { wins, type Stamp } from '@/core/sync/merge';
 import type { PushReply, PushResult } from '@/core/sync/protocol';
 
 import type { Db } from '../storage/tables';
+import type { Transact } from '../storage/transact';
 import { Refusal } from '../refusal';
 import { newId } from '../secrets';
 import { checkpointOf, requireKnownCheckpoint, saveCheckpoint, type Head } from './checkpoints';
@@ -70,10 +71,15 @@ function resultFor(version: StoredVersion, winner = version): PushResult {
   return { writeId, status: 'stale', code: 409, winner: toRecordVersion(winner) };
 }
 
-export function push(db: Db, accountId: string, changes: unknown[], checkpoint?: string): Promise<PushReply> {
+export function push(
+  transact: Transact,
+  accountId: string,
+  changes: unknown[],
+  checkpoint?: string,
+): Promise<PushReply> {
   const items = changes.map(readChange);
   const offered = items.filter((item): item is StoredVersion => !('status' in item));
-  return db.transaction().execute(async (tx) => {
+  return transact(async (tx) => {
     const head = await advance(tx, accountId, Math.max(offered.length, 1));
     await requireKnownCheckpoint(tx, accountId, checkpoint);
 

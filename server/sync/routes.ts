@@ -4,6 +4,7 @@ import * as z from 'zod/mini';
 import { MAX_PAYLOAD_BYTES, MAX_PUSH_CHANGES, ROUTES } from '@/core/sync/protocol';
 
 import type { Db } from '../storage/tables';
+import { transactionsOn } from '../storage/transact';
 import { readInput, Refusal } from '../refusal';
 import { pull } from './pull';
 import { push } from './push';
@@ -25,12 +26,13 @@ const pushSchema = z.object({ changes: z.array(z.unknown()), checkpoint });
 const pullSchema = z.object({ since: queryNumber, checkpoint });
 
 export function syncRoutes(app: FastifyInstance, db: Db): void {
+  const transact = transactionsOn(db);
   app.post(ROUTES.push, { bodyLimit: MAX_PUSH_BYTES }, async (request) => {
     const body = readInput(pushSchema, request.body);
     if (body.changes.length > MAX_PUSH_CHANGES) {
       throw new Refusal('too_large', `Send at most ${MAX_PUSH_CHANGES} changes at a time.`);
     }
-    return push(db, request.caller.account_id, body.changes, body.checkpoint);
+    return push(transact, request.caller.account_id, body.changes, body.checkpoint);
   });
 
   app.get(ROUTES.pull, async (request) => {
