@@ -9,7 +9,6 @@ export const liftNoteSchema = z.object({
   id: identifier,
   text: z.string().check(z.maxLength(MAX_NOTE_LENGTH)),
 });
-export type LiftNote = Readonly<z.infer<typeof liftNoteSchema>>;
 
 /** A copy of what follows from the sets. */
 export const milestoneSchema = z.object({
@@ -17,7 +16,6 @@ export const milestoneSchema = z.object({
   thresholdKg: z.int(),
   reachedAt: z.nullable(instant),
 });
-export type Milestone = Readonly<z.infer<typeof milestoneSchema>>;
 
 export const entitlementSchema = z.object({
   id: identifier,

@@ -6,7 +6,7 @@ import { loadQueueCounts } from '@/services/sync/state';
 import { nodeStore } from '../../support/nodeStore';
 import { startStandIn, type StandIn } from '../../support/standIn';
 
-export const CREDENTIALS = { email: 'nurse@example.com', password: 'night shift 42' };
+const CREDENTIALS = { email: 'nurse@example.com', password: 'night shift 42' };
 export let server: StandIn;
 export let token: string;
 

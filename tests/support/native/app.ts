@@ -7,7 +7,6 @@ export let screen: typeof Library.screen;
 export let fireEvent: typeof Library.fireEvent;
 export let act: typeof Library.act;
 export let waitFor: typeof Library.waitFor;
-export let within: typeof Library.within;
 export let server: TestServer;
 export { phone };
 
@@ -39,7 +38,7 @@ export async function launchApp(initialUrl = '/', routes: Library.MockContextCon
   const library = jest.requireActual('expo-router/testing-library');
   library.configure({ asyncUtilTimeout: 15_000 });
   unmount = library.renderRouter(routes, { initialUrl }).unmount;
-  ({ screen, fireEvent, act, waitFor, within } = library);
+  ({ screen, fireEvent, act, waitFor } = library);
   // renderRouter turns fake timers on, and the server answers in real time.
   act(() => jest.runOnlyPendingTimers());
   jest.useRealTimers();
