@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TAB_BAR_HEIGHT, TabBar, TABS } from '@/components/shell/TabBar';
+import { TabScene } from '@/components/shell/TabScene';
 import { TabBarHeight } from '@/components/ui/Screen';
 import { colors } from '@/constants/theme';
 import { usePremiumWatch } from '@/stores/premium';
@@ -14,6 +15,7 @@ export default function TabsLayout(): ReactElement {
     <TabBarHeight value={TAB_BAR_HEIGHT + bottom}>
       <Tabs
         tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
       >
         {TABS.map(({ route, label }) => (

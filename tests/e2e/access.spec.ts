@@ -158,3 +158,16 @@ for (const { width, height, text } of SIZES) {
     });
   });
 }
+
+test('the Tab key stays in the tab that is in view', async ({ page }) => {
+  await newUser(page);
+  await openTab(page, 'History');
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+  const reached = [];
+  for (let step = 0; step < 12; step++) {
+    await page.keyboard.press('Tab');
+    reached.push(await page.evaluate(() => document.activeElement.getAttribute('aria-label')));
+  }
+  expect(reached).toContain('Go to your next session');
+  expect(reached).not.toContain('Start');
+});
