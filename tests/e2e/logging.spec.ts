@@ -114,6 +114,7 @@ test('check 8: with dumbbells only, Swap on the bench press lists dumbbell and b
   await tick(page, 1);
   await button(page, 'Swap').click();
   await page.getByRole('button', { name: /^Show all/ }).click();
+  await expect(dialog(page)).toBeVisible();
   const rows = await dialog(page).getByRole('button', { name: /×/ }).allInnerTexts();
   expect(rows.length).toBeGreaterThan(5);
   for (const [name, target, ...tags] of rows.map((row) =>
