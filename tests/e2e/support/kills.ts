@@ -76,15 +76,14 @@ export async function killRounds(url, rounds, seed) {
   const random = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
   const seen = { sessions: 0, sets: 0 };
   let phone = await openPhone(profile, url);
-  let kills = 0;
   try {
     await newUser(phone.page, { experience: 'New', minutes: 20, location: 'Gym' });
-    for (; ; kills++) {
+    for (let kills = 0; ; kills++) {
       const { sessions, sets, open } = await stored(phone.page);
       expect(sets, 'every finished session is whole').toBe(sessions * SETS_PER_SESSION);
       expect(sessions, 'a finish that was shown is kept').toBeGreaterThanOrEqual(seen.sessions);
       expect(sets + open, 'a set that showed as ticked is kept').toBeGreaterThanOrEqual(seen.sets);
-      if (kills === rounds) return { kills, ticksSeen: seen.sets, sessions };
+      if (kills === rounds) return { ticksSeen: seen.sets, sessions };
 
       seen.sessions = sessions;
       await phone.page.exposeFunction('report', (what, count) => {
