@@ -1,3 +1,5 @@
+import { serialQueue } from '@/core/serialQueue';
+
 import { inTransaction, type Connection, type Sql } from './connection';
 import { migrate } from './migrations';
 import { transactionOver, type Commit, type Sources, type Transaction } from './transaction';
@@ -14,14 +16,8 @@ export interface Store extends Sources {
 export async function openStore(connection: Connection, sources: Sources): Promise<Store> {
   await migrate(connection);
   const listeners = new Set<(commit: Commit) => void>();
-  let last: Promise<unknown> = Promise.resolve();
-
-  // One connection has one transaction at a time, so every use waits for the one before.
-  function inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = last.then(task);
-    last = result.catch(() => undefined);
-    return result;
-  }
+  // One connection has one transaction at a time.
+  const inTurn = serialQueue();
 
   return {
     ...sources,

@@ -1,7 +1,8 @@
 import type { Verdict } from '@/core/model/change';
 import type { Place } from '@/core/model/vocabulary';
 import type { SwapChoice } from '@/core/session/handOver';
-import { completeSession, reopenSession, requestRating, stopSession } from '@/services/session/ending';
+import { completeSession, requestRating, stopSession } from '@/services/session/ending';
+import { reopenSession } from '@/services/session/reopening';
 import { moveSession, startSession, swapInSession, type StartOptions } from '@/services/session/open';
 
 import { useSessionActions } from './session';

@@ -1,7 +1,7 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { Place } from '@/core/model/vocabulary';
-import { takeOffer, type OfferChoice } from '@/services/session/ending';
+import { takeOffer, type OfferChoice } from '@/services/session/reopening';
 import { loadLiftMemory, saveNote, type LiftMemory } from '@/services/session/liftMemory';
 import {
   loadHomeNews,

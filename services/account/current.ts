@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { serialQueue } from '@/core/serialQueue';
+
 import { cancelRestAlert } from '../rest/alert';
 import { deleteAccountFile, openAccount, type Account, type Arrival, type SignIn } from './open';
 import { claimStorage, makeRoomFor } from './storage';
@@ -28,14 +30,8 @@ async function readSaved(): Promise<Saved | null> {
   return JSON.parse((await readVault()) ?? 'null');
 }
 
-let last: Promise<unknown> = Promise.resolve();
-
 /** A 401 can land in the middle of any other change, so each waits for the one before. */
-function inOrder(change: () => Promise<void>): Promise<void> {
-  const result = last.then(change);
-  last = result.catch(() => undefined);
-  return result;
-}
+const inOrder = serialQueue();
 
 async function waitForStorage(): Promise<void> {
   await claimStorage(() => presence.setState({ inOtherTab: true }));

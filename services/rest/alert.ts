@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AppState, Vibration } from 'react-native';
 
+import { serialQueue } from '@/core/serialQueue';
 import { notifications } from '@/services/device/notifications';
 import { REST_ALERT_ID, REST_VIBRATION } from '@/types/notifications';
 
@@ -10,19 +11,18 @@ const LATE_MS = 1500;
 let deadline: number | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let asked = false;
-let lastCall: Promise<unknown> = Promise.resolve();
+const inOrder = serialQueue();
 
 /** Brings the system's pending alert in line with `deadline`. Calls run in order, so a cancel is never overtaken. */
 function updateNotification(): void {
-  lastCall = lastCall
-    .then(async () => {
-      const ask = deadline !== null && !asked;
-      asked ||= ask;
-      const allowed = deadline !== null && (await notifications.permission(ask)) === 'granted';
-      if (allowed && deadline !== null && deadline > Date.now())
-        await notifications.schedule(deadline, 'Your next set is ready.');
-      else await notifications.cancel(REST_ALERT_ID);
-    })
+  inOrder(async () => {
+    const ask = deadline !== null && !asked;
+    asked ||= ask;
+    const allowed = deadline !== null && (await notifications.permission(ask)) === 'granted';
+    if (allowed && deadline !== null && deadline > Date.now())
+      await notifications.schedule(deadline, 'Your next set is ready.');
+    else await notifications.cancel(REST_ALERT_ID);
+  })
     // The countdown and the vibration work without it.
     .catch((error: unknown) => console.warn('The rest notification could not be set.', error));
 }

@@ -1,53 +1,18 @@
-import { finishSession } from '@/core/adapt/finish';
-import { undoFinish, type Undo } from '@/core/adapt/undo';
-import type { Route, Verdict } from '@/core/model/change';
+import type { Verdict } from '@/core/model/change';
 import type { SessionLog } from '@/core/model/session';
 import { withCorrections } from '@/core/session/corrections';
 import { endedSession, lastSetAt } from '@/core/session/lifecycle';
-import { freshBookmark, marked, type Moment, type OpenSession } from '@/core/session/open';
-import { performedSession } from '@/core/session/stations';
+import { marked, type Moment, type OpenSession } from '@/core/session/open';
 import type { Sql } from '@/db/connection';
-import { deviceValue } from '@/db/deviceValues';
-import {
-  readOpenSession,
-  savedBookmark,
-  savedTypings,
-  saveOpenSession,
-  saveSessionLog,
-} from '@/db/openSession';
+import { readOpenSession, savedBookmark, savedTypings, saveSessionLog } from '@/db/openSession';
 import { LOOK_BACK_SESSIONS, readRecentSessions } from '@/db/recentSessions';
-import { readSessionLog } from '@/db/sessionLogs';
 import type { Store } from '@/db/store';
-import { readTrainingBase, requireTrainingState, saveTrainingState } from '@/db/trainingState';
+import { readTrainingBase } from '@/db/trainingState';
 import type { Transaction } from '@/db/transaction';
 import { saveMilestones } from '@/services/history/milestones';
 
 import { editSession } from './open';
-
-interface LastFinish {
-  readonly sessionId: string;
-  readonly verdict: Verdict;
-  readonly undo: Undo;
-}
-
-const lastFinish = deviceValue<LastFinish>('last-finish');
-
-function withRatingApplied(log: SessionLog, ticked: readonly string[]): SessionLog['exercises'] {
-  return log.exercises.map((exercise) =>
-    exercise.ratingApplied === ticked.includes(exercise.id)
-      ? exercise
-      : { ...exercise, ratingApplied: !exercise.ratingApplied },
-  );
-}
-
-async function applyVerdict(tx: Transaction, log: SessionLog, verdict: Verdict, at: number): Promise<void> {
-  const before = await requireTrainingState(tx);
-  const { state, changes, undo } = finishSession(before, performedSession(log), verdict);
-  await saveTrainingState(tx, before, state);
-  const session = { ...endedSession(log, 'completed', at), rating: verdict.rating, changes };
-  await saveSessionLog(tx, log, { ...log, session, exercises: withRatingApplied(log, verdict.ticked) });
-  await lastFinish.write(tx, { sessionId: session.id, verdict, undo });
-}
+import { applyVerdict } from './verdict';
 
 /** Ends the open session if it is this one, so that a repeat does nothing. Gives the one that is open afterwards. */
 function end(
@@ -117,59 +82,5 @@ export function stopSession(store: Store, sessionId: string): Promise<OpenSessio
     const now = store.now();
     const { open } = await corrections(tx, held, { now, newId: store.newId });
     await saveSessionLog(tx, held, { ...open, session: endedSession(open, 'abandoned', now) });
-  });
-}
-
-/** The finish that can still be taken back: made on this device, of the latest session, with none open. */
-export async function readRevocable(sql: Sql, sessionId: string): Promise<LastFinish | undefined> {
-  const finish = await lastFinish.read(sql);
-  if (finish?.sessionId !== sessionId || (await readOpenSession(sql))) return undefined;
-  const [latest] = await readRecentSessions(sql, 1);
-  return latest?.session.id === sessionId && latest.session.status === 'completed' ? finish : undefined;
-}
-
-async function revoke(tx: Transaction, sessionId: string): Promise<{ log: SessionLog; verdict: Verdict }> {
-  const finish = await readRevocable(tx, sessionId);
-  const log = await readSessionLog(tx, sessionId);
-  if (!finish || !log) throw new Error('Only the latest session can be changed.');
-  const state = await requireTrainingState(tx);
-  await saveTrainingState(tx, state, undoFinish(state, finish.undo));
-  return { log, verdict: finish.verdict };
-}
-
-/** Takes back the session's changes and its step in the rotation, and opens it again. */
-export function reopenSession(store: Store, sessionId: string): Promise<OpenSession> {
-  return store.write(async (tx) => {
-    const already = await readOpenSession(tx);
-    if (already?.session.id === sessionId) return already;
-    const { log } = await revoke(tx, sessionId);
-    await lastFinish.clear(tx);
-    const open = await saveOpenSession(tx, log, {
-      ...log,
-      session: { ...log.session, status: 'in_progress', rating: null, changes: [] },
-      exercises: withRatingApplied(log, []),
-      bookmark: freshBookmark(sessionId, store.now()),
-    });
-    await saveMilestones(tx);
-    return open;
-  });
-}
-
-export interface OfferChoice {
-  readonly sessionId: string;
-  readonly sessionExerciseId: string;
-  readonly route: Route;
-}
-
-/** Takes another route for one lift, by rating the session again from the state before it. */
-export function takeOffer(store: Store, { sessionId, sessionExerciseId, route }: OfferChoice): Promise<void> {
-  return store.write(async (tx) => {
-    const { log, verdict } = await revoke(tx, sessionId);
-    await applyVerdict(
-      tx,
-      log,
-      { ...verdict, routes: { ...verdict.routes, [sessionExerciseId]: route } },
-      store.now(),
-    );
   });
 }

@@ -8,7 +8,7 @@ import { readSessionLog } from '@/db/sessionLogs';
 import type { Store } from '@/db/store';
 import { milestonesReachedBy } from '@/services/history/milestones';
 
-import { readRevocable } from './ending';
+import { readRevocable } from './reopening';
 
 export interface HomeNews {
   readonly lastStartedAt: number | null;

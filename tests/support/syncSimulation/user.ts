@@ -4,7 +4,8 @@ import { stationsOf } from '@/core/session/stations';
 import { swapOptions } from '@/core/session/handOver';
 import { deleteSession, loadHistoryPage } from '@/services/history/sessions';
 import { editPlan, finishSetup } from '@/services/plan/setup';
-import { completeSession, reopenSession, stopSession } from '@/services/session/ending';
+import { completeSession, stopSession } from '@/services/session/ending';
+import { reopenSession } from '@/services/session/reopening';
 import {
   editSession,
   loadOpenSession,

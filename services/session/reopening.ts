@@ -1,0 +1,68 @@
+import { undoFinish } from '@/core/adapt/undo';
+import type { Route, Verdict } from '@/core/model/change';
+import type { SessionLog } from '@/core/model/session';
+import { freshBookmark, type OpenSession } from '@/core/session/open';
+import type { Sql } from '@/db/connection';
+import { readOpenSession, saveOpenSession } from '@/db/openSession';
+import { readRecentSessions } from '@/db/recentSessions';
+import { readSessionLog } from '@/db/sessionLogs';
+import type { Store } from '@/db/store';
+import { requireTrainingState, saveTrainingState } from '@/db/trainingState';
+import type { Transaction } from '@/db/transaction';
+import { saveMilestones } from '@/services/history/milestones';
+
+import { applyVerdict, lastFinish, withRatingApplied, type LastFinish } from './verdict';
+
+/** The finish that can still be taken back: made on this device, of the latest session, with none open. */
+export async function readRevocable(sql: Sql, sessionId: string): Promise<LastFinish | undefined> {
+  const finish = await lastFinish.read(sql);
+  if (finish?.sessionId !== sessionId || (await readOpenSession(sql))) return undefined;
+  const [latest] = await readRecentSessions(sql, 1);
+  return latest?.session.id === sessionId && latest.session.status === 'completed' ? finish : undefined;
+}
+
+async function revoke(tx: Transaction, sessionId: string): Promise<{ log: SessionLog; verdict: Verdict }> {
+  const finish = await readRevocable(tx, sessionId);
+  const log = await readSessionLog(tx, sessionId);
+  if (!finish || !log) throw new Error('Only the latest session can be changed.');
+  const state = await requireTrainingState(tx);
+  await saveTrainingState(tx, state, undoFinish(state, finish.undo));
+  return { log, verdict: finish.verdict };
+}
+
+/** Takes back the session's changes and its step in the rotation, and opens it again. */
+export function reopenSession(store: Store, sessionId: string): Promise<OpenSession> {
+  return store.write(async (tx) => {
+    const already = await readOpenSession(tx);
+    if (already?.session.id === sessionId) return already;
+    const { log } = await revoke(tx, sessionId);
+    await lastFinish.clear(tx);
+    const open = await saveOpenSession(tx, log, {
+      ...log,
+      session: { ...log.session, status: 'in_progress', rating: null, changes: [] },
+      exercises: withRatingApplied(log, []),
+      bookmark: freshBookmark(sessionId, store.now()),
+    });
+    await saveMilestones(tx);
+    return open;
+  });
+}
+
+export interface OfferChoice {
+  readonly sessionId: string;
+  readonly sessionExerciseId: string;
+  readonly route: Route;
+}
+
+/** Takes another route for one lift, by rating the session again from the state before it. */
+export function takeOffer(store: Store, { sessionId, sessionExerciseId, route }: OfferChoice): Promise<void> {
+  return store.write(async (tx) => {
+    const { log, verdict } = await revoke(tx, sessionId);
+    await applyVerdict(
+      tx,
+      log,
+      { ...verdict, routes: { ...verdict.routes, [sessionExerciseId]: route } },
+      store.now(),
+    );
+  });
+}
