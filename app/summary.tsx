@@ -19,7 +19,8 @@ import { sessionName, volumeKg } from '@/core/model/session';
 import { doneSetsOf, performedSession } from '@/core/session/stations';
 import type { Recap } from '@/services/session/overview';
 import { useReopen } from '@/stores/reopen';
-import { useMarkRackOffered, useRecap, useTakeOffer } from '@/stores/sessionQueries';
+import { useRecap, useTakeOffer } from '@/stores/sessionQueries';
+import { useChangePreferences } from '@/stores/settings';
 import { useTraining } from '@/stores/training';
 import { durationText, volumeNumber } from '@/utils/format';
 
@@ -32,8 +33,11 @@ function RecapView({ log, milestonesKg, revocable }: Recap): ReactElement {
   const reopen = useReopen(session.id);
 
   const [rackPlace] = useState(() => shouldOfferRack(training, performedSession(log)));
-  const { mutate: markRackOffered } = useMarkRackOffered();
-  useEffect(() => void (rackPlace && markRackOffered()), [rackPlace, markRackOffered]);
+  const { mutate: changePreferences } = useChangePreferences();
+  useEffect(
+    () => void (rackPlace && changePreferences({ rackOffered: true })),
+    [rackPlace, changePreferences],
+  );
 
   function take({ sessionExerciseId }: Change, route: Route): void {
     offer.mutate({ sessionId: session.id, sessionExerciseId, route });

@@ -1,4 +1,5 @@
 import { volumeKg, type SessionLog } from '@/core/model/session';
+import { doneSetsOf } from '@/core/session/stations';
 import { bestsOf, loggedLifts } from '@/core/stats/lifts';
 
 import type { Param, Sql } from './connection';
@@ -19,7 +20,7 @@ export async function refreshHistoryIndex(sql: Sql, sessionIds: readonly string[
   if (affected.length === 0) return false;
   const ids = affected.map((row) => row.id);
   const logs = (await readSessionLogs(sql, ids)).filter(
-    ({ session, sets }) => session.status !== 'in_progress' && sets.some((set) => set.done),
+    (log) => log.session.status !== 'in_progress' && doneSetsOf(log).length > 0,
   );
   for (const table of ['session_totals', 'lift_results']) {
     await sql.run(`DELETE FROM ${table} WHERE session_id IN (SELECT value FROM json_each(?))`, [
@@ -45,9 +46,9 @@ export async function refreshHistoryIndex(sql: Sql, sessionIds: readonly string[
   return true;
 }
 
-function totalsRow({ session, sets }: SessionLog): Param[] {
-  const done = sets.filter((set) => set.done);
-  return [session.id, session.startedAt, done.length, volumeKg(done)];
+function totalsRow(log: SessionLog): Param[] {
+  const done = doneSetsOf(log);
+  return [log.session.id, log.session.startedAt, done.length, volumeKg(done)];
 }
 
 function liftRows(log: SessionLog): Param[][] {

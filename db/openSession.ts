@@ -53,3 +53,8 @@ export async function saveOpenSession(
   await savedBookmark.write(tx, after.bookmark);
   return after;
 }
+
+export async function savePlace(tx: Transaction, place: Place): Promise<void> {
+  await savedPlace.write(tx, place);
+  tx.announce('place');
+}

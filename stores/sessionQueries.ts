@@ -10,7 +10,6 @@ import {
   type HomeNews,
   type Recap,
 } from '@/services/session/overview';
-import { changePreferences } from '@/services/training/preferences';
 
 import { useLocalMutation, useLocalQuery } from './localQueries';
 
@@ -38,8 +37,4 @@ export function useRecap(sessionId: string): UseQueryResult<Recap | null> {
 
 export function useTakeOffer(): UseMutationResult<void, Error, OfferChoice> {
   return useLocalMutation(takeOffer);
-}
-
-export function useMarkRackOffered(): UseMutationResult<void, Error, void> {
-  return useLocalMutation((store) => changePreferences(store, { rackOffered: true }));
 }

@@ -6,7 +6,7 @@ import { beginSession } from '@/core/session/lifecycle';
 import { tickSet, type RowAddress } from '@/core/session/logging';
 import type { Moment, OpenSession } from '@/core/session/open';
 import type { DoneSet } from '@/core/model/session';
-import { readOpenSession, savedBookmark, savedPlace, savedTypings, saveOpenSession } from '@/db/openSession';
+import { readOpenSession, savedBookmark, savePlace, savedTypings, saveOpenSession } from '@/db/openSession';
 import type { Store } from '@/db/store';
 import { requireTrainingState, saveTrainingState } from '@/db/trainingState';
 import type { Transaction } from '@/db/transaction';
@@ -73,8 +73,7 @@ export function swapInSession(store: Store, choice: SwapChoice): Promise<OpenSes
 
 export function moveSession(store: Store, place: Place): Promise<OpenSession | null> {
   return editSession(store, async (open, { newId }, tx) => {
-    await savedPlace.write(tx, place);
-    tx.announce('place');
+    await savePlace(tx, place);
     return changePlace(await requireTrainingState(tx), open, place, newId);
   });
 }

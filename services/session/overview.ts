@@ -2,7 +2,7 @@ import type { Change } from '@/core/model/change';
 import type { SessionLog } from '@/core/model/session';
 import type { Place } from '@/core/model/vocabulary';
 import { untriedChanges } from '@/core/session/news';
-import { savedPlace } from '@/db/openSession';
+import { savedPlace, savePlace } from '@/db/openSession';
 import { LOOK_BACK_SESSIONS, readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
 import type { Store } from '@/db/store';
@@ -31,10 +31,7 @@ export function loadHomeNews(store: Store): Promise<HomeNews> {
 }
 
 export function rememberPlace(store: Store, place: Place): Promise<void> {
-  return store.write(async (tx) => {
-    await savedPlace.write(tx, place);
-    tx.announce('place');
-  });
+  return store.write((tx) => savePlace(tx, place));
 }
 
 export interface Recap {
