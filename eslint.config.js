@@ -6,11 +6,11 @@ const DATA_LAYERS = ['services', 'db'];
 
 /** What each folder may import besides itself. Node-side folders (tools, bench, scripts) are free. */
 const ARROWS = {
-  app: ['components', 'stores', 'contexts', ...SHARED],
+  app: ['components', 'hooks', 'contexts', ...SHARED],
   components: SHARED,
   // These show the account's live state on several screens, so they subscribe to it themselves.
-  'components/account': ['components', 'stores', 'contexts', ...SHARED],
-  stores: ['contexts', 'services', ...SHARED],
+  'components/account': ['components', 'hooks', 'contexts', ...SHARED],
+  hooks: ['contexts', 'services', ...SHARED],
   contexts: ['services', ...SHARED],
   services: ['db', ...SHARED],
   db: ['types', 'core'],
@@ -29,7 +29,7 @@ const FOLDERS = [
 ];
 
 /** The layers above may name the shapes that the data layers return, without calling them. */
-const namesDataTypes = (folder) => /^(app|components|stores|contexts)/.test(folder);
+const namesDataTypes = (folder) => /^(app|components|hooks|contexts)/.test(folder);
 
 const oneWay = ([folder, allowed]) => {
   const patterns = FOLDERS.filter((other) => other !== folder && !allowed.includes(other)).map((other) => ({

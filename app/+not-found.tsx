@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { FIRST_SCREEN, useStage } from '@/stores/stage';
+import { FIRST_SCREEN, useStage } from '@/hooks/stage';
 
 export default function UnknownAddress(): ReactElement {
   const stage = useStage();

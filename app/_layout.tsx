@@ -8,8 +8,8 @@ import { Breakdown } from '@/components/shell/Breakdown';
 import { useAppFonts } from '@/components/shell/useAppFonts';
 import { colors } from '@/constants/theme';
 import { AccountProvider, retryLaunch, usePresence } from '@/contexts/AccountContext';
-import { AccountQueries } from '@/stores/accountQueries';
-import { useStage, type Stage } from '@/stores/stage';
+import { AccountQueries } from '@/hooks/accountQueries';
+import { useStage, type Stage } from '@/hooks/stage';
 
 export { Breakdown as ErrorBoundary };
 export const unstable_settings = { anchor: '(tabs)' };
@@ -42,8 +42,8 @@ function Screens({ stage }: { readonly stage: Stage }): ReactElement {
       <Stack.Protected guard={stage === 'onboarding'}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
-      <Stack.Protected guard={stage === 'restoring'}>
-        <Stack.Screen name="restoring" />
+      <Stack.Protected guard={stage === 'fetching'}>
+        <Stack.Screen name="fetching" />
       </Stack.Protected>
       <Stack.Protected guard={signedIn}>
         <Stack.Screen name="set-password" />

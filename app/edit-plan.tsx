@@ -11,9 +11,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { sessionName } from '@/core/model/session';
 import { keptPosition, sameInputs } from '@/core/plan/setup';
 import { templateFocus } from '@/core/plan/templates';
-import { useEditPlan } from '@/stores/plan';
-import { useSessionState } from '@/stores/session';
-import { useTraining } from '@/stores/training';
+import { useEditPlan } from '@/hooks/plan';
+import { useSessionState } from '@/hooks/session';
+import { useTraining } from '@/hooks/training';
 
 export default function EditPlan(): ReactElement {
   const { profile, plan } = useTraining();

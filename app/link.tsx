@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { usePresence } from '@/contexts/AccountContext';
-import { useLinkEntry } from '@/stores/account';
-import { FIRST_SCREEN, useStage } from '@/stores/stage';
+import { useLinkEntry } from '@/hooks/account';
+import { FIRST_SCREEN, useStage } from '@/hooks/stage';
 
 /** The link is used only on a press, because a mail scanner may open it and run its scripts. */
 export default function SignInLink(): ReactElement {

@@ -5,8 +5,8 @@ import { EditScreen } from '@/components/plan/EditScreen';
 import { RackEditor } from '@/components/weights/RackEditor';
 import { UnreadNote } from '@/components/weights/UnreadNote';
 import { useRackForm } from '@/components/weights/useRackForm';
-import { useSaveRacks } from '@/stores/plan';
-import { useTraining } from '@/stores/training';
+import { useSaveRacks } from '@/hooks/plan';
+import { useTraining } from '@/hooks/training';
 
 export default function MyWeights(): ReactElement {
   const { place } = useLocalSearchParams<{ place?: string }>();

@@ -19,8 +19,8 @@ import { UnreadNote } from '@/components/weights/UnreadNote';
 import { useRackForm } from '@/components/weights/useRackForm';
 import { DEFAULT_PREFERENCES, planInputsSchema } from '@/core/model/profile';
 import { STARTING_EQUIPMENT } from '@/core/plan/equipment';
-import { useSignOut } from '@/stores/account';
-import { useFinishSetup } from '@/stores/plan';
+import { useSignOut } from '@/hooks/account';
+import { useFinishSetup } from '@/hooks/plan';
 
 const STEP_COUNT = QUICK_QUESTIONS.length + 1;
 

@@ -11,7 +11,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { canSubscribe } from '@/core/premium/status';
-import { usePremium, useProducts, useStoreCall } from '@/stores/premium';
+import { usePremium, useProducts, useStoreCall } from '@/hooks/premium';
 import { goBack } from '@/utils/goBack';
 
 export default function Paywall(): ReactElement {

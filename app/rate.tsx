@@ -13,40 +13,40 @@ import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
 import { suggestTicks } from '@/core/adapt/suggest';
-import type { Verdict } from '@/core/model/change';
+import type { Feedback } from '@/core/model/change';
 import type { Rating } from '@/core/model/vocabulary';
-import { marked, type OpenSession } from '@/core/session/open';
-import { doneSetsOf, performedSession, setsLeft, stationsOf } from '@/core/session/stations';
-import { useSessionActions, useSessionState, useShownSession } from '@/stores/session';
-import { useSessionFlow } from '@/stores/sessionFlow';
-import { useTraining } from '@/stores/training';
+import { withResumePoint, type OpenSession } from '@/core/session/openSession';
+import { doneSetsOf, performedSession, setsLeft, slotsOf } from '@/core/session/slots';
+import { useSessionActions, useSessionState, useShownSession } from '@/hooks/session';
+import { useSessionFlow } from '@/hooks/sessionFlow';
+import { useTraining } from '@/hooks/training';
 import { counted } from '@/utils/format';
 
 interface RatingFormProps {
   readonly open: OpenSession;
-  readonly onDone: (verdict: Verdict) => void;
+  readonly onDone: (feedback: Feedback) => void;
 }
 
 function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
   const training = useTraining();
   const { edit } = useSessionActions();
   const saveError = useSessionState((state) => state.saveError);
-  const [verdict, setVerdict] = useState(open.bookmark.verdict);
-  const { overtaken } = open.bookmark;
+  const [feedback, setFeedback] = useState(open.resume.feedback);
+  const { overtaken } = open.resume;
   const effect = overtaken
     ? 'You have trained since, so the plan stays as it is.'
     : 'Your answer shapes the next session.';
   const performed = performedSession(open);
-  const left = setsLeft(stationsOf(open));
+  const left = setsLeft(slotsOf(open));
 
-  function answer(changed: Verdict): void {
-    setVerdict(changed);
-    void edit((held) => marked(held, { verdict: changed }));
+  function answer(changed: Feedback): void {
+    setFeedback(changed);
+    void edit((held) => withResumePoint(held, { feedback: changed }));
   }
 
   function choose(rating: Rating): void {
     if (rating === 'right' || overtaken) return onDone({ rating, ticked: [], routes: {} });
-    if (rating === verdict?.rating) return;
+    if (rating === feedback?.rating) return;
     const suggested = suggestTicks(performed, rating).filter((row) => row.suggested);
     answer({ rating, ticked: suggested.map((row) => row.id), routes: {} });
   }
@@ -56,40 +56,42 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
       <RoundButton
         icon="chevron-left"
         name="Back to the session"
-        onPress={() => void edit((held, { now }) => marked(held, { finishedAt: null, resumedAt: now }))}
+        onPress={() =>
+          void edit((held, { now }) => withResumePoint(held, { finishedAt: null, resumedAt: now }))
+        }
       />
-      {verdict && (
+      {feedback && (
         <AppText as="section" heading={1}>
           How was it?
         </AppText>
       )}
     </View>
   );
-  const footer = (verdict || saveError) && (
+  const footer = (feedback || saveError) && (
     <>
       <SaveFailure error={saveError} />
-      {verdict && <Button label="Done" icon="check" onPress={() => onDone(verdict)} />}
+      {feedback && <Button label="Done" icon="check" onPress={() => onDone(feedback)} />}
     </>
   );
 
   return (
     <Screen backdrop="surface" header={header} footer={footer}>
-      <View style={[styles.question, !verdict && styles.alone]}>
-        {!verdict && (
+      <View style={[styles.question, !feedback && styles.alone]}>
+        {!feedback && (
           <Banner
             icon="check"
             title="How was it?"
             text={`${counted(doneSetsOf(open).length, 'set')} done${left > 0 ? `, ${left} left out` : ''}. ${effect}`}
           />
         )}
-        <RatingTiles chosen={verdict?.rating} onChoose={choose} />
+        <RatingTiles chosen={feedback?.rating} onChoose={choose} />
       </View>
-      {verdict && verdict.rating !== 'right' && (
+      {feedback && feedback.rating !== 'right' && (
         <Checklist
           training={training}
           performed={performed}
-          rows={suggestTicks(performed, verdict.rating)}
-          verdict={verdict}
+          rows={suggestTicks(performed, feedback.rating)}
+          feedback={feedback}
           onChange={answer}
         />
       )}
@@ -106,13 +108,13 @@ export default function RateScreen(): ReactElement | null {
     return <Redirect href={{ pathname: '/summary', params: { id: ratedId } }} />;
   if (open === undefined) return null;
   if (open === null) return <BackToHome />;
-  if (open.bookmark.finishedAt === null) return <Redirect href="/session" />;
+  if (open.resume.finishedAt === null) return <Redirect href="/session" />;
   return (
     <RatingForm
       open={open}
-      onDone={(verdict) => {
+      onDone={(feedback) => {
         setRatedId(open.session.id);
-        void complete(open.session.id, verdict);
+        void complete(open.session.id, feedback);
       }}
     />
   );

@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import type { Place } from '@/core/model/vocabulary';
-import { useReplaceExercise } from '@/stores/plan';
-import { useTraining } from '@/stores/training';
+import { useReplaceExercise } from '@/hooks/plan';
+import { useTraining } from '@/hooks/training';
 import { goBack } from '@/utils/goBack';
 
 export default function Rotation(): ReactElement {

@@ -11,7 +11,7 @@ import { LiftNotes } from '@/components/session/LiftNotes';
 import { LiftTables } from '@/components/session/LiftTables';
 import { SessionFooter } from '@/components/session/SessionFooter';
 import { SessionHeader } from '@/components/session/SessionHeader';
-import { StationSheet } from '@/components/session/StationSheet';
+import { SlotSheet } from '@/components/session/SlotSheet';
 import { SwapSheet } from '@/components/session/SwapSheet';
 import { BackToHome } from '@/components/shell/BackToHome';
 import { Button } from '@/components/ui/Button';
@@ -20,17 +20,17 @@ import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
 import { ceilingProgress } from '@/core/adapt/ceiling';
 import { progressId } from '@/core/model/progress';
-import { canChangePlace } from '@/core/session/handOver';
+import { canChangePlace } from '@/core/session/swap';
 import { wasLeftOpen } from '@/core/session/lifecycle';
 import { addRow, adjustRest, canDropRow, dropRow, MAX_ROWS, setSkipped } from '@/core/session/logging';
-import { marked, type OpenSession } from '@/core/session/open';
-import { doneSetsOf, isDone, performedOf, setsLeft, stationAfter, stationsOf } from '@/core/session/stations';
-import { useLogger } from '@/stores/logger';
-import { useShownSession, useSessionActions, useSessionState } from '@/stores/session';
-import { useSessionFlow } from '@/stores/sessionFlow';
-import { useHomeNews, useLiftMemory, useSaveNote } from '@/stores/sessionQueries';
-import { useClockFact } from '@/stores/today';
-import { useTraining } from '@/stores/training';
+import { withResumePoint, type OpenSession } from '@/core/session/openSession';
+import { doneSetsOf, isDone, performedOf, setsLeft, slotAfter, slotsOf } from '@/core/session/slots';
+import { useLogger } from '@/hooks/logger';
+import { useShownSession, useSessionActions, useSessionState } from '@/hooks/session';
+import { useSessionFlow } from '@/hooks/sessionFlow';
+import { useHomeNews, useLiftMemory, useSaveNote } from '@/hooks/sessionQueries';
+import { useClockFact } from '@/hooks/today';
+import { useTraining } from '@/hooks/training';
 import { goBack } from '@/utils/goBack';
 import { useKeyboardShown } from '@/utils/keyboard';
 import { useStayAwake } from '@/utils/stayAwake';
@@ -47,20 +47,20 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
   // The keyboard leaves little height, and the row being edited needs it.
   const typing = useKeyboardShown();
 
-  const { session, bookmark } = open;
-  const stations = stationsOf(open);
-  const station = stations.find(({ exercise }) => exercise.order === bookmark.order) ?? stations[0]!;
-  const lift = station.exercise;
-  const next = stationAfter(stations, lift.order);
+  const { session, resume } = open;
+  const slots = slotsOf(open);
+  const slot = slots.find(({ exercise }) => exercise.order === resume.order) ?? slots[0]!;
+  const lift = slot.exercise;
+  const next = slotAfter(slots, lift.order);
   const setsDone = doneSetsOf(open).length;
-  const logger = useLogger(station);
+  const logger = useLogger(slot);
   const { exercise } = logger.table;
   const memory = useLiftMemory(lift.exerciseId, lift.place).data;
   const untried = useHomeNews().data?.untried[progressId(lift.place, lift.exerciseId)];
   const saveNote = useSaveNote();
 
   const close = (): void => setOverlay(undefined);
-  const goTo = (order: number): void => void edit((held) => marked(held, { order })).then(close);
+  const goTo = (order: number): void => void edit((held) => withResumePoint(held, { order })).then(close);
   const finish = (): void => (setsDone === 0 ? setOverlay('stop') : void flow.finish());
   const stop = (): void => void flow.stop(session.id).then(close);
 
@@ -68,7 +68,7 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
     <SessionHeader
       session={session}
       setsDone={setsDone}
-      setsLeft={setsLeft(stations)}
+      setsLeft={setsLeft(slots)}
       onBack={goBack}
       onFinish={finish}
     />
@@ -77,11 +77,11 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
     <>
       <SaveFailure error={saveError} />
       <SessionFooter
-        rest={bookmark.rest}
+        rest={resume.rest}
         due={logger.due}
         nextName={next && catalogue.get(next.exercise.exerciseId).name}
         onAdjustRest={(bySec) => void edit((held, { now }) => adjustRest(held, bySec, now))}
-        onSkipRest={() => void edit((held) => marked(held, { rest: null }))}
+        onSkipRest={() => void edit((held) => withResumePoint(held, { rest: null }))}
         onList={() => setOverlay('list')}
         onTick={logger.onToggle}
         onNext={() => next && goTo(next.exercise.order)}
@@ -93,7 +93,7 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
   return (
     <Screen backdrop="surface" header={header} footer={!typing && footer} scrollKey={lift.id}>
       <LiftHeading
-        position={`Exercise ${stations.indexOf(station) + 1} of ${stations.length}`}
+        position={`Exercise ${slots.indexOf(slot) + 1} of ${slots.length}`}
         exercise={exercise}
         lift={lift}
         units={preferences.units}
@@ -111,11 +111,11 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
         </Notice>
       )}
       <LiftTables {...logger} preferences={preferences} lastTime={memory?.lastTime?.sets} />
-      {!session.lighter && <CeilingMeter {...ceilingProgress(performedOf(station))} repMax={lift.repMax} />}
+      {!session.lighter && <CeilingMeter {...ceilingProgress(performedOf(slot))} repMax={lift.repMax} />}
       <LiftActions
-        finished={station.left === 0}
-        canAdd={station.rows.length < MAX_ROWS}
-        canDrop={canDropRow(station)}
+        finished={slot.left === 0}
+        canAdd={slot.rows.length < MAX_ROWS}
+        canDrop={canDropRow(slot)}
         onSwap={() => setOverlay('swap')}
         onSkip={() => void edit((held) => setSkipped(held, lift.id, true))}
         onAddRow={() => void edit((held) => addRow(held, lift.id))}
@@ -126,7 +126,7 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
           preferences={preferences}
           place={lift.place}
           weightKg={logger.current.set.weightKg}
-          warmingUp={!station.rows.some(isDone)}
+          warmingUp={!slot.rows.some(isDone)}
         />
       )}
       <LiftNotes
@@ -140,15 +140,15 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
         <SwapSheet
           training={training}
           open={open}
-          station={station}
+          slot={slot}
           onSwap={(choice) => void flow.swap(choice).then(close)}
           onClose={close}
         />
       )}
       {overlay === 'list' && (
-        <StationSheet
+        <SlotSheet
           training={training}
-          stations={stations}
+          slots={slots}
           order={lift.order}
           onPick={goTo}
           onStop={() => setOverlay('stop')}
@@ -157,14 +157,14 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
           {canChangePlace(training, open) && (
             <PlaceSwitch location="both" place={session.place} onChange={(place) => void flow.move(place)} />
           )}
-        </StationSheet>
+        </SlotSheet>
       )}
       {overlay === 'stop' && <StopDialog setsDone={setsDone} onStop={stop} onClose={close} />}
       {leftOpen && !overlay && !saveError && (
         <LeftOpenDialog
           startedAt={session.startedAt}
           setsDone={setsDone}
-          onContinue={() => void edit((held, { now }) => marked(held, { resumedAt: now }))}
+          onContinue={() => void edit((held, { now }) => withResumePoint(held, { resumedAt: now }))}
           onFinish={finish}
           onStop={stop}
         />
@@ -177,5 +177,5 @@ export default function SessionScreen(): ReactElement | null {
   const open = useShownSession();
   if (open === undefined) return null;
   if (open === null) return <BackToHome />;
-  return open.bookmark.finishedAt === null ? <Logging open={open} /> : <Redirect href="/rate" />;
+  return open.resume.finishedAt === null ? <Logging open={open} /> : <Redirect href="/rate" />;
 }

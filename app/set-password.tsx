@@ -11,8 +11,8 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAccount } from '@/contexts/AccountContext';
 import { newPasswordSchema } from '@/core/account/credentials';
-import { useLinkRequest, usePasswordChange } from '@/stores/account';
-import { FIRST_SCREEN, useStage } from '@/stores/stage';
+import { useLinkRequest, usePasswordChange } from '@/hooks/account';
+import { FIRST_SCREEN, useStage } from '@/hooks/stage';
 
 export default function SetPassword(): ReactElement {
   const { email } = useAccount();

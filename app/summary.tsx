@@ -16,12 +16,12 @@ import { RATING_LOOK } from '@/constants/ratings';
 import { shouldOfferRack } from '@/core/adapt/mismatch';
 import type { Change, Route } from '@/core/model/change';
 import { sessionName, volumeKg } from '@/core/model/session';
-import { doneSetsOf, performedSession } from '@/core/session/stations';
+import { doneSetsOf, performedSession } from '@/core/session/slots';
 import type { Recap } from '@/services/session/overview';
-import { useReopen } from '@/stores/reopen';
-import { useRecap, useTakeOffer } from '@/stores/sessionQueries';
-import { useChangePreferences } from '@/stores/settings';
-import { useTraining } from '@/stores/training';
+import { useReopen } from '@/hooks/reopen';
+import { useRecap, useTakeOffer } from '@/hooks/sessionQueries';
+import { useChangePreferences } from '@/hooks/settings';
+import { useTraining } from '@/hooks/training';
 import { durationText, volumeNumber } from '@/utils/format';
 
 function RecapView({ log, milestonesKg, revocable }: Recap): ReactElement {

@@ -10,7 +10,7 @@ import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { usePresence } from '@/contexts/AccountContext';
-import { useWelcomeForm } from '@/stores/welcomeForm';
+import { useWelcomeForm } from '@/hooks/welcomeForm';
 
 const DEPARTURES = {
   signedOut: undefined,

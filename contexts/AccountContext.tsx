@@ -2,7 +2,7 @@ import { createContext, use, useEffect, type ReactElement, type ReactNode } from
 import { useStore } from 'zustand';
 
 import { launch, presence, type Presence } from '@/services/account/current';
-import type { Account } from '@/services/account/open';
+import type { Account } from '@/services/account/account';
 
 const PresenceContext = createContext(presence.getInitialState());
 

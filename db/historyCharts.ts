@@ -64,7 +64,7 @@ const COLUMNS: Readonly<Record<Measure, string>> = {
 };
 
 /** Each session's best. A period shows its best, on the day it was lifted. Nothing lifted is no point. */
-export function readLiftSeries(
+export function readExerciseSeries(
   sql: Sql,
   exerciseId: string,
   measure: Measure,
@@ -83,13 +83,13 @@ export function readLiftSeries(
   return readSeries(sql, { rows, params: [exerciseId], column, byPeriod }, from);
 }
 
-export interface ChartedLift {
+export interface ChartedExercise {
   readonly exerciseId: string;
   readonly lastAt: number;
 }
 
 /** Every exercise in History, the latest session's first. It hops through the index, one exercise at a time. */
-export function readChartedLifts(sql: Sql): Promise<ChartedLift[]> {
+export function readChartedExercises(sql: Sql): Promise<ChartedExercise[]> {
   return sql.all(
     `WITH RECURSIVE lifts (id) AS (
        SELECT min(exercise_id) FROM lift_results

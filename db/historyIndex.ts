@@ -1,5 +1,5 @@
 import { volumeKg, type SessionLog } from '@/core/model/session';
-import { doneSetsOf } from '@/core/session/stations';
+import { doneSetsOf } from '@/core/session/slots';
 import { bestsOf, loggedLifts } from '@/core/stats/lifts';
 
 import type { Param, Sql } from './connection';

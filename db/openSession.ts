@@ -1,7 +1,7 @@
 import type { Typings } from '@/core/session/entries';
 import { lastSetAt } from '@/core/session/lifecycle';
-import { freshBookmark, type Bookmark, type OpenSession } from '@/core/session/open';
-import { doneSetsOf } from '@/core/session/stations';
+import { firstResumePoint, type ResumePoint, type OpenSession } from '@/core/session/openSession';
+import { doneSetsOf } from '@/core/session/slots';
 import type { SessionLog } from '@/core/model/session';
 import type { Place } from '@/core/model/vocabulary';
 
@@ -10,20 +10,20 @@ import { deviceValue } from './deviceValues';
 import { readOpenSessionIds, readSessionLog, readSessionLogs } from './sessionLogs';
 import type { Transaction } from './transaction';
 
-export const savedBookmark = deviceValue<Bookmark>('bookmark');
+export const savedResumePoint = deviceValue<ResumePoint>('bookmark');
 export const savedTypings = deviceValue<Typings>('typings');
 /** The last choice on the Gym/Home switch. */
 export const savedPlace = deviceValue<Place>('place');
 
 /** This device's own open session. Failing that, one that another phone left open with a set in it. */
 export async function readOpenSession(sql: Sql): Promise<OpenSession | undefined> {
-  const bookmark = await savedBookmark.read(sql);
-  const own = bookmark && (await readSessionLog(sql, bookmark.sessionId));
-  if (bookmark && own?.session.status === 'in_progress') return { ...own, bookmark };
+  const resume = await savedResumePoint.read(sql);
+  const own = resume && (await readSessionLog(sql, resume.sessionId));
+  if (resume && own?.session.status === 'in_progress') return { ...own, resume };
   const [other] = (await readSessionLogs(sql, await readOpenSessionIds(sql)))
     .filter((log) => doneSetsOf(log).length > 0 && log.exercises.length > 0)
     .sort((a, b) => lastSetAt(b) - lastSetAt(a));
-  return other && { ...other, bookmark: freshBookmark(other.session.id, other.session.startedAt) };
+  return other && { ...other, resume: firstResumePoint(other.session.id, other.session.startedAt) };
 }
 
 /** Saves only the records that an edit replaced. */
@@ -50,7 +50,7 @@ export async function saveOpenSession(
   after: OpenSession,
 ): Promise<OpenSession> {
   await saveSessionLog(tx, before, after);
-  await savedBookmark.write(tx, after.bookmark);
+  await savedResumePoint.write(tx, after.resume);
   return after;
 }
 

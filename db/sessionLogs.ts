@@ -23,7 +23,7 @@ export async function readSessionLogs(sql: Sql, sessionIds: readonly string[]): 
     else (entity === 'setLog' ? part.sets : part.exercises).push(JSON.parse(payload));
   }
   return [...parts.values()].flatMap(({ session, exercises, sets }) => {
-    exercises.sort((a, b) => a.order - b.order || a.turn - b.turn || (a.id < b.id ? -1 : 1));
+    exercises.sort((a, b) => a.order - b.order || a.swapNumber - b.swapNumber || (a.id < b.id ? -1 : 1));
     sets.sort((a, b) => a.setNumber - b.setNumber || a.loggedAt - b.loggedAt);
     return session ? [{ session, exercises, sets }] : [];
   });

@@ -8,10 +8,10 @@ import type { Transaction } from './transaction';
 export const syncPosition = deviceValue<PullQuery>('syncPosition');
 
 /** Set once the device has had all that the account held. Until then, an empty database means nothing. */
-export const restored = deviceValue<true>('restored');
+export const firstFetchDone = deviceValue<true>('restored');
 
-export async function markRestored(tx: Transaction): Promise<void> {
-  await restored.write(tx, true);
+export async function markFirstFetchDone(tx: Transaction): Promise<void> {
+  await firstFetchDone.write(tx, true);
   tx.announce('device');
 }
 

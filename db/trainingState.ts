@@ -1,5 +1,5 @@
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
-import { openCatalogue } from '@/core/catalogue/open';
+import { openCatalogue } from '@/core/catalogue/lookup';
 import type { Catalogue, CatalogueData } from '@/core/model/exercise';
 import { DEFAULT_PREFERENCES, SINGLE_ID } from '@/core/model/profile';
 import type { TrainingState } from '@/core/model/state';

@@ -33,7 +33,7 @@ export interface Transaction extends Sql {
 }
 
 export function transactionOver(sql: Sql, sources: Sources, commit: Commit): Transaction {
-  async function store(versions: readonly RecordVersion[]): Promise<void> {
+  async function keep(versions: readonly RecordVersion[]): Promise<void> {
     await writeVersions(sql, versions);
     for (const version of versions) commit.topics.add(version.entity);
     const sessionIds = [...new Set(versions.flatMap((version) => sessionIdOf(version) ?? []))];
@@ -49,7 +49,7 @@ export function transactionOver(sql: Sql, sources: Sources, commit: Commit): Tra
       updatedAt: nextUpdatedAt(now, held.get(keyOf(edit))),
       writeId: sources.newId(),
     }));
-    await store(versions);
+    await keep(versions);
     await enqueue(sql, versions, now);
     commit.topics.add('queue');
   }
@@ -69,7 +69,7 @@ export function transactionOver(sql: Sql, sources: Sources, commit: Commit): Tra
         return won;
       });
       if (winners.length === 0) return;
-      await store(winners);
+      await keep(winners);
       commit.topics.add('received');
     },
     announce: (topic) => void commit.topics.add(topic),

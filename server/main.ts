@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 
 import { buildServer } from './buildServer';
-import { openPostgres, openSqlite } from './storage/open';
+import { openPostgres, openSqlite } from './storage/connect';
 import { sweepExpired } from './storage/sweep';
 import type { Db } from './storage/tables';
 import { smtpSender, terminalSender, type LinkSender } from './mail';

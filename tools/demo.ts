@@ -7,7 +7,7 @@ import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 import { ROOT } from '@/scripts/expo';
 import { buildServer } from '@/server/buildServer';
 import { terminalSender } from '@/server/mail';
-import { openSqlite } from '@/server/storage/open';
+import { openSqlite } from '@/server/storage/connect';
 import { counted } from '@/utils/format';
 
 import { seedDemo } from './demo/seed';

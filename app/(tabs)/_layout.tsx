@@ -6,7 +6,7 @@ import { TAB_BAR_HEIGHT, TabBar, TABS } from '@/components/shell/TabBar';
 import { TabScene } from '@/components/shell/TabScene';
 import { TabBarHeight } from '@/components/ui/Screen';
 import { colors } from '@/constants/theme';
-import { usePremiumWatch } from '@/stores/premium';
+import { usePremiumWatch } from '@/hooks/premium';
 
 export default function TabsLayout(): ReactElement {
   usePremiumWatch();

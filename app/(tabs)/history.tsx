@@ -8,9 +8,9 @@ import { Card } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { useHistoryPages } from '@/stores/history';
-import { useToday } from '@/stores/today';
-import { useTraining } from '@/stores/training';
+import { useHistoryPages } from '@/hooks/history';
+import { useToday } from '@/hooks/today';
+import { useTraining } from '@/hooks/training';
 
 function openSession(id: string): void {
   router.navigate({ pathname: '/detail/[id]', params: { id } });

@@ -18,11 +18,11 @@ import { StatTiles } from '@/components/ui/StatTiles';
 import { planSession } from '@/core/plan/today';
 import { daysSince, WELCOME_BACK_DAYS } from '@/core/session/news';
 import type { HomeNews } from '@/services/session/overview';
-import { useSessionActions, useSessionState } from '@/stores/session';
-import { useSessionFlow } from '@/stores/sessionFlow';
-import { useHomeNews, useRememberPlace } from '@/stores/sessionQueries';
-import { useToday } from '@/stores/today';
-import { useTraining } from '@/stores/training';
+import { useSessionActions, useSessionState } from '@/hooks/session';
+import { useSessionFlow } from '@/hooks/sessionFlow';
+import { useHomeNews, useRememberPlace } from '@/hooks/sessionQueries';
+import { useToday } from '@/hooks/today';
+import { useTraining } from '@/hooks/training';
 
 function showSession(): void {
   router.navigate('/session');

@@ -5,9 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { TotalsTiles } from '@/components/history/TotalsTiles';
 import { LockCard } from '@/components/premium/LockCard';
 import { ChartCard, rangeStart, type Range } from '@/components/progress/ChartCard';
-import { LiftPicker } from '@/components/progress/LiftPicker';
+import { ChartedExercises } from '@/components/progress/ChartedExercises';
 import { MilestoneList } from '@/components/progress/MilestoneList';
-import { liftQuantity, volumeQuantity } from '@/components/progress/quantities';
+import { exerciseQuantity, volumeQuantity } from '@/components/progress/quantities';
 import { WeekTrends } from '@/components/progress/WeekTrends';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
@@ -15,10 +15,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TopBar } from '@/components/ui/TopBar';
 import { weekStart } from '@/core/stats/week';
-import { useLiftCharts, useOverview, useVolumeChart } from '@/stores/history';
-import { usePremium } from '@/stores/premium';
-import { useToday } from '@/stores/today';
-import { useTraining } from '@/stores/training';
+import { useExerciseCharts, useOverview, useVolumeChart } from '@/hooks/history';
+import { usePremium } from '@/hooks/premium';
+import { useToday } from '@/hooks/today';
+import { useTraining } from '@/hooks/training';
 import { shortDateText } from '@/utils/dateText';
 
 function VolumeChart(): ReactElement {
@@ -43,7 +43,7 @@ function ExerciseCharts(): ReactElement {
   const { catalogue, preferences } = useTraining();
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [range, setRange] = useState<Range>(null);
-  const lift = useLiftCharts(chosenId, rangeStart(range, useToday()));
+  const lift = useExerciseCharts(chosenId, rangeStart(range, useToday()));
   return (
     <Loaded query={lift}>
       {(shown) => {
@@ -51,12 +51,12 @@ function ExerciseCharts(): ReactElement {
           return <Notice icon="trending-up" text="Each exercise gets its charts after you log it." />;
         const { load } = catalogue.get(shown.exerciseId);
         const charts = shown.charts.map(({ measure, points }) => ({
-          quantity: liftQuantity(measure, load, preferences.units),
+          quantity: exerciseQuantity(measure, load, preferences.units),
           points,
         }));
         return (
           <>
-            <LiftPicker
+            <ChartedExercises
               catalogue={catalogue}
               lifts={shown.lifts}
               chosenId={shown.exerciseId}

@@ -13,10 +13,10 @@ import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TopBar } from '@/components/ui/TopBar';
-import { useAlertPermission } from '@/stores/alertPermission';
-import { usePremium, useStoreCall } from '@/stores/premium';
-import { useChangePreferences } from '@/stores/settings';
-import { useTraining } from '@/stores/training';
+import { useAlertPermission } from '@/hooks/alertPermission';
+import { usePremium, useStoreCall } from '@/hooks/premium';
+import { useChangePreferences } from '@/hooks/settings';
+import { useTraining } from '@/hooks/training';
 
 export default function SettingsTab(): ReactElement {
   const { profile, preferences } = useTraining();

@@ -14,10 +14,10 @@ import { Section } from '@/components/ui/Section';
 import { TopBar } from '@/components/ui/TopBar';
 import { sessionName } from '@/core/model/session';
 import { loggedLifts } from '@/core/stats/lifts';
-import { useDeleteSession, useEndedSession } from '@/stores/history';
-import { usePremium } from '@/stores/premium';
-import { useReopen } from '@/stores/reopen';
-import { useTraining } from '@/stores/training';
+import { useDeleteSession, useEndedSession } from '@/hooks/history';
+import { usePremium } from '@/hooks/premium';
+import { useReopen } from '@/hooks/reopen';
+import { useTraining } from '@/hooks/training';
 import { goBack } from '@/utils/goBack';
 
 export default function SessionDetail(): ReactElement {

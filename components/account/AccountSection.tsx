@@ -9,8 +9,8 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/contexts/AccountContext';
-import { useAccountDeletion, useSignOut } from '@/stores/account';
-import { useQueueCounts } from '@/stores/sync';
+import { useAccountDeletion, useSignOut } from '@/hooks/account';
+import { useQueueCounts } from '@/hooks/sync';
 import { counted } from '@/utils/format';
 
 import { CallProblem } from './CallProblem';

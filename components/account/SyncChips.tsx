@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Wrap } from '@/components/ui/Wrap';
-import { useQueueCounts, useSyncStatus } from '@/stores/sync';
+import { useQueueCounts, useSyncStatus } from '@/hooks/sync';
 
 /** Subscribes by itself, so that syncing re-renders nothing around it. */
 export function SyncChips(): ReactElement | null {

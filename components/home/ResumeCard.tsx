@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { steady } from '@/components/ui/steady';
 import { sessionName } from '@/core/model/session';
-import type { OpenSession } from '@/core/session/open';
-import { doneSetsOf, setsLeft, stationsOf } from '@/core/session/stations';
+import type { OpenSession } from '@/core/session/openSession';
+import { doneSetsOf, setsLeft, slotsOf } from '@/core/session/slots';
 import { timeText } from '@/utils/dateText';
 
 import { HeroCard } from './HeroCard';
@@ -16,11 +16,11 @@ interface ResumeCardProps {
 }
 
 export const ResumeCard = steady(function ResumeCard({ open, onResume }: ResumeCardProps): ReactElement {
-  const { session, bookmark } = open;
+  const { session, resume } = open;
   const done = doneSetsOf(open).length;
   return (
     <HeroCard
-      label={bookmark.finishedAt === null ? 'In progress' : 'Ready to rate'}
+      label={resume.finishedAt === null ? 'In progress' : 'Ready to rate'}
       name={sessionName(session.templateIndex)}
       focus={session.focus}
     >
@@ -28,7 +28,7 @@ export const ResumeCard = steady(function ResumeCard({ open, onResume }: ResumeC
         inset
         tiles={[
           { value: String(done), label: 'Sets done' },
-          { value: String(setsLeft(stationsOf(open))), label: 'To go' },
+          { value: String(setsLeft(slotsOf(open))), label: 'To go' },
           { value: timeText(session.startedAt), label: 'Started' },
         ]}
       />

@@ -9,7 +9,7 @@ import { Wrap } from '@/components/ui/Wrap';
 import { space } from '@/constants/theme';
 import type { TrainingState } from '@/core/model/state';
 import type { Place } from '@/core/model/vocabulary';
-import { slotsOf } from '@/core/plan/templates';
+import { templateSlots } from '@/core/plan/templates';
 import { planSession } from '@/core/plan/today';
 import { prescriptionText } from '@/utils/liftText';
 
@@ -24,7 +24,7 @@ interface TemplateCardProps {
 
 export function TemplateCard({ state, place, templateIndex, onReplace }: TemplateCardProps): ReactElement {
   const { name, focus, estimatedMinutes, exercises } = planSession(state, { place, templateIndex });
-  const slots = slotsOf(state.plan, place, templateIndex);
+  const slots = templateSlots(state.plan, place, templateIndex);
   return (
     <View role="group" aria-label={name} style={styles.template}>
       <Wrap>

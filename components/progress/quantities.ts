@@ -23,7 +23,7 @@ export function volumeQuantity(units: Units): Quantity {
   };
 }
 
-export function liftQuantity(measure: Measure, load: Load, units: Units): Quantity {
+export function exerciseQuantity(measure: Measure, load: Load, units: Units): Quantity {
   if (measure === 'reps') {
     return {
       title: 'Most reps in a set',

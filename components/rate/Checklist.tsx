@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { describeChange } from '@/core/adapt/describe';
 import { finishSession } from '@/core/adapt/finish';
 import type { TickRow } from '@/core/adapt/suggest';
-import type { Verdict } from '@/core/model/change';
+import type { Feedback } from '@/core/model/change';
 import type { PerformedSession } from '@/core/model/session';
 import type { TrainingState } from '@/core/model/state';
 import { performedText, placeSuffix, targetText } from '@/utils/liftText';
@@ -16,31 +16,31 @@ interface ChecklistProps {
   readonly training: TrainingState;
   readonly performed: PerformedSession;
   readonly rows: readonly TickRow[];
-  readonly verdict: Verdict;
-  readonly onChange: (verdict: Verdict) => void;
+  readonly feedback: Feedback;
+  readonly onChange: (feedback: Feedback) => void;
 }
 
 /** Each row previews its change with the very rules that Done applies. */
-export function Checklist({ training, performed, rows, verdict, onChange }: ChecklistProps): ReactElement {
+export function Checklist({ training, performed, rows, feedback, onChange }: ChecklistProps): ReactElement {
   const { catalogue, preferences } = training;
-  const { changes } = finishSession(training, performed, verdict);
+  const { changes } = finishSession(training, performed, feedback);
 
   function toggle(id: string): void {
-    const { [id]: _dropped, ...routes } = verdict.routes;
-    const ticked = verdict.ticked.includes(id)
-      ? verdict.ticked.filter((other) => other !== id)
-      : [...verdict.ticked, id];
-    onChange({ ...verdict, ticked, routes });
+    const { [id]: _dropped, ...routes } = feedback.routes;
+    const ticked = feedback.ticked.includes(id)
+      ? feedback.ticked.filter((other) => other !== id)
+      : [...feedback.ticked, id];
+    onChange({ ...feedback, ticked, routes });
   }
 
   return (
-    <Section title={verdict.rating === 'easy' ? 'Make these harder' : 'Make these easier'}>
+    <Section title={feedback.rating === 'easy' ? 'Make these harder' : 'Make these easier'}>
       {rows.map(({ id, reason }) => {
         const lift = performed.exercises.find((exercise) => exercise.id === id)!;
         const { name, load } = catalogue.get(lift.exerciseId);
         const change = changes.find(({ sessionExerciseId }) => sessionExerciseId === id);
         const text = change && describeChange(change, catalogue, preferences.units);
-        const ticked = verdict.ticked.includes(id);
+        const ticked = feedback.ticked.includes(id);
         return (
           <ChoiceCard
             key={id}
@@ -67,7 +67,7 @@ export function Checklist({ training, performed, rows, verdict, onChange }: Chec
               <OfferButtons
                 training={training}
                 change={change}
-                onTake={(route) => onChange({ ...verdict, routes: { ...verdict.routes, [id]: route } })}
+                onTake={(route) => onChange({ ...feedback, routes: { ...feedback.routes, [id]: route } })}
               />
             )}
           </ChoiceCard>

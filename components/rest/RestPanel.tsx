@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Disc } from '@/components/ui/Disc';
 import { Tap } from '@/components/ui/Tap';
 import { colors, radius, space } from '@/constants/theme';
-import type { Rest } from '@/core/session/open';
+import type { Rest } from '@/core/session/openSession';
 import { clockText } from '@/utils/format';
 import { useNow } from '@/utils/now';
 import { useTextScale } from '@/utils/textScale';

@@ -4,7 +4,7 @@ import { Section } from '@/components/ui/Section';
 import type { Preferences } from '@/core/model/profile';
 import type { DoneSet } from '@/core/model/session';
 import type { Entry, Table } from '@/core/session/entries';
-import { ladderFor } from '@/core/weights/ladder';
+import { loadableFor } from '@/core/weights/loadable';
 import { placeSuffix } from '@/utils/liftText';
 
 import { EntrySteppers } from './EntrySteppers';
@@ -36,7 +36,7 @@ export function LiftTables({
       {current && (
         <EntrySteppers
           entry={current}
-          ladder={ladderFor(preferences, table.place, table.exercise.load)}
+          loadable={loadableFor(preferences, table.place, table.exercise.load)}
           onType={(typing) => onType(current, typing)}
         />
       )}

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { space } from '@/constants/theme';
 import type { Entry } from '@/core/session/entries';
-import type { Rest } from '@/core/session/open';
+import type { Rest } from '@/core/session/openSession';
 import { useCramped } from '@/utils/cramped';
 
 interface SessionFooterProps {

@@ -4,22 +4,22 @@ import { AlternativeList } from '@/components/plan/AlternativeList';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Sheet } from '@/components/ui/Sheet';
 import type { TrainingState } from '@/core/model/state';
-import { swapOptions, type SwapChoice } from '@/core/session/handOver';
-import type { OpenSession } from '@/core/session/open';
-import type { Station } from '@/core/session/stations';
+import { swapOptions, type SwapChoice } from '@/core/session/swap';
+import type { OpenSession } from '@/core/session/openSession';
+import type { Slot } from '@/core/session/slots';
 import { prescriptionText } from '@/utils/liftText';
 
 interface SwapSheetProps {
   readonly training: TrainingState;
   readonly open: OpenSession;
-  readonly station: Station;
+  readonly slot: Slot;
   readonly onSwap: (choice: SwapChoice) => void;
   readonly onClose: () => void;
 }
 
-export function SwapSheet({ training, open, station, onSwap, onClose }: SwapSheetProps): ReactElement {
+export function SwapSheet({ training, open, slot, onSwap, onClose }: SwapSheetProps): ReactElement {
   const { catalogue, preferences } = training;
-  const [options] = useState(() => swapOptions(training, open, station));
+  const [options] = useState(() => swapOptions(training, open, slot));
   const [keepInPlan, setKeepInPlan] = useState(false);
   const listed = new Map(
     options
@@ -27,7 +27,7 @@ export function SwapSheet({ training, open, station, onSwap, onClose }: SwapShee
       .map(({ prescription }) => [prescription.exerciseId, prescription]),
   );
   return (
-    <Sheet title={`Instead of ${catalogue.get(station.exercise.exerciseId).name}`} onClose={onClose}>
+    <Sheet title={`Instead of ${catalogue.get(slot.exercise.exerciseId).name}`} onClose={onClose}>
       {options.some(({ keepable }) => keepable) && (
         <ChoiceCard
           role="checkbox"
@@ -40,7 +40,7 @@ export function SwapSheet({ training, open, station, onSwap, onClose }: SwapShee
       <AlternativeList
         alternatives={[...listed.keys()].map(catalogue.get)}
         helperFor={({ id, load }) => prescriptionText(listed.get(id)!, load, preferences.units)}
-        onPick={({ id }) => onSwap({ sessionExerciseId: station.exercise.id, exerciseId: id, keepInPlan })}
+        onPick={({ id }) => onSwap({ sessionExerciseId: slot.exercise.id, exerciseId: id, keepInPlan })}
       />
     </Sheet>
   );

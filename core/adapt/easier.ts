@@ -4,7 +4,7 @@ import { progressId } from '../model/progress';
 import { GOAL_RANGE, needsWeight } from '../model/vocabulary';
 import { alternativesFor } from '../plan/alternatives';
 import { equivalentReps } from '../weights/epley';
-import { ladderFor, loweredKg } from '../weights/ladder';
+import { loadableFor, loweredKg } from '../weights/loadable';
 
 import { isWideGap, leadingUp } from './gap';
 import { recall, typicalKg } from './recall';
@@ -29,7 +29,7 @@ function stepDownTo(at: Situation, exerciseId: string | undefined): Move | undef
 
 /** How heavy an exercise is at its lightest, as a share of what is usually lifted on it. */
 function lightestShare({ state, lift }: Situation, exercise: Exercise): number {
-  const lightestKg = ladderFor(state.preferences, lift.place, exercise.load).atMost(0);
+  const lightestKg = loadableFor(state.preferences, lift.place, exercise.load).atMost(0);
   return lightestKg / Math.max(1, typicalKg(exercise));
 }
 
@@ -57,14 +57,14 @@ function lighterExercise(at: Situation): Move | undefined {
  * ceiling would put it straight back on. A listed rack's ceilings do that themselves, where any range can.
  */
 function lessWeight(at: Situation): Move | undefined {
-  const { from, ladder } = at;
-  const weightKg = loweredKg(ladder, from.weightKg);
+  const { from, loadable } = at;
+  const weightKg = loweredKg(loadable, from.weightKg);
   if (weightKg === undefined) return undefined;
   const to = { ...noHarder(at), weightKg };
   if (at.lift.isGuess || at.lowest >= from.repMin || !needsWeight(at.exercise.load))
     return { route: 'weight', to };
   const bridged = leadingUp(at, to);
-  if (bridged.repMax < HIGHEST_TOP) return { route: 'weight', to: ladder.listed ? to : bridged };
+  if (bridged.repMax < HIGHEST_TOP) return { route: 'weight', to: loadable.listed ? to : bridged };
   // So much lighter a weight starts near the reps that the heavier one showed.
   const shownReps = Math.floor(equivalentReps(at.lowest, from.weightKg, weightKg)) - STRETCH_REPS;
   return { route: 'weight', to: { ...bridged, targetReps: withinRange(shownReps, bridged) } };
@@ -72,9 +72,9 @@ function lessWeight(at: Situation): Move | undefined {
 
 /** Added reps come off first where the next listed weight down is far lighter, or there is none. */
 function lessStretch(at: Situation): Move | undefined {
-  const { from, ladder } = at;
+  const { from, loadable } = at;
   const repMax = Math.max(GOAL_RANGE[at.goal].repMax, from.repMax - STRETCH_REPS);
-  const isSteep = ladder.listed && isWideGap(ladder.below(from.weightKg) ?? 0, from.weightKg);
+  const isSteep = loadable.listed && isWideGap(loadable.below(from.weightKg) ?? 0, from.weightKg);
   if (!isSteep || repMax >= from.repMax || at.lowest < from.repMin) return undefined;
   const to = noHarder(at);
   return { route: 'reps', to: { ...to, repMax, targetReps: Math.min(to.targetReps, repMax) } };

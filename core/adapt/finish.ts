@@ -1,4 +1,4 @@
-import type { Change, Verdict } from '../model/change';
+import type { Change, Feedback } from '../model/change';
 import type { PerformedSession } from '../model/session';
 import type { TrainingState } from '../model/state';
 import { replaceInPlan } from '../plan/replace';
@@ -34,13 +34,13 @@ function applied(at: Situation, change: Change | undefined): TrainingState {
 export function finishSession(
   before: TrainingState,
   performed: PerformedSession,
-  verdict: Verdict,
+  feedback: Feedback,
 ): Finished {
   let state = before;
   const changes: Change[] = [];
   for (const lift of distinctLifts(performed.exercises)) {
     const at = situationOf(state, performed, lift);
-    const { change, stores } = decide(at, verdict, performed.lighter);
+    const { change, stores } = decide(at, feedback, performed.lighter);
     if (stores) state = applied(at, change);
     if (change) changes.push(change);
   }

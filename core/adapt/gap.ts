@@ -16,8 +16,8 @@ export function isWideGap(lighterKg: number, heavierKg: number): boolean {
 }
 
 /** The target with a top that shows the next weight up to be within reach, on a tired day too. */
-export function leadingUp({ ladder, goal }: Situation, target: LiftTarget): LiftTarget {
-  const nextKg = ladder.above(target.weightKg) ?? target.weightKg;
+export function leadingUp({ loadable, goal }: Situation, target: LiftTarget): LiftTarget {
+  const nextKg = loadable.above(target.weightKg) ?? target.weightKg;
   const reps = equivalentReps(GOAL_RANGE[goal].repMin + SPARE_REPS, nextKg, target.weightKg);
   return withTop(target, Math.round(reps));
 }

@@ -2,7 +2,7 @@ import type { LiftTarget, Obstacle } from '../model/change';
 import { GOAL_RANGE, needsWeight } from '../model/vocabulary';
 import { alternativesFor } from '../plan/alternatives';
 import { equivalentKg } from '../weights/epley';
-import { raisedKg } from '../weights/ladder';
+import { raisedKg } from '../weights/loadable';
 import { TOLERANCE_KG } from '../weights/units';
 
 import { isWideGap, leadingUp } from './gap';
@@ -41,7 +41,7 @@ function moreWeight(at: Situation, weightKg: number): Move {
   const { from, exercise } = at;
   const range = needsWeight(exercise.load) ? GOAL_RANGE[at.goal] : from;
   const start = startOfRange(from.exerciseId, weightKg, range);
-  const fresh = from.repMax > range.repMax && !at.ladder.listed ? leadingUp(at, start) : start;
+  const fresh = from.repMax > range.repMax && !at.loadable.listed ? leadingUp(at, start) : start;
   const addWeight = at.atCeiling || from.weightKg === 0 || exercise.load === 'band';
   const resets = addWeight || fresh.repMax !== from.repMax;
   return { route: 'weight', to: resets ? fresh : { ...from, weightKg }, addWeight };
@@ -59,7 +59,7 @@ function acrossTheGap(at: Situation, weight: Move): (Move | undefined)[] {
     reachKg > nextKg - TOLERANCE_KG
   )
     return [weight];
-  if (!at.ladder.listed) return [weight, moreReps(at)];
+  if (!at.loadable.listed) return [weight, moreReps(at)];
   if (from.repMax < HIGHEST_TOP) return [moreReps(at, atCeiling, 'wide_gap'), weight];
   if (shownReps < HIGHEST_TOP) return [{ to: noEasier(at), obstacle: 'wide_gap' }, weight];
   if (!wasTooHard) return [weight];
@@ -92,13 +92,13 @@ function topOfTheLadder(at: Situation): Move {
 }
 
 export function ceilingMoves(at: Situation): Moves {
-  return firstOpen(waysUp(at, at.ladder.above(at.from.weightKg)), topOfTheLadder(at));
+  return firstOpen(waysUp(at, at.loadable.above(at.from.weightKg)), topOfTheLadder(at));
 }
 
 /** The variation comes first. A ceiling reached as well resets the reps, and adds no second rise. */
 export function easyMoves(at: Situation): Moves {
   const variation = stepUpTo(at, at.exercise.harderId, at.atCeiling && !at.staysUnweighted);
-  const others = waysUp(at, raisedKg(at.ladder, at.from.weightKg)).filter(
+  const others = waysUp(at, raisedKg(at.loadable, at.from.weightKg)).filter(
     (move) => !variation || move?.route !== 'variation',
   );
   return firstOpen([variation, ...others], topOfTheLadder(at));

@@ -1,7 +1,7 @@
 import type { PerformedSession } from '../model/session';
 import type { TrainingState } from '../model/state';
 import { needsWeight, type Place } from '../model/vocabulary';
-import { ladderFor } from '../weights/ladder';
+import { loadableFor } from '../weights/loadable';
 import { weightNumber } from '../weights/units';
 
 import { workingWeightKg } from './sets';
@@ -14,6 +14,6 @@ export function shouldOfferRack(state: TrainingState, performed: PerformedSessio
   return performed.exercises.find((lift) => {
     const { load } = catalogue.get(lift.exerciseId);
     const differs = shown(workingWeightKg(lift)) !== shown(lift.targetWeightKg);
-    return differs && needsWeight(load) && !ladderFor(preferences, lift.place, load).listed;
+    return differs && needsWeight(load) && !loadableFor(preferences, lift.place, load).listed;
   })?.place;
 }

@@ -1,7 +1,7 @@
 import type { LiftTarget } from '../model/change';
 import type { Prescription } from '../model/session';
 import type { TrainingState } from '../model/state';
-import { ladderFor, loweredKg, type Ladder } from '../weights/ladder';
+import { loadableFor, loweredKg, type Loadable } from '../weights/loadable';
 
 import { recall, targetOf } from './recall';
 import { withFewerReps } from './reps';
@@ -13,8 +13,8 @@ interface Request extends Pick<Prescription, 'exerciseId' | 'place' | 'sets' | '
   readonly standsInFor?: Prescription;
 }
 
-function lightened(target: LiftTarget, ladder: Ladder): LiftTarget {
-  const weightKg = loweredKg(ladder, target.weightKg);
+function lightened(target: LiftTarget, loadable: Loadable): LiftTarget {
+  const weightKg = loweredKg(loadable, target.weightKg);
   return weightKg === undefined ? (withFewerReps(target) ?? target) : { ...target, weightKg };
 }
 
@@ -23,8 +23,8 @@ export function prescribe(state: TrainingState, request: Request): Prescription 
   const { exerciseId, place, sets, restSec, lighter, standsInFor } = request;
   const replaces = standsInFor && fullWeight(state, standsInFor, lighter);
   const { target, isGuess } = recall(state, place, exerciseId, replaces);
-  const ladder = ladderFor(state.preferences, place, state.catalogue.get(exerciseId).load);
-  const { weightKg, repMin, repMax, targetReps } = lighter ? lightened(target, ladder) : target;
+  const loadable = loadableFor(state.preferences, place, state.catalogue.get(exerciseId).load);
+  const { weightKg, repMin, repMax, targetReps } = lighter ? lightened(target, loadable) : target;
   return { exerciseId, place, sets, repMin, repMax, targetReps, targetWeightKg: weightKg, restSec, isGuess };
 }
 

@@ -4,7 +4,7 @@ import { progressId, type LiftProgress } from '../model/progress';
 import type { TrainingState } from '../model/state';
 import { GOAL_RANGE, needsWeight, type Place } from '../model/vocabulary';
 import { equivalentKg } from '../weights/epley';
-import { ladderFor } from '../weights/ladder';
+import { loadableFor } from '../weights/loadable';
 
 import { startOfRange } from './reps';
 
@@ -46,7 +46,7 @@ export function recall(
   replaces?: LiftTarget,
 ): { readonly target: LiftTarget; readonly isGuess: boolean } {
   const exercise = state.catalogue.get(exerciseId);
-  const ladder = ladderFor(state.preferences, place, exercise.load);
+  const loadable = loadableFor(state.preferences, place, exercise.load);
   const range = GOAL_RANGE[state.profile.goal];
   const here = state.progress[progressId(place, exerciseId)];
   const known = here ?? state.progress[progressId(place === 'gym' ? 'home' : 'gym', exerciseId)];
@@ -56,11 +56,11 @@ export function recall(
     known && needsWeight(exercise.load) ? Math.max(0, known.targetReps - GOAL_RANGE[known.goal].repMax) : 0;
 
   if (known?.goal === state.profile.goal && (here || addedReps === 0)) {
-    const weightKg = (here ? ladder.nearest : ladder.atMost)(known.targetWeightKg);
+    const weightKg = (here ? loadable.nearest : loadable.atMost)(known.targetWeightKg);
     return { target: { ...targetOf(known), weightKg }, isGuess };
   }
   const weightKg = known
     ? equivalentKg(known.targetWeightKg, known.repMin + addedReps, range.repMin)
     : guessKg(state, exercise, range.repMin, replaces);
-  return { target: startOfRange(exerciseId, ladder.atMost(weightKg), range), isGuess };
+  return { target: startOfRange(exerciseId, loadable.atMost(weightKg), range), isGuess };
 }

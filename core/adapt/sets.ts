@@ -25,15 +25,15 @@ export function lowestReps(lift: PerformedExercise): number {
 }
 
 /** The prescribed sets that did not pass to a swap or to the other place. */
-export function setsDue({ sets, handedOverSets }: PerformedExercise): number {
-  return sets - handedOverSets;
+export function setsDue({ sets, swappedOutSets }: PerformedExercise): number {
+  return sets - swappedOutSets;
 }
 
 /** The later entry wins back sets that the first handed over. */
 function resumed(first: PerformedExercise, later: PerformedExercise): PerformedExercise {
   const due = setsDue(first) + setsDue(later);
   const sets = Math.max(first.sets, due);
-  return { ...first, sets, handedOverSets: sets - due, doneSets: [...first.doneSets, ...later.doneSets] };
+  return { ...first, sets, swappedOutSets: sets - due, doneSets: [...first.doneSets, ...later.doneSets] };
 }
 
 /**

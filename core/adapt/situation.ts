@@ -5,7 +5,7 @@ import type { PerformedExercise, PerformedSession } from '../model/session';
 import type { TrainingState } from '../model/state';
 import { GOAL_RANGE, GOALS, type Goal, type RepRange } from '../model/vocabulary';
 import { canReplace } from '../plan/replace';
-import { ladderFor, type Ladder } from '../weights/ladder';
+import { loadableFor, type Loadable } from '../weights/loadable';
 
 import { ceilingProgress } from './ceiling';
 import { recall, targetOf } from './recall';
@@ -17,7 +17,7 @@ export interface Situation {
   readonly state: TrainingState;
   readonly lift: PerformedExercise;
   readonly exercise: Exercise;
-  readonly ladder: Ladder;
+  readonly loadable: Loadable;
   /** The goal that the lift was prescribed under. */
   readonly goal: Goal;
   readonly memory: LiftProgress | undefined;
@@ -76,7 +76,7 @@ export function situationOf(
     lift,
     exercise,
     memory,
-    ladder: ladderFor(state.preferences, place, exercise.load),
+    loadable: loadableFor(state.preferences, place, exercise.load),
     goal: stored ? state.profile.goal : goalOf(lift, memory, state.profile.goal),
     from: stored
       ? { ...stored, weightKg: Math.min(stored.weightKg, workingKg) }
@@ -94,6 +94,6 @@ export function situationOf(
 }
 
 /** The lift as it was done, at a loadable weight, aiming for one more rep than its lowest set. */
-export function asDone({ from, ladder, lowest }: Situation): LiftTarget {
-  return { ...from, weightKg: ladder.nearest(from.weightKg), targetReps: withinRange(lowest + 1, from) };
+export function asDone({ from, loadable, lowest }: Situation): LiftTarget {
+  return { ...from, weightKg: loadable.nearest(from.weightKg), targetReps: withinRange(lowest + 1, from) };
 }

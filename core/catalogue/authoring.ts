@@ -3,7 +3,7 @@ import { EXPERIENCES, type Equipment, type Experience, type Load, type Pattern }
 import { FAMILIES, type Family } from './families';
 
 type Gear = Pick<Exercise, 'load' | 'equipment' | 'startWeightKg'>;
-type Lift = Omit<Exercise, 'pattern' | 'family' | 'isCompound' | 'defaultRestSec'>;
+type Entry = Omit<Exercise, 'pattern' | 'family' | 'isCompound' | 'defaultRestSec'>;
 type GearMaker = (newKg: number, someKg: number, experiencedKg: number, ...also: Equipment[]) => Gear;
 
 export const ANYONE: Experience[] = [...EXPERIENCES];
@@ -37,22 +37,34 @@ export function body(...equipment: Equipment[]): Gear {
 }
 
 /** The id is made from the name and is stored in plans and history, so a published name stays as it is. */
-export function lift(
+export function exercise(
   name: string,
   difficulty: number,
   gear: Gear,
   stapleFor: Experience[],
   cues: string[],
-): Lift {
+): Entry {
   const id = name.toLowerCase().replace(/[^a-z0-9]+/g, '_');
-  return { id, name, difficulty, ...gear, stapleFor, cues };
+  return {
+    id,
+    name,
+    difficulty,
+    ...gear,
+    stapleFor,
+    cues,
+    countedIn: 'reps',
+    oneSided: false,
+    muscles: [],
+    strains: [],
+    aliases: [],
+  };
 }
 
 /** Links neighbouring variations, given easiest first. */
-export function ladder(...rungs: Lift[]): Lift[] {
-  return rungs.map((rung, index) => {
-    const [easier, harder] = [rungs[index - 1], rungs[index + 1]];
-    return { ...rung, ...(easier && { easierId: easier.id }), ...(harder && { harderId: harder.id }) };
+export function chain(...steps: Entry[]): Entry[] {
+  return steps.map((step, index) => {
+    const [easier, harder] = [steps[index - 1], steps[index + 1]];
+    return { ...step, ...(easier && { easierId: easier.id }), ...(harder && { harderId: harder.id }) };
   });
 }
 
@@ -62,9 +74,9 @@ function compoundRestSec(pattern: Pattern, load: Load): number {
 }
 
 /** A family's exercises, in the order that plans should prefer them. */
-export function family(name: Family, ...lifts: (Lift | Lift[])[]): Exercise[] {
+export function family(name: Family, ...entries: (Entry | Entry[])[]): Exercise[] {
   const { pattern, isCompound } = FAMILIES[name];
-  return lifts.flat().map((entry) => ({
+  return entries.flat().map((entry) => ({
     ...entry,
     pattern,
     isCompound,

@@ -42,7 +42,7 @@ export const changeSchema = z.object({
 export type Change = Readonly<z.infer<typeof changeSchema>>;
 
 /** The user's answer on Rate Session. Exercises are named by their id in the session. */
-export interface Verdict {
+export interface Feedback {
   readonly rating: Rating;
   readonly ticked: readonly string[];
   /** Offers taken in place of the default change. */

@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
 
-import { entitlementSchema, liftNoteSchema, milestoneSchema } from './extras';
+import { entitlementSchema, noteSchema, milestoneSchema } from './extras';
 import { planSchema } from './plan';
 import { preferencesSchema, profileSchema } from './profile';
 import { liftProgressSchema } from './progress';
@@ -15,7 +15,7 @@ export const ENTITY_SCHEMAS = {
   session: sessionSchema,
   sessionExercise: sessionExerciseSchema,
   setLog: setLogSchema,
-  note: liftNoteSchema,
+  note: noteSchema,
   milestone: milestoneSchema,
   entitlement: entitlementSchema,
 } as const;

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { identifier, kilograms, seconds, wholeNumber } from './fields';
-import { EQUIPMENT, EXPERIENCES, LOADS, PATTERNS, type Equipment } from './vocabulary';
+import { EQUIPMENT, EXPERIENCES, LOADS, MUSCLES, PATTERNS, SORE_AREAS, type Equipment } from './vocabulary';
 
 export const exerciseSchema = z.object({
   id: identifier,
@@ -14,15 +14,31 @@ export const exerciseSchema = z.object({
   isCompound: z.boolean(),
   defaultRestSec: seconds,
   load: z.enum(LOADS),
+  /** Holds and carries are timed. */
+  countedIn: z.enum(['reps', 'seconds']),
+  /** Given for every dumbbell exercise. The weight is always that of one dumbbell. */
+  dumbbells: z.optional(z.literal([1, 2])),
+  /** Each set is done on one side and then the other, so it takes twice as long. */
+  oneSided: z.boolean(),
+  /** The main one comes first. */
+  muscles: z.array(z.enum(MUSCLES)),
+  /** Someone with one of these sore areas is steered round this exercise. */
+  strains: z.array(z.enum(SORE_AREAS)),
+  /** Other names that gyms and other apps give to this very exercise. */
+  aliases: z.array(z.string()),
   /** Exercises that do the same job, such as "row" or "curl". Plans and swaps choose within it first. */
   family: z.string(),
   /** Who gets it in a generated plan. Among a family's staples, the earlier in the catalogue is preferred. */
   stapleFor: z.array(z.enum(EXPERIENCES)),
   cues: z.array(z.string()),
-  /** A cautious first weight for 8–12 reps: one hand for dumbbells, 0 for bodyweight and bands. */
+  /** The commonest mistake, and how to put it right. */
+  mistake: z.optional(z.string()),
+  /** A cautious first weight for 8–12 reps: one dumbbell's, the help on an assisted lift, and 0 for bodyweight and bands. */
   startWeightKg: z.record(z.enum(EXPERIENCES), kilograms),
   /** Still named in plans and history, but never newly offered. */
   retired: z.optional(z.boolean()),
+  /** Made by the user. It has no figure, cues or starting weights. */
+  own: z.optional(z.boolean()),
 });
 export type Exercise = Readonly<z.infer<typeof exerciseSchema>>;
 

@@ -5,7 +5,7 @@ import { identifier, instant } from './fields';
 export const MAX_NOTE_LENGTH = 200;
 
 /** The user's own reminder for an exercise, such as a seat height. Its id is the exercise's. */
-export const liftNoteSchema = z.object({
+export const noteSchema = z.object({
   id: identifier,
   text: z.string().check(z.maxLength(MAX_NOTE_LENGTH)),
 });

@@ -43,12 +43,12 @@ export const sessionExerciseSchema = z.extend(prescriptionSchema, {
   id: identifier,
   sessionId: identifier,
   order: smallCount,
-  /** Rises with each hand-over within one `order`: the highest is the exercise now being done. */
-  turn: smallCount,
+  /** Rises with each swap or change of place within one `order`: the highest is the exercise now being done. */
+  swapNumber: smallCount,
   /** The plan's exercise that this one stands in for, for this session alone. */
   swappedFromId: z.nullable(identifier),
   /** Prescribed sets that passed to a swap or to the other place. They do not count as skipped. */
-  handedOverSets: smallCount,
+  swappedOutSets: smallCount,
   /** Rows on the screen, after the user added or removed some. */
   rowCount: smallCount,
   skipped: z.boolean(),
@@ -78,7 +78,7 @@ export interface SessionLog {
 }
 
 export type PerformedExercise = Prescription &
-  Pick<SessionExercise, 'id' | 'swappedFromId' | 'handedOverSets'> & {
+  Pick<SessionExercise, 'id' | 'swappedFromId' | 'swappedOutSets'> & {
     readonly doneSets: readonly DoneSet[];
   };
 

@@ -23,7 +23,26 @@ export const PATTERNS = [
   'core',
   'carry',
 ] as const;
-export const LOADS = ['barbell', 'dumbbell', 'machine', 'band', 'bodyweight'] as const;
+/** On an `assisted` exercise the weight is the machine's help, so less of it is harder. */
+export const LOADS = ['barbell', 'dumbbell', 'machine', 'band', 'bodyweight', 'assisted'] as const;
+export const MUSCLES = [
+  'chest',
+  'shoulders',
+  'biceps',
+  'triceps',
+  'forearms',
+  'upper_back',
+  'lats',
+  'lower_back',
+  'abs',
+  'obliques',
+  'glutes',
+  'quads',
+  'hamstrings',
+  'inner_thighs',
+  'calves',
+] as const;
+export const SORE_AREAS = ['knee', 'back', 'shoulder', 'wrist', 'elbow'] as const;
 export const UNITS = ['kg', 'lb'] as const;
 export const RATINGS = ['easy', 'right', 'hard'] as const;
 
@@ -34,6 +53,8 @@ export type Location = (typeof LOCATIONS)[number];
 export type Equipment = (typeof EQUIPMENT)[number];
 export type Pattern = (typeof PATTERNS)[number];
 export type Load = (typeof LOADS)[number];
+export type Muscle = (typeof MUSCLES)[number];
+export type SoreArea = (typeof SORE_AREAS)[number];
 export type Units = (typeof UNITS)[number];
 export type Rating = (typeof RATINGS)[number];
 
@@ -56,7 +77,7 @@ export function placesOf(location: Location): readonly Place[] {
   return location === 'both' ? PLACES : [location];
 }
 
-/** Bodyweight and band exercises may be logged at 0; the others need a weight. */
+/** Bodyweight, band and assisted exercises may be logged at 0; the others need a weight. */
 export function needsWeight(load: Load): boolean {
-  return load !== 'bodyweight' && load !== 'band';
+  return load === 'barbell' || load === 'dumbbell' || load === 'machine';
 }

@@ -1,7 +1,7 @@
 import type { Plan, PlanSlot } from '../model/plan';
 import type { TrainingState } from '../model/state';
 import type { Place } from '../model/vocabulary';
-import { slotsOf } from './templates';
+import { templateSlots } from './templates';
 import { withFittedRests } from './time';
 
 export interface Replacement {
@@ -19,7 +19,7 @@ export function templatesReached(
   return plan.slots
     .filter((slot) => slot.place === place && slot.exerciseId === fromId)
     .filter((slot) => templateIndex === undefined || slot.templateIndex === templateIndex)
-    .map((slot) => slotsOf(plan, place, slot.templateIndex));
+    .map((slot) => templateSlots(plan, place, slot.templateIndex));
 }
 
 function lacks(template: readonly PlanSlot[], exerciseId: string): boolean {

@@ -6,7 +6,7 @@ export function templateFocus(templateCount: number, templateIndex: number): str
   return SPLITS[templateCount]?.[templateIndex]?.focus ?? 'Full body';
 }
 
-export function slotsOf(plan: Pick<Plan, 'slots'>, place: Place, templateIndex: number): PlanSlot[] {
+export function templateSlots(plan: Pick<Plan, 'slots'>, place: Place, templateIndex: number): PlanSlot[] {
   return plan.slots
     .filter((slot) => slot.place === place && slot.templateIndex === templateIndex)
     .sort((a, b) => a.order - b.order);

@@ -6,7 +6,7 @@ import type { TrainingState } from '../model/state';
 import type { Place } from '../model/vocabulary';
 import { alternativesFor } from './alternatives';
 import { generateTemplates } from './generate';
-import { slotsOf, templateFocus } from './templates';
+import { templateSlots, templateFocus } from './templates';
 import { estimateMinutes, fitRests, shorten } from './time';
 
 export interface SessionOptions {
@@ -65,7 +65,7 @@ function prescribeSlots(state: TrainingState, slots: readonly PlanSlot[], lighte
 export function planSession(state: TrainingState, options: SessionOptions): PlannedSession {
   const { plan, profile, preferences } = state;
   const { place, templateIndex = plan.nextTemplateIndex, minutes, lighter = false } = options;
-  const prescribed = prescribeSlots(state, slotsOf(plan, place, templateIndex), lighter);
+  const prescribed = prescribeSlots(state, templateSlots(plan, place, templateIndex), lighter);
   // Ranges widen as a lift progresses, so the stored rests may no longer fit. A fixed rest is the user's to keep.
   const usual =
     preferences.defaultRestSec === null ? fitRests(prescribed, profile.sessionMinutes) : prescribed;

@@ -1,8 +1,8 @@
 import type { TrainingState } from '../model/state';
 import { entriesOf, faultsOf, type Typings } from './entries';
 import { tickSet } from './logging';
-import type { Moment, OpenSession } from './open';
-import { liftsOf, stationsOf } from './stations';
+import type { Moment, OpenSession } from './openSession';
+import { liftsOf, slotsOf } from './slots';
 
 /**
  * Saves what the user changed in ticked rows without ticking them again, so that ending the session keeps what
@@ -16,7 +16,7 @@ export function withCorrections(
 ): { open: OpenSession; unreadableOrder?: number } {
   let corrected = open;
   let unreadableOrder: number | undefined;
-  for (const lift of liftsOf(stationsOf(open))) {
+  for (const lift of liftsOf(slotsOf(open))) {
     const { exerciseId, order } = lift.exercise;
     const entries = entriesOf(lift, typings, preferences.units, catalogue.get(exerciseId).load);
     for (const entry of entries.filter(({ status }) => status === 'edited')) {

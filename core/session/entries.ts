@@ -3,10 +3,10 @@ import { parseReps, parseWeightKg } from '../input/set';
 import type { Exercise } from '../model/exercise';
 import type { DoneSet } from '../model/session';
 import { MAX_REPS, type Load, type Place, type Units } from '../model/vocabulary';
-import type { Ladder } from '../weights/ladder';
+import type { Loadable } from '../weights/loadable';
 import { sameWeight, weightNumber } from '../weights/units';
 import type { RowAddress } from './logging';
-import { isDone, type Lift } from './stations';
+import { isDone, type Lift } from './slots';
 
 /** What the user has typed or stepped in a row and not yet ticked. A stepped weight is exact, so it is in kg. */
 export interface Typing {
@@ -88,8 +88,8 @@ export function faultsOf({ weight, reps }: Entry): string[] {
 }
 
 /** One loadable weight up or down. Undefined at either end. */
-export function steppedWeight({ set }: Entry, ladder: Ladder, by: 1 | -1): Typing | undefined {
-  const kg = by > 0 ? ladder.above(set.weightKg) : ladder.below(set.weightKg);
+export function steppedWeight({ set }: Entry, loadable: Loadable, by: 1 | -1): Typing | undefined {
+  const kg = by > 0 ? loadable.above(set.weightKg) : loadable.below(set.weightKg);
   return kg === undefined ? undefined : { weight: { kg } };
 }
 

@@ -6,8 +6,8 @@ import {
   type SessionLog,
 } from '../model/session';
 import type { PlannedSession } from '../plan/today';
-import { freshBookmark, type Moment, type OpenSession } from './open';
-import { doneSetsOf } from './stations';
+import { firstResumePoint, type Moment, type OpenSession } from './openSession';
+import { doneSetsOf } from './slots';
 
 const HOUR_MS = 3_600_000;
 /** After this long without a sign of the user, the app asks what to do with the session. */
@@ -17,12 +17,12 @@ const WIND_DOWN_MS = 2 * HOUR_MS;
 
 export function sessionExerciseFor(
   prescription: Prescription,
-  position: Pick<SessionExercise, 'id' | 'sessionId' | 'order' | 'turn' | 'swappedFromId'>,
+  position: Pick<SessionExercise, 'id' | 'sessionId' | 'order' | 'swapNumber' | 'swappedFromId'>,
 ): SessionExercise {
   return {
     ...prescription,
     ...position,
-    handedOverSets: 0,
+    swappedOutSets: 0,
     rowCount: prescription.sets,
     skipped: false,
     ratingApplied: false,
@@ -48,10 +48,16 @@ export function beginSession(planned: PlannedSession, planId: string, { now, new
       changes: [],
     },
     exercises: planned.exercises.map((prescription, order) =>
-      sessionExerciseFor(prescription, { id: newId(), sessionId: id, order, turn: 0, swappedFromId: null }),
+      sessionExerciseFor(prescription, {
+        id: newId(),
+        sessionId: id,
+        order,
+        swapNumber: 0,
+        swappedFromId: null,
+      }),
     ),
     sets: [],
-    bookmark: freshBookmark(id, now),
+    resume: firstResumePoint(id, now),
   };
 }
 
@@ -60,7 +66,7 @@ export function lastSetAt(log: SessionLog): number {
 }
 
 export function wasLeftOpen(open: OpenSession, now: number): boolean {
-  return now - Math.max(lastSetAt(open), open.bookmark.resumedAt) > LEFT_OPEN_MS;
+  return now - Math.max(lastSetAt(open), open.resume.resumedAt) > LEFT_OPEN_MS;
 }
 
 /** The session's record once it has ended. One that was reopened keeps its first end. */

@@ -1,6 +1,6 @@
 import type { DoneSet, SessionExercise } from '../model/session';
-import { marked, withRecord, type Moment, type OpenSession } from './open';
-import { isDone, liftsOf, setsLeft, stationAfter, stationsOf, type Lift } from './stations';
+import { withResumePoint, withRecord, type Moment, type OpenSession } from './openSession';
+import { isDone, liftsOf, setsLeft, slotAfter, slotsOf, type Lift } from './slots';
 
 export const MAX_ROWS = 12;
 
@@ -10,7 +10,7 @@ export interface RowAddress {
 }
 
 function findLift(open: OpenSession, id: string): Lift | undefined {
-  return liftsOf(stationsOf(open)).find(({ exercise }) => exercise.id === id);
+  return liftsOf(slotsOf(open)).find(({ exercise }) => exercise.id === id);
 }
 
 function amended(
@@ -42,14 +42,16 @@ export function tickSet(
   // Mending a set, in this session or a reopened one, is not training.
   if (isDone(row) || open.session.endedAt !== null) return logged;
   const { restSec } = lift.exercise;
-  const more = setsLeft(stationsOf(logged)) > 0;
-  return marked(logged, { rest: more ? { endsAt: moment.now + restSec * 1000, totalSec: restSec } : null });
+  const more = setsLeft(slotsOf(logged)) > 0;
+  return withResumePoint(logged, {
+    rest: more ? { endsAt: moment.now + restSec * 1000, totalSec: restSec } : null,
+  });
 }
 
 export function untickSet(open: OpenSession, at: RowAddress): OpenSession {
   const log = findLift(open, at.sessionExerciseId)?.rows.find(({ number }) => number === at.number)?.log;
   if (!log?.done) return open;
-  return marked({ ...open, sets: withRecord(open.sets, { ...log, done: false }) }, { rest: null });
+  return withResumePoint({ ...open, sets: withRecord(open.sets, { ...log, done: false }) }, { rest: null });
 }
 
 export function addRow(open: OpenSession, sessionExerciseId: string): OpenSession {
@@ -76,16 +78,16 @@ export function setSkipped(open: OpenSession, sessionExerciseId: string, skipped
   if (!lift) return open;
   const changed = amended(open, lift.exercise, { skipped });
   if (!skipped) return changed;
-  const next = stationAfter(stationsOf(changed), lift.exercise.order);
-  return marked(changed, next ? { order: next.exercise.order } : { rest: null });
+  const next = slotAfter(slotsOf(changed), lift.exercise.order);
+  return withResumePoint(changed, next ? { order: next.exercise.order } : { rest: null });
 }
 
 export function adjustRest(open: OpenSession, bySec: number, now: number): OpenSession {
-  const { rest } = open.bookmark;
+  const { rest } = open.resume;
   if (!rest) return open;
   const endsAt = Math.max(rest.endsAt, now) + bySec * 1000;
-  if (endsAt <= now) return marked(open, { rest: null });
-  return marked(open, {
+  if (endsAt <= now) return withResumePoint(open, { rest: null });
+  return withResumePoint(open, {
     rest: { endsAt, totalSec: Math.max(rest.totalSec, Math.ceil((endsAt - now) / 1000)) },
   });
 }

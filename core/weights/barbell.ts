@@ -2,7 +2,7 @@ import type { Preferences } from '../model/profile';
 import type { DoneSet } from '../model/session';
 import type { Place, Units } from '../model/vocabulary';
 
-import { ladderFor } from './ladder';
+import { loadableFor } from './loadable';
 import { barSetAt, loadings } from './plates';
 import { fromKg } from './units';
 
@@ -51,11 +51,11 @@ export function platesPerSide(
 
 /** Loadable sets that lead up to a barbell's working weight. None when that is the empty bar. */
 export function warmUpSets(preferences: Preferences, place: Place, weightKg: number): DoneSet[] {
-  const ladder = ladderFor(preferences, place, 'barbell');
-  const barKg = ladder.atMost(0);
+  const loadable = loadableFor(preferences, place, 'barbell');
+  const barKg = loadable.atMost(0);
   const sets: DoneSet[] = [];
   for (const { share, reps } of RAMP) {
-    const stepKg = ladder.nearest(weightKg * share);
+    const stepKg = loadable.nearest(weightKg * share);
     const lastKg = sets.at(-1)?.weightKg ?? -Infinity;
     // A step under half a bar's weight is not worth changing plates for.
     if (stepKg < weightKg && stepKg - lastKg >= barKg / 2) sets.push({ weightKg: stepKg, reps });

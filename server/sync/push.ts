@@ -41,7 +41,7 @@ async function readHeld(tx: Db, accountId: string, offered: StoredVersion[]): Pr
     .execute();
 }
 
-async function store(tx: Db, head: Head, versions: StoredVersion[]): Promise<void> {
+async function keep(tx: Db, head: Head, versions: StoredVersion[]): Promise<void> {
   if (versions.length === 0) return;
   const first = head.counter - versions.length + 1;
   await tx
@@ -88,7 +88,7 @@ export function push(
       const held = winners.get(nameOf(version));
       if (wins(stampOf(version), held && stampOf(held))) winners.set(nameOf(version), version);
     }
-    await store(
+    await keep(
       tx,
       head,
       offered.filter((version) => winners.get(nameOf(version)) === version),

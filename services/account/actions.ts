@@ -5,7 +5,7 @@ import { serverAddress } from '../api/address';
 import { createApi, type Api } from '../api/client';
 import { failedWith } from '../api/failure';
 import { enter, leave } from './current';
-import type { Account } from './open';
+import type { Account } from './account';
 
 function signedOutApi(): Api {
   return createApi({ baseURL: serverAddress() });

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { serialQueue } from '@/core/serialQueue';
 
 import { cancelRestAlert } from '../rest/alert';
-import { deleteAccountFile, openAccount, type Account, type Arrival, type SignIn } from './open';
+import { deleteAccountFile, openAccount, type Account, type Arrival, type SignIn } from './account';
 import { claimStorage, makeRoomFor } from './storage';
 import { readVault, writeVault } from './vault';
 

@@ -5,7 +5,7 @@ import { premiumStatus, type PremiumStatus } from '@/core/premium/status';
 import type { Sql } from '@/db/connection';
 import { deviceValue } from '@/db/deviceValues';
 import { readRecord } from '@/db/records';
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 
 import type { BillingService, Product } from './BillingService';
 
@@ -28,22 +28,22 @@ async function readStanding(
 }
 
 /** From the device alone, so it holds without signal. */
-export async function loadPremium(store: Store): Promise<PremiumStatus> {
-  return (await store.read((sql) => readStanding(sql, store.now()))).status;
+export async function loadPremium(db: DeviceDb): Promise<PremiumStatus> {
+  return (await db.read((sql) => readStanding(sql, db.now()))).status;
 }
 
 /** Records the time that has passed, so that setting the clock back cannot return it. */
-export function notePassedTime(store: Store, storeTime?: number): Promise<void> {
-  return store.write(async (tx) => {
-    const { clock } = await readStanding(tx, store.now(), storeTime);
+export function notePassedTime(db: DeviceDb, storeTime?: number): Promise<void> {
+  return db.write(async (tx) => {
+    const { clock } = await readStanding(tx, db.now(), storeTime);
     if (clock) await savedClock.write(tx, clock);
   });
 }
 
 /** Catches a clock that was set back while the app was closed. */
-export async function verifyPremium(store: Store, billing: BillingService): Promise<void> {
-  if (!(await loadPremium(store)).unlocked) return;
-  await notePassedTime(store, (await billing.getEntitlement())?.lastVerifiedAt);
+export async function verifyPremium(db: DeviceDb, billing: BillingService): Promise<void> {
+  if (!(await loadPremium(db)).unlocked) return;
+  await notePassedTime(db, (await billing.getEntitlement())?.lastVerifiedAt);
 }
 
 function inTime<T>(call: Promise<T>): Promise<T> {
@@ -54,14 +54,14 @@ function inTime<T>(call: Promise<T>): Promise<T> {
 }
 
 /** Takes the store's time as it is, even an earlier one, which undoes a wrong jump of the device's clock. */
-async function accept(store: Store, answer: Entitlement | null): Promise<PremiumStatus> {
+async function accept(db: DeviceDb, answer: Entitlement | null): Promise<PremiumStatus> {
   if (answer) {
-    await store.write(async (tx) => {
-      await savedClock.write(tx, { time: answer.lastVerifiedAt, deviceTime: store.now() });
+    await db.write(async (tx) => {
+      await savedClock.write(tx, { time: answer.lastVerifiedAt, deviceTime: db.now() });
       tx.announce('entitlement');
     });
   }
-  return loadPremium(store);
+  return loadPremium(db);
 }
 
 export function loadProducts(billing: BillingService): Promise<readonly Product[]> {
@@ -69,10 +69,10 @@ export function loadProducts(billing: BillingService): Promise<readonly Product[
 }
 
 /** An answer that comes after the time limit still counts. */
-export function subscribe(store: Store, billing: BillingService, productId: string): Promise<PremiumStatus> {
-  return inTime(billing.purchase(productId).then((answer) => accept(store, answer)));
+export function subscribe(db: DeviceDb, billing: BillingService, productId: string): Promise<PremiumStatus> {
+  return inTime(billing.purchase(productId).then((answer) => accept(db, answer)));
 }
 
-export function restorePremium(store: Store, billing: BillingService): Promise<PremiumStatus> {
-  return inTime(billing.restore().then((answer) => accept(store, answer)));
+export function restorePremium(db: DeviceDb, billing: BillingService): Promise<PremiumStatus> {
+  return inTime(billing.restore().then((answer) => accept(db, answer)));
 }

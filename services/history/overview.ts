@@ -1,7 +1,7 @@
 import { TREND_WEEKS, weekStart, type Totals } from '@/core/stats/week';
 import { readMilestones, type MilestoneStanding } from '@/db/historyMilestones';
 import { readAllTimeTotals, readPeriodTotals } from '@/db/historyTotals';
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 
 export interface Overview {
   readonly week: Totals;
@@ -11,8 +11,8 @@ export interface Overview {
   readonly milestones: readonly MilestoneStanding[];
 }
 
-export function loadOverview(store: Store, today: number): Promise<Overview> {
-  return store.read(async (sql) => {
+export function loadOverview(db: DeviceDb, today: number): Promise<Overview> {
+  return db.read(async (sql) => {
     const [week, weeksBefore] = await readPeriodTotals(sql, [
       [weekStart(today), weekStart(today, 1)],
       [weekStart(today, -TREND_WEEKS), weekStart(today)],

@@ -1,6 +1,6 @@
 import type { PlanInputs, Preferences } from '@/core/model/profile';
 import { applyPlanInputs, sameInputs } from '@/core/plan/setup';
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 import {
   readTrainingBase,
   readTrainingState,
@@ -13,23 +13,23 @@ export interface Setup extends Pick<Preferences, 'units' | 'racks'> {
 }
 
 /** If a plan has arrived from another phone meanwhile, these answers edit it and its position is kept. */
-export function finishSetup(store: Store, { inputs, units, racks }: Setup): Promise<void> {
-  return store.write(async (tx) => {
+export function finishSetup(db: DeviceDb, { inputs, units, racks }: Setup): Promise<void> {
+  return db.write(async (tx) => {
     const before = (await readTrainingState(tx)) ?? (await readTrainingBase(tx));
     const preferences = { ...before.preferences, units, racks: { ...before.preferences.racks, ...racks } };
-    const stamp = { planId: store.newId(), now: store.now() };
+    const stamp = { planId: db.newId(), now: db.now() };
     await saveTrainingState(tx, before, applyPlanInputs({ ...before, preferences }, inputs, stamp));
   });
 }
 
-export function editPlan(store: Store, inputs: PlanInputs): Promise<void> {
-  return store.write(async (tx) => {
+export function editPlan(db: DeviceDb, inputs: PlanInputs): Promise<void> {
+  return db.write(async (tx) => {
     const before = await requireTrainingState(tx);
     if (sameInputs(inputs, before.profile)) return;
     await saveTrainingState(
       tx,
       before,
-      applyPlanInputs(before, inputs, { planId: store.newId(), now: store.now() }),
+      applyPlanInputs(before, inputs, { planId: db.newId(), now: db.now() }),
     );
   });
 }

@@ -1,31 +1,31 @@
-import type { Verdict } from '@/core/model/change';
+import type { Feedback } from '@/core/model/change';
 import type { SessionLog } from '@/core/model/session';
 import { withCorrections } from '@/core/session/corrections';
 import { endedSession, lastSetAt } from '@/core/session/lifecycle';
-import { marked, type Moment, type OpenSession } from '@/core/session/open';
+import { withResumePoint, type Moment, type OpenSession } from '@/core/session/openSession';
 import type { Sql } from '@/db/connection';
-import { readOpenSession, savedBookmark, savedTypings, saveSessionLog } from '@/db/openSession';
+import { readOpenSession, savedResumePoint, savedTypings, saveSessionLog } from '@/db/openSession';
 import { LOOK_BACK_SESSIONS, readRecentSessions } from '@/db/recentSessions';
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 import { readTrainingBase } from '@/db/trainingState';
 import type { Transaction } from '@/db/transaction';
 import { saveMilestones } from '@/services/history/milestones';
 
-import { editSession } from './open';
-import { applyVerdict } from './verdict';
+import { editSession } from './logging';
+import { applyFeedback } from './rating';
 
 /** Ends the open session if it is this one, so that a repeat does nothing. Gives the one that is open afterwards. */
 function end(
-  store: Store,
+  db: DeviceDb,
   sessionId: string,
   write: (tx: Transaction, open: OpenSession) => Promise<void>,
 ): Promise<OpenSession | null> {
-  return store.write(async (tx) => {
+  return db.write(async (tx) => {
     const open = await readOpenSession(tx);
     if (open?.session.id !== sessionId) return open ?? null;
     await write(tx, open);
     await saveMilestones(tx);
-    await savedBookmark.clear(tx);
+    await savedResumePoint.clear(tx);
     await savedTypings.clear(tx);
     // Another phone may have left one open too.
     return (await readOpenSession(tx)) ?? null;
@@ -51,25 +51,26 @@ async function isOvertaken(sql: Sql, log: SessionLog, now: number): Promise<bool
 }
 
 /** Finish: leads on to the rating, or else back to a ticked row whose change cannot be read. */
-export function requestRating(store: Store): Promise<OpenSession | null> {
-  return editSession(store, async (held, moment, tx) => {
+export function requestRating(db: DeviceDb): Promise<OpenSession | null> {
+  return editSession(db, async (held, moment, tx) => {
     const { open, unreadableOrder } = await corrections(tx, held, moment);
-    if (unreadableOrder !== undefined) return marked(open, { order: unreadableOrder, resumedAt: moment.now });
+    if (unreadableOrder !== undefined)
+      return withResumePoint(open, { order: unreadableOrder, resumedAt: moment.now });
     const overtaken = await isOvertaken(tx, open, moment.now);
-    return marked(open, { finishedAt: moment.now, rest: null, verdict: null, overtaken });
+    return withResumePoint(open, { finishedAt: moment.now, rest: null, feedback: null, overtaken });
   });
 }
 
 /** Completion, rating, changes and rotation are one transaction. An overtaken session leaves the plan alone. */
 export function completeSession(
-  store: Store,
+  db: DeviceDb,
   sessionId: string,
-  verdict: Verdict,
+  feedback: Feedback,
 ): Promise<OpenSession | null> {
-  return end(store, sessionId, async (tx, open) => {
-    const at = open.bookmark.finishedAt ?? store.now();
-    if (!(await isOvertaken(tx, open, store.now()))) return applyVerdict(tx, open, verdict, at);
-    await tx.save('session', [{ ...endedSession(open, 'completed', at), rating: verdict.rating }]);
+  return end(db, sessionId, async (tx, open) => {
+    const at = open.resume.finishedAt ?? db.now();
+    if (!(await isOvertaken(tx, open, db.now()))) return applyFeedback(tx, open, feedback, at);
+    await tx.save('session', [{ ...endedSession(open, 'completed', at), rating: feedback.rating }]);
   });
 }
 
@@ -77,10 +78,10 @@ export function completeSession(
  * Ends the session without adapting or advancing the plan. With no done set it never shows in History. It is
  * not deleted, because another phone may hold sets of it that have not arrived.
  */
-export function stopSession(store: Store, sessionId: string): Promise<OpenSession | null> {
-  return end(store, sessionId, async (tx, held) => {
-    const now = store.now();
-    const { open } = await corrections(tx, held, { now, newId: store.newId });
+export function stopSession(db: DeviceDb, sessionId: string): Promise<OpenSession | null> {
+  return end(db, sessionId, async (tx, held) => {
+    const now = db.now();
+    const { open } = await corrections(tx, held, { now, newId: db.newId });
     await saveSessionLog(tx, held, { ...open, session: endedSession(open, 'abandoned', now) });
   });
 }

@@ -1,9 +1,9 @@
 import type { DoneSet } from '@/core/model/session';
 import type { Place } from '@/core/model/vocabulary';
-import { performedSession } from '@/core/session/stations';
+import { performedSession } from '@/core/session/slots';
 import { readOutings } from '@/db/recentSessions';
 import { readRecord } from '@/db/records';
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 
 const LOOK_BACK_OUTINGS = 4;
 
@@ -13,8 +13,8 @@ export interface LiftMemory {
   readonly note: string;
 }
 
-export function loadLiftMemory(store: Store, exerciseId: string, place: Place): Promise<LiftMemory> {
-  return store.read(async (sql) => {
+export function loadLiftMemory(db: DeviceDb, exerciseId: string, place: Place): Promise<LiftMemory> {
+  return db.read(async (sql) => {
     const outings = (await readOutings(sql, exerciseId, LOOK_BACK_OUTINGS))
       .flatMap((log) => performedSession(log).exercises)
       .filter((lift) => lift.exerciseId === exerciseId && lift.doneSets.length > 0);
@@ -26,6 +26,6 @@ export function loadLiftMemory(store: Store, exerciseId: string, place: Place): 
   });
 }
 
-export function saveNote(store: Store, note: { id: string; text: string }): Promise<void> {
-  return store.write((tx) => tx.save('note', [{ id: note.id, text: note.text.trim() }]));
+export function saveNote(db: DeviceDb, note: { id: string; text: string }): Promise<void> {
+  return db.write((tx) => tx.save('note', [{ id: note.id, text: note.text.trim() }]));
 }

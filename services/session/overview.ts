@@ -5,7 +5,7 @@ import { untriedChanges } from '@/core/session/news';
 import { savedPlace, savePlace } from '@/db/openSession';
 import { LOOK_BACK_SESSIONS, readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 import { milestonesReachedBy } from '@/services/history/milestones';
 
 import { readRevocable } from './reopening';
@@ -18,8 +18,8 @@ export interface HomeNews {
   readonly lastPlace: Place | null;
 }
 
-export function loadHomeNews(store: Store): Promise<HomeNews> {
-  return store.read(async (sql) => {
+export function loadHomeNews(db: DeviceDb): Promise<HomeNews> {
+  return db.read(async (sql) => {
     const recent = await readRecentSessions(sql, LOOK_BACK_SESSIONS);
     return {
       lastStartedAt: recent[0]?.session.startedAt ?? null,
@@ -30,8 +30,8 @@ export function loadHomeNews(store: Store): Promise<HomeNews> {
   });
 }
 
-export function rememberPlace(store: Store, place: Place): Promise<void> {
-  return store.write((tx) => savePlace(tx, place));
+export function rememberPlace(db: DeviceDb, place: Place): Promise<void> {
+  return db.write((tx) => savePlace(tx, place));
 }
 
 export interface Recap {
@@ -40,8 +40,8 @@ export interface Recap {
   readonly revocable: boolean;
 }
 
-export function loadRecap(store: Store, sessionId: string): Promise<Recap | null> {
-  return store.read(async (sql) => {
+export function loadRecap(db: DeviceDb, sessionId: string): Promise<Recap | null> {
+  return db.read(async (sql) => {
     const log = await readSessionLog(sql, sessionId);
     if (!log) return null;
     const revocable = (await readRevocable(sql, sessionId)) !== undefined;

@@ -1,17 +1,17 @@
 import { undoFinish } from '@/core/adapt/undo';
-import type { Route, Verdict } from '@/core/model/change';
+import type { Route, Feedback } from '@/core/model/change';
 import type { SessionLog } from '@/core/model/session';
-import { freshBookmark, type OpenSession } from '@/core/session/open';
+import { firstResumePoint, type OpenSession } from '@/core/session/openSession';
 import type { Sql } from '@/db/connection';
 import { readOpenSession, saveOpenSession } from '@/db/openSession';
 import { readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 import { requireTrainingState, saveTrainingState } from '@/db/trainingState';
 import type { Transaction } from '@/db/transaction';
 import { saveMilestones } from '@/services/history/milestones';
 
-import { applyVerdict, lastFinish, withRatingApplied, type LastFinish } from './verdict';
+import { applyFeedback, lastFinish, withRatingApplied, type LastFinish } from './rating';
 
 /** The finish that can still be taken back: made on this device, of the latest session, with none open. */
 export async function readRevocable(sql: Sql, sessionId: string): Promise<LastFinish | undefined> {
@@ -21,18 +21,18 @@ export async function readRevocable(sql: Sql, sessionId: string): Promise<LastFi
   return latest?.session.id === sessionId && latest.session.status === 'completed' ? finish : undefined;
 }
 
-async function revoke(tx: Transaction, sessionId: string): Promise<{ log: SessionLog; verdict: Verdict }> {
+async function revoke(tx: Transaction, sessionId: string): Promise<{ log: SessionLog; feedback: Feedback }> {
   const finish = await readRevocable(tx, sessionId);
   const log = await readSessionLog(tx, sessionId);
   if (!finish || !log) throw new Error('Only the latest session can be changed.');
   const state = await requireTrainingState(tx);
   await saveTrainingState(tx, state, undoFinish(state, finish.undo));
-  return { log, verdict: finish.verdict };
+  return { log, feedback: finish.feedback };
 }
 
 /** Takes back the session's changes and its step in the rotation, and opens it again. */
-export function reopenSession(store: Store, sessionId: string): Promise<OpenSession> {
-  return store.write(async (tx) => {
+export function reopenSession(db: DeviceDb, sessionId: string): Promise<OpenSession> {
+  return db.write(async (tx) => {
     const already = await readOpenSession(tx);
     if (already?.session.id === sessionId) return already;
     const { log } = await revoke(tx, sessionId);
@@ -41,7 +41,7 @@ export function reopenSession(store: Store, sessionId: string): Promise<OpenSess
       ...log,
       session: { ...log.session, status: 'in_progress', rating: null, changes: [] },
       exercises: withRatingApplied(log, []),
-      bookmark: freshBookmark(sessionId, store.now()),
+      resume: firstResumePoint(sessionId, db.now()),
     });
     await saveMilestones(tx);
     return open;
@@ -55,14 +55,14 @@ export interface OfferChoice {
 }
 
 /** Takes another route for one lift, by rating the session again from the state before it. */
-export function takeOffer(store: Store, { sessionId, sessionExerciseId, route }: OfferChoice): Promise<void> {
-  return store.write(async (tx) => {
-    const { log, verdict } = await revoke(tx, sessionId);
-    await applyVerdict(
+export function takeOffer(db: DeviceDb, { sessionId, sessionExerciseId, route }: OfferChoice): Promise<void> {
+  return db.write(async (tx) => {
+    const { log, feedback } = await revoke(tx, sessionId);
+    await applyFeedback(
       tx,
       log,
-      { ...verdict, routes: { ...verdict.routes, [sessionExerciseId]: route } },
-      store.now(),
+      { ...feedback, routes: { ...feedback.routes, [sessionExerciseId]: route } },
+      db.now(),
     );
   });
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 import { readQueued, releaseHeld } from '@/db/syncQueue';
 
 import type { Api } from '../api/client';
@@ -34,7 +34,7 @@ export interface SyncEngine {
 }
 
 /** Decides when to sync: one attempt at a time, soon after a write, and with backoff after a failure. */
-export function startSync(store: Store, api: Api, onSignedOut: () => void): SyncEngine {
+export function startSync(db: DeviceDb, api: Api, onSignedOut: () => void): SyncEngine {
   const status = createStore<SyncStatus>(() => ({ online: true, failures: 0 }));
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running = Promise.resolve();
@@ -45,11 +45,11 @@ export function startSync(store: Store, api: Api, onSignedOut: () => void): Sync
     const thorough = asked || status.getState().failures > 0;
     if (asked) {
       asked = false;
-      await store.write(async (tx) => (await releaseHeld(tx)) && tx.announce('queue'));
+      await db.write(async (tx) => (await releaseHeld(tx)) && tx.announce('queue'));
     }
-    if (!thorough && (await store.read((sql) => readQueued(sql, 1))).length === 0) return;
-    await exchange(store, api, (progress) => status.setState({ progress, problem: undefined }));
-    if (thorough) await updateCatalogue(store, api);
+    if (!thorough && (await db.read((sql) => readQueued(sql, 1))).length === 0) return;
+    await exchange(db, api, (progress) => status.setState({ progress, problem: undefined }));
+    if (thorough) await updateCatalogue(db, api);
     const recovered = status.getState().failures > 0;
     status.setState({ failures: 0, problem: undefined });
     // Writes made during a backoff set no timer of their own.
@@ -87,7 +87,7 @@ export function startSync(store: Store, api: Api, onSignedOut: () => void): Sync
     schedule(0);
   }
 
-  const unsubscribe = store.onCommit(({ topics }) => {
+  const unsubscribe = db.onCommit(({ topics }) => {
     if (topics.has('queue') && !asked && status.getState().failures === 0) schedule(AFTER_WRITE_MS);
   });
 

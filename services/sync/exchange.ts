@@ -1,7 +1,7 @@
 import { MAX_PUSH_CHANGES } from '@/core/sync/protocol';
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 import { acknowledge, dropSuperseded, enqueueEverything, hold, readQueued } from '@/db/syncQueue';
-import { emptyDatabase, markRestored, restored, syncPosition } from '@/db/syncState';
+import { emptyDatabase, markFirstFetchDone, firstFetchDone, syncPosition } from '@/db/syncState';
 
 import type { Api } from '../api/client';
 import { failedWith } from '../api/failure';
@@ -11,16 +11,16 @@ export interface PullProgress {
   readonly remaining: number;
 }
 
-async function pushQueue(store: Store, api: Api): Promise<void> {
+async function pushQueue(db: DeviceDb, api: Api): Promise<void> {
   for (;;) {
-    const changes = await store.read((sql) => readQueued(sql, MAX_PUSH_CHANGES));
+    const changes = await db.read((sql) => readQueued(sql, MAX_PUSH_CHANGES));
     if (changes.length === 0) return;
-    const position = await store.read(syncPosition.read);
+    const position = await db.read(syncPosition.read);
     const { results, checkpoint } = await api.push({ changes, checkpoint: position?.checkpoint });
     const settled = new Set(
       results.flatMap((result) => (result.status === 'rejected' ? [] : result.writeId)),
     );
-    await store.write(async (tx) => {
+    await db.write(async (tx) => {
       await acknowledge(
         tx,
         changes.filter((change) => settled.has(change.writeId)),
@@ -36,16 +36,16 @@ async function pushQueue(store: Store, api: Api): Promise<void> {
   }
 }
 
-async function pullChanges(store: Store, api: Api, onPage: (progress: PullProgress) => void): Promise<void> {
+async function pullChanges(db: DeviceDb, api: Api, onPage: (progress: PullProgress) => void): Promise<void> {
   let received = 0;
   for (;;) {
-    const position = await store.read(syncPosition.read);
+    const position = await db.read(syncPosition.read);
     const { changes, cursor, checkpoint, hasMore, remaining } = await api.pull(position ?? {});
-    await store.write(async (tx) => {
+    await db.write(async (tx) => {
       await tx.receive(changes);
       if (await dropSuperseded(tx)) tx.announce('queue');
       await syncPosition.write(tx, { since: cursor, checkpoint });
-      if (!hasMore && !(await restored.read(tx))) await markRestored(tx);
+      if (!hasMore && !(await firstFetchDone.read(tx))) await markFirstFetchDone(tx);
     });
     received += changes.length;
     onPage({ received, remaining });
@@ -54,12 +54,12 @@ async function pullChanges(store: Store, api: Api, onPage: (progress: PullProgre
 }
 
 /** Says whether the refusal was one that the device can put right. */
-async function startOver(store: Store, refusal: unknown): Promise<boolean> {
-  if (failedWith(refusal, 'erased')) await store.write(emptyDatabase);
+async function startOver(db: DeviceDb, refusal: unknown): Promise<boolean> {
+  if (failedWith(refusal, 'erased')) await db.write(emptyDatabase);
   else if (failedWith(refusal, 'reset')) {
-    await store.write(async (tx) => {
+    await db.write(async (tx) => {
       await syncPosition.clear(tx);
-      await enqueueEverything(tx, store.now());
+      await enqueueEverything(tx, db.now());
       tx.announce('queue');
     });
   } else return false;
@@ -71,18 +71,18 @@ async function startOver(store: Store, refusal: unknown): Promise<boolean> {
  * off anywhere. Two must not run at once on one store.
  */
 export async function exchange(
-  store: Store,
+  db: DeviceDb,
   api: Api,
   onPage: (progress: PullProgress) => void,
 ): Promise<void> {
   async function pushThenPull(): Promise<void> {
-    await pushQueue(store, api);
-    await pullChanges(store, api, onPage);
+    await pushQueue(db, api);
+    await pullChanges(db, api, onPage);
   }
   try {
     await pushThenPull();
   } catch (error) {
-    if (!(await startOver(store, error))) throw error;
+    if (!(await startOver(db, error))) throw error;
     await pushThenPull();
   }
 }

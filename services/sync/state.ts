@@ -1,11 +1,11 @@
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 import { countQueue, type QueueCounts } from '@/db/syncQueue';
-import { restored } from '@/db/syncState';
+import { firstFetchDone } from '@/db/syncState';
 
-export function loadQueueCounts(store: Store): Promise<QueueCounts> {
-  return store.read(countQueue);
+export function loadQueueCounts(db: DeviceDb): Promise<QueueCounts> {
+  return db.read(countQueue);
 }
 
-export async function loadRestored(store: Store): Promise<boolean> {
-  return (await store.read(restored.read)) ?? false;
+export async function loadFirstFetchDone(db: DeviceDb): Promise<boolean> {
+  return (await db.read(firstFetchDone.read)) ?? false;
 }

@@ -1,8 +1,8 @@
 import type { TrainingState } from '@/core/model/state';
-import type { Store } from '@/db/store';
+import type { DeviceDb } from '@/db/database';
 import { readTrainingState } from '@/db/trainingState';
 
 /** Null until onboarding is done. */
-export async function loadTrainingState(store: Store): Promise<TrainingState | null> {
-  return (await store.read(readTrainingState)) ?? null;
+export async function loadTrainingState(db: DeviceDb): Promise<TrainingState | null> {
+  return (await db.read(readTrainingState)) ?? null;
 }

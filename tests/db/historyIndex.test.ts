@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { volumeKg } from '@/core/model/session';
 import { MILESTONES_KG } from '@/core/stats/milestones';
 import { MAX_POINTS, periodsBetween } from '@/core/stats/series';
-import { readLiftSeries, readVolumeSeries } from '@/db/historyCharts';
+import { readExerciseSeries, readVolumeSeries } from '@/db/historyCharts';
 import { readMilestones } from '@/db/historyMilestones';
 import { readAllTimeTotals } from '@/db/historyTotals';
 
 import { logOf, saveLogs } from '../support/history';
-import { nodeStore } from '../support/nodeStore';
+import { nodeDatabase } from '../support/nodeDatabase';
 
 const sum = (numbers) => numbers.reduce((total, each) => total + each, 0);
 const aSet = fc.tuple(fc.integer({ min: 0, max: 200 }), fc.integer({ min: 0, max: 20 }));
@@ -59,23 +59,23 @@ test('totals and milestones follow from the sets, in whatever order records arri
   });
   await fc.assert(
     fc.asyncProperty(arrival, async ([listed, versions, pageSize]) => {
-      const store = await nodeStore();
+      const db = await nodeDatabase();
       for (let from = 0; from < versions.length; from += pageSize) {
-        await store.write((tx) => tx.receive(versions.slice(from, from + pageSize)));
+        await db.write((tx) => tx.receive(versions.slice(from, from + pageSize)));
       }
       const inOrder = [...listed].sort((a, b) => a.session.startedAt - b.session.startedAt);
       const volumes = inOrder.map((log) => volumeKg(log.sets));
-      expect(await store.read(readAllTimeTotals)).toEqual({
+      expect(await db.read(readAllTimeTotals)).toEqual({
         sessions: listed.length,
         sets: sum(listed.map((log) => log.sets.length)),
         volumeKg: sum(volumes),
       });
-      expect((await store.read(readMilestones)).map((each) => each.sessionId)).toEqual(
+      expect((await db.read(readMilestones)).map((each) => each.sessionId)).toEqual(
         MILESTONES_KG.map(
           (kg) => inOrder.find((_, index) => sum(volumes.slice(0, index + 1)) >= kg)?.session.id ?? null,
         ),
       );
-      await store.close();
+      await db.close();
     }),
     { seed: 7, numRuns: 60 },
   );
@@ -86,9 +86,9 @@ test('a crowded chart gives each period its mean volume and its best lift', asyn
     seed: 7,
     numRuns: 300,
   });
-  const store = await nodeStore();
+  const db = await nodeDatabase();
   await saveLogs(
-    store,
+    db,
     days.map(([at, kg]) => logOf(at, { squat: [[kg, 10]] })),
   );
   const inRange = days.filter(([at]) => at >= 2000).sort((a, b) => a[0] - b[0]);
@@ -97,14 +97,14 @@ test('a crowded chart gives each period its mean volume and its best lift', asyn
     .filter((period) => period.length > 0);
   expect(inRange.length).toBeGreaterThan(MAX_POINTS);
 
-  expect(await store.read((sql) => readVolumeSeries(sql, 2000))).toEqual(
+  expect(await db.read((sql) => readVolumeSeries(sql, 2000))).toEqual(
     periods.map((period) => ({
       at: period.at(-1)[0],
       sessions: period.length,
       value: expect.closeTo(sum(period.map(([, kg]) => kg * 10)) / period.length),
     })),
   );
-  expect(await store.read((sql) => readLiftSeries(sql, 'squat', 'weightKg', 2000))).toEqual(
+  expect(await db.read((sql) => readExerciseSeries(sql, 'squat', 'weightKg', 2000))).toEqual(
     periods.map((period) => {
       const [at, value] = period.reduce((best, day) => (day[1] > best[1] ? day : best));
       return { at, value, sessions: period.length };
@@ -113,11 +113,11 @@ test('a crowded chart gives each period its mean volume and its best lift', asyn
 });
 
 test('a set logged in an open session does not touch History', async () => {
-  const store = await nodeStore();
+  const db = await nodeDatabase();
   const commits = [];
-  store.onCommit(({ topics }) => commits.push(topics.has('history')));
+  db.onCommit(({ topics }) => commits.push(topics.has('history')));
   const log = logOf(0, { squat: [[60, 8]] }, { status: 'in_progress' });
-  await saveLogs(store, [log]);
-  await store.write((tx) => tx.save('session', [{ ...log.session, status: 'completed' }]));
+  await saveLogs(db, [log]);
+  await db.write((tx) => tx.save('session', [{ ...log.session, status: 'completed' }]));
   expect(commits).toEqual([false, true]);
 });

@@ -1,5 +1,5 @@
 import { ROUTES } from '@/core/sync/protocol';
-import { openPostgres } from '@/server/storage/open';
+import { openPostgres } from '@/server/storage/connect';
 import { startStandIn } from '@/tests/support/standIn';
 
 import { describeOnPostgres, device, logIn, post, POSTGRES_URL, signUp, tokenOf } from './support/api';

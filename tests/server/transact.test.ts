@@ -1,4 +1,4 @@
-import { openSqlite } from '@/server/storage/open';
+import { openSqlite } from '@/server/storage/connect';
 import { transactionsOn } from '@/server/storage/transact';
 
 test('of tasks that share a commit, one that fails is rolled back alone', async () => {

@@ -2,7 +2,7 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { openSqlite } from '@/server/storage/open';
+import { openSqlite } from '@/server/storage/connect';
 import { startStandIn } from '@/tests/support/standIn';
 
 import { device, logIn } from './support/api';

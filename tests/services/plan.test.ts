@@ -1,17 +1,17 @@
 import { editPlan, finishSetup } from '@/services/plan/setup';
 import { loadTrainingState } from '@/services/training/state';
 
-import { nodeStore } from '../support/nodeStore';
+import { nodeDatabase } from '../support/nodeDatabase';
 import { inputsFor } from '../support/plans';
 
 async function setUp() {
-  const store = await nodeStore();
-  await finishSetup(store, {
+  const db = await nodeDatabase();
+  await finishSetup(db, {
     inputs: inputsFor(),
     units: 'lb',
     racks: { home: { units: 'lb', dumbbells: [10, 25] } },
   });
-  return store;
+  return db;
 }
 
 test('setup stores the profile, the plan that it names, the units and the weights', async () => {
@@ -21,10 +21,10 @@ test('setup stores the profile, the plan that it names, the units and the weight
 });
 
 test('an edit makes a new plan, and the same edit again makes none', async () => {
-  const store = await setUp();
-  await editPlan(store, inputsFor({ daysPerWeek: 2 }));
-  const { plan } = await loadTrainingState(store);
+  const db = await setUp();
+  await editPlan(db, inputsFor({ daysPerWeek: 2 }));
+  const { plan } = await loadTrainingState(db);
   expect(plan).toMatchObject({ version: 2, templateCount: 2 });
-  await editPlan(store, inputsFor({ daysPerWeek: 2 }));
-  expect((await loadTrainingState(store)).plan).toEqual(plan);
+  await editPlan(db, inputsFor({ daysPerWeek: 2 }));
+  expect((await loadTrainingState(db)).plan).toEqual(plan);
 });

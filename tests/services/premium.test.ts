@@ -12,7 +12,7 @@ import {
   verifyPremium,
 } from '@/services/billing/premium';
 
-import { nodeStore } from '../support/nodeStore';
+import { nodeDatabase } from '../support/nodeDatabase';
 
 const START = new Date(2026, 0, 10, 12).getTime();
 const day = (days) => START + days * DAY_MS;
@@ -23,31 +23,31 @@ function account() {
   const world = { now: START, stores: [] };
   async function newPhone() {
     const phone = { now: START, online: true };
-    const store = await nodeStore({ now: () => phone.now });
-    world.stores.push(store);
+    const db = await nodeDatabase({ now: () => phone.now });
+    world.stores.push(db);
     const reach = () =>
       phone.online ? (phone.delay ?? Promise.resolve()) : Promise.reject(new Error('offline'));
     async function catchUp() {
       await reach();
       for (const other of world.stores) {
         const versions = await other.read((sql) => readQueued(sql, 10));
-        await store.write((tx) => tx.receive(versions));
+        await db.write((tx) => tx.receive(versions));
       }
     }
     const billing = localBilling({
-      store,
+      db,
       sync: { catchUp },
       api: { serverTime: () => reach().then(() => world.now) },
     });
     return Object.assign(phone, {
       billing,
-      buy: (id = MONTHLY) => subscribe(store, billing, id),
-      restore: () => restorePremium(store, billing),
-      verify: () => verifyPremium(store, billing),
+      buy: (id = MONTHLY) => subscribe(db, billing, id),
+      restore: () => restorePremium(db, billing),
+      verify: () => verifyPremium(db, billing),
       async openAt(now) {
         phone.now = now;
-        await notePassedTime(store);
-        return loadPremium(store);
+        await notePassedTime(db);
+        return loadPremium(db);
       },
     });
   }

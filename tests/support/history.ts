@@ -21,7 +21,7 @@ export function logOf(start, lifts, overrides = {}) {
   const exercises = Object.keys(lifts).map((exerciseId, order) =>
     sessionExerciseFor(
       { ...DOSE, exerciseId },
-      { id: `${sessionId}.${order}`, sessionId, order, turn: 0, swappedFromId: null },
+      { id: `${sessionId}.${order}`, sessionId, order, swapNumber: 0, swappedFromId: null },
     ),
   );
   const sets = exercises.flatMap(({ id, exerciseId }) =>
@@ -54,8 +54,8 @@ export function logOf(start, lifts, overrides = {}) {
   return { session, exercises, sets };
 }
 
-export function saveLogs(store, logs) {
-  return store.write(async (tx) => {
+export function saveLogs(db, logs) {
+  return db.write(async (tx) => {
     await tx.save(
       'sessionExercise',
       logs.flatMap((log) => log.exercises),

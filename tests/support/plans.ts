@@ -1,9 +1,9 @@
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
-import { openCatalogue } from '@/core/catalogue/open';
+import { openCatalogue } from '@/core/catalogue/lookup';
 import { DEFAULT_PREFERENCES } from '@/core/model/profile';
 import { STARTING_EQUIPMENT } from '@/core/plan/equipment';
 import { applyPlanInputs } from '@/core/plan/setup';
-import { slotsOf } from '@/core/plan/templates';
+import { templateSlots } from '@/core/plan/templates';
 
 export const catalogue = openCatalogue(BUNDLED_CATALOGUE);
 
@@ -27,6 +27,6 @@ export function stateFor(answers = {}) {
 /** The exercise ids of each template at a place. */
 export function rotationIds({ plan }, place = 'home') {
   return Array.from({ length: plan.templateCount }, (_, index) =>
-    slotsOf(plan, place, index).map((slot) => slot.exerciseId),
+    templateSlots(plan, place, index).map((slot) => slot.exerciseId),
   );
 }

@@ -1,7 +1,7 @@
 import { planSession } from '@/core/plan/today';
 import { beginSession } from '@/core/session/lifecycle';
 import { tickSet } from '@/core/session/logging';
-import { stationsOf } from '@/core/session/stations';
+import { slotsOf } from '@/core/session/slots';
 
 let count = 0;
 export const newId = () => `id-${++count}`;
@@ -11,7 +11,7 @@ export function opened(state, options = {}) {
 }
 
 export function address(open, order, number) {
-  return { sessionExerciseId: stationsOf(open)[order].exercise.id, number };
+  return { sessionExerciseId: slotsOf(open)[order].exercise.id, number };
 }
 
 export function ticked(open, order, number, { weightKg = 10, reps = 10, now = 0 } = {}) {

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 import { buildServer, type ServerOptions } from '@/server/buildServer';
-import { openSqlite } from '@/server/storage/open';
+import { openSqlite } from '@/server/storage/connect';
 
 import { restoreBackup, takeBackup, type Backup } from './serverBackup';
 

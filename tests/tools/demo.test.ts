@@ -6,7 +6,7 @@ import { loadTrainingState } from '@/services/training/state';
 import { sessionStarts } from '@/tools/demo/calendar';
 import { seedDemo } from '@/tools/demo/seed';
 
-import { nodeStore } from '../support/nodeStore';
+import { nodeDatabase } from '../support/nodeDatabase';
 import { startStandIn } from '../support/standIn';
 
 const NOW = Date.UTC(2027, 0, 6);
@@ -29,11 +29,11 @@ test('a phone that signs in to the demo finds its sessions and the plan that the
   try {
     const credentials = await seedDemo(server.url, 25);
     const { token } = await createApi({ baseURL: server.url }).login(credentials);
-    const store = await nodeStore();
-    await exchange(store, createApi({ baseURL: server.url }, token), () => undefined);
+    const db = await nodeDatabase();
+    await exchange(db, createApi({ baseURL: server.url }, token), () => undefined);
 
-    const { sessions } = await loadHistoryPage(store, null);
-    const { plan, progress } = await loadTrainingState(store);
+    const { sessions } = await loadHistoryPage(db, null);
+    const { plan, progress } = await loadTrainingState(db);
     expect(sessions).toHaveLength(25);
     expect(sessions.filter(({ rating }) => rating === null)).toHaveLength(1);
     expect(plan.nextTemplateIndex).toBe(24 % plan.templateCount);

@@ -7,8 +7,8 @@ import type { TrainingState } from '@/core/model/state';
 import { planSession } from '@/core/plan/today';
 import { beginSession, endedSession, lastSetAt } from '@/core/session/lifecycle';
 import { tickSet } from '@/core/session/logging';
-import type { OpenSession } from '@/core/session/open';
-import { performedSession } from '@/core/session/stations';
+import type { OpenSession } from '@/core/session/openSession';
+import { performedSession } from '@/core/session/slots';
 
 import { stateWith } from '../replay/profile';
 import { inventLifter } from '../simulate/lifter';

@@ -15,7 +15,15 @@ interface Replay {
   readonly open?: PerformedSession;
 }
 
-function exerciseReply({ cues, startWeightKg, stapleFor, family, ...fields }: Exercise): object {
+function exerciseReply({
+  cues,
+  mistake,
+  aliases,
+  startWeightKg,
+  stapleFor,
+  family,
+  ...fields
+}: Exercise): object {
   return fields;
 }
 
@@ -42,7 +50,7 @@ export function begun(
   { plan }: TrainingState,
   { templateIndex, lighter, exercises }: PlannedSession,
 ): PerformedSession {
-  const untouched = { swappedFromId: null, handedOverSets: 0, doneSets: [] };
+  const untouched = { swappedFromId: null, swappedOutSets: 0, doneSets: [] };
   return {
     planId: plan.id,
     templateIndex,

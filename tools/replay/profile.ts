@@ -1,5 +1,5 @@
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
-import { openCatalogue } from '@/core/catalogue/open';
+import { openCatalogue } from '@/core/catalogue/lookup';
 import { DEFAULT_PREFERENCES, type PlanInputs, type Preferences } from '@/core/model/profile';
 import type { TrainingState } from '@/core/model/state';
 import { PLACES } from '@/core/model/vocabulary';

@@ -5,7 +5,7 @@ import type { PerformedExercise, PerformedSession, Prescription } from '@/core/m
 import type { TrainingState } from '@/core/model/state';
 import { EXPERIENCES, needsWeight, type Rating } from '@/core/model/vocabulary';
 import { estimatedMaxKg } from '@/core/weights/epley';
-import { ladderFor } from '@/core/weights/ladder';
+import { loadableFor } from '@/core/weights/loadable';
 
 /** The part of the body that a bodyweight exercise moves. Added weight goes on top of it. */
 const BODY_KG = 45;
@@ -64,7 +64,7 @@ export function inventLifter(state: TrainingState, seed: string): (session: Perf
     const loaded = needsWeight(exercise.load);
     const weightKg =
       loaded || hasBackpack
-        ? ladderFor(preferences, lift.place, exercise.load).nearest(lift.targetWeightKg)
+        ? loadableFor(preferences, lift.place, exercise.load).nearest(lift.targetWeightKg)
         : 0;
     const fresh = 30 * ((maxKg(exercise) * form) / (weightKg + (loaded ? 0 : BODY_KG)) - 1);
     return {

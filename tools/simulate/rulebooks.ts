@@ -1,6 +1,6 @@
 import { ceilingProgress } from '@/core/adapt/ceiling';
 import { finishSession } from '@/core/adapt/finish';
-import type { Verdict } from '@/core/model/change';
+import type { Feedback } from '@/core/model/change';
 import { fitsKit } from '@/core/model/exercise';
 import { progressId } from '@/core/model/progress';
 import type { PerformedExercise, PerformedSession } from '@/core/model/session';
@@ -14,15 +14,15 @@ import { begun } from '../replay/answer';
 /** One lifter's plan under one set of rules. */
 export interface Rulebook {
   readonly next: (place: Place) => PerformedSession;
-  readonly finish: (performed: PerformedSession, verdict: Verdict) => void;
+  readonly finish: (performed: PerformedSession, feedback: Feedback) => void;
 }
 
 export function appRules(start: TrainingState): Rulebook {
   let state = start;
   return {
     next: (place) => begun(state, planSession(state, { place })),
-    finish: (performed, verdict) => {
-      state = finishSession(state, performed, verdict).state;
+    finish: (performed, feedback) => {
+      state = finishSession(state, performed, feedback).state;
     },
   };
 }
@@ -36,7 +36,7 @@ export function bareRules(start: TrainingState): Rulebook {
   const targets = new Map<string, number>();
   let { plan } = start;
 
-  function adjust(lift: PerformedExercise, { rating, ticked }: Verdict): void {
+  function adjust(lift: PerformedExercise, { rating, ticked }: Feedback): void {
     const { place, exerciseId: fromId } = lift;
     const { load, harderId, easierId } = catalogue.get(fromId);
     const stepKg = load === 'dumbbell' ? 1 : 2.5;
@@ -60,8 +60,8 @@ export function bareRules(start: TrainingState): Rulebook {
       }));
       return { ...session, exercises };
     },
-    finish: (performed, verdict) => {
-      performed.exercises.forEach((lift) => adjust(lift, verdict));
+    finish: (performed, feedback) => {
+      performed.exercises.forEach((lift) => adjust(lift, feedback));
       plan = { ...plan, nextTemplateIndex: (performed.templateIndex + 1) % plan.templateCount };
     },
   };

@@ -3,7 +3,7 @@ import { progressId } from '@/core/model/progress';
 import type { PerformedExercise } from '@/core/model/session';
 import type { TrainingState } from '@/core/model/state';
 import { placesOf, type Rating } from '@/core/model/vocabulary';
-import { ladderFor } from '@/core/weights/ladder';
+import { loadableFor } from '@/core/weights/loadable';
 import { sameWeight } from '@/core/weights/units';
 
 import { inventLifter } from './lifter';
@@ -39,8 +39,8 @@ export function train(start: TrainingState, rules: Rulebook, seed: string): Outi
       const key = progressId(lift.place, lift.exerciseId);
       const nth = (counts.get(key) ?? 0) + 1;
       counts.set(key, nth);
-      const ladder = ladderFor(start.preferences, lift.place, start.catalogue.get(lift.exerciseId).load);
-      const loadable = sameWeight(ladder.nearest(lift.targetWeightKg), lift.targetWeightKg);
+      const weights = loadableFor(start.preferences, lift.place, start.catalogue.get(lift.exerciseId).load);
+      const loadable = sameWeight(weights.nearest(lift.targetWeightKg), lift.targetWeightKg);
       const capacity = capacities[index] ?? 0;
       outings.push({
         day,

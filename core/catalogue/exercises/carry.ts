@@ -8,8 +8,8 @@ import {
   dumbbells,
   EXPERIENCED,
   family,
-  ladder,
-  lift,
+  chain,
+  exercise,
   SPARE,
   UP_TO_SOME,
 } from '../authoring';
@@ -17,46 +17,46 @@ import {
 export const CARRIES: readonly Exercise[] = [
   ...family(
     'march',
-    ladder(
-      lift('Farmer march', 1, dumbbells(8, 14, 22), UP_TO_SOME, [
+    chain(
+      exercise('Farmer march', 1, dumbbells(8, 14, 22), UP_TO_SOME, [
         'Stand tall with a dumbbell in each hand.',
         'March slowly on the spot. Both knees make one rep.',
       ]),
-      lift('Suitcase march', 2, dumbbells(8, 14, 22), EXPERIENCED, [
+      exercise('Suitcase march', 2, dumbbells(8, 14, 22), EXPERIENCED, [
         'Hold one dumbbell and march without leaning.',
         'Both knees make one rep. Do the reps on each side.',
       ]),
-      lift('Front-rack march', 3, dumbbells(5, 8, 14), SPARE, [
+      exercise('Front-rack march', 3, dumbbells(5, 8, 14), SPARE, [
         'Rest a dumbbell on each shoulder, ribs down.',
         'March slowly. Both knees make one rep.',
       ]),
-      lift('Overhead march', 4, dumbbells(3, 5, 9), SPARE, [
+      exercise('Overhead march', 4, dumbbells(3, 5, 9), SPARE, [
         'Hold the dumbbells overhead with straight arms.',
         'March without arching. Both knees make one rep.',
       ]),
     ),
-    lift('Cable suitcase march', 2, cable(7.5, 12.5, 20), SPARE, [
+    exercise('Cable suitcase march', 2, cable(7.5, 12.5, 20), SPARE, [
       'Stand side-on to the low pulley and march without leaning.',
       'Both knees make one rep. Do the reps on each side.',
     ]),
-    lift('Barbell march', 3, barbell(20, 25, 40), SPARE, [
+    exercise('Barbell march', 3, barbell(20, 25, 40), SPARE, [
       'Stand in the rack with the bar on your upper back.',
       'March slowly. Both knees make one rep.',
     ]),
-    lift('Band-resisted march', 1, band(), ANYONE, [
+    exercise('Band-resisted march', 1, band(), ANYONE, [
       'Loop a short band around both feet and stand tall.',
       'Lift each knee to hip height. Both knees make one rep.',
     ]),
-    ladder(
-      lift('Standing march', 1, body(), SPARE, [
+    chain(
+      exercise('Standing march', 1, body(), SPARE, [
         'Stand tall and lift each knee to hip height.',
         'Pause at the top. Both knees make one rep.',
       ]),
-      lift('Backpack march', 1, body(), UP_TO_SOME, [
+      exercise('Backpack march', 1, body(), UP_TO_SOME, [
         'Hug a filled backpack to your chest.',
         'March slowly. Both knees make one rep.',
       ]),
-      lift('Bear crawl march', 3, body(), EXPERIENCED, [
+      exercise('Bear crawl march', 3, body(), EXPERIENCED, [
         'From all fours, lift your knees just off the floor.',
         'Lift one hand and the opposite foot. Both sides make one rep.',
       ]),

@@ -8,8 +8,8 @@ import {
   dumbbells,
   EXPERIENCED,
   family,
-  ladder,
-  lift,
+  chain,
+  exercise,
   machine,
   NEW,
   SOME,
@@ -21,113 +21,113 @@ import {
 export const HORIZONTAL_PULLS: readonly Exercise[] = [
   ...family(
     'row',
-    lift('Barbell row', 3, barbell(20, 30, 45), SOME_AND_UP, [
+    exercise('Barbell row', 3, barbell(20, 30, 45), SOME_AND_UP, [
       'Hinge forward with your back long and your knees soft.',
       'Pull the bar to your lower ribs without heaving.',
     ]),
-    lift('Seated cable row', 1, cable(15, 25, 40), ANYONE, [
+    exercise('Seated cable row', 1, cable(15, 25, 40), ANYONE, [
       'Sit tall and let your shoulders reach forward.',
       'Pull the handle to your belly without leaning back.',
     ]),
-    lift('Machine row', 1, machine(15, 25, 40), ANYONE, [
+    exercise('Machine row', 1, machine(15, 25, 40), ANYONE, [
       'Keep your chest on the pad.',
       'Draw your elbows back and pause.',
     ]),
-    lift('Chest-supported dumbbell row', 1, dumbbells(5, 9, 14, 'bench'), ANYONE, [
+    exercise('Chest-supported dumbbell row', 1, dumbbells(5, 9, 14, 'bench'), ANYONE, [
       'Lie face down on an inclined bench.',
       'Pull your elbows towards your hips, chest on the pad.',
     ]),
-    ladder(
-      lift('One-arm dumbbell row', 1, dumbbells(7, 12, 20), ANYONE, [
+    chain(
+      exercise('One-arm dumbbell row', 1, dumbbells(7, 12, 20), ANYONE, [
         'Brace one hand on a chair or bench, back flat.',
         'Pull the dumbbell to your hip. Do the reps on each arm.',
       ]),
-      lift('Bent-over dumbbell row', 2, dumbbells(5, 9, 15), ANYONE, [
+      exercise('Bent-over dumbbell row', 2, dumbbells(5, 9, 15), ANYONE, [
         'Hinge forward with a dumbbell in each hand, back long.',
         'Pull both to your lower ribs without standing up.',
       ]),
-      lift('Paused dumbbell row', 3, dumbbells(4, 8, 13), SPARE, [
+      exercise('Paused dumbbell row', 3, dumbbells(4, 8, 13), SPARE, [
         'Hinge forward and row both dumbbells.',
         'Hold the top for two seconds and lower slowly.',
       ]),
     ),
-    lift('Pendlay row', 4, barbell(20, 30, 45), SPARE, [
+    exercise('Pendlay row', 4, barbell(20, 30, 45), SPARE, [
       'Start each rep from the floor with your back nearly level.',
       'Pull fast to your lower chest, hips still.',
     ]),
-    lift('Inverted row', 2, body('barbell'), ANYONE, [
+    exercise('Inverted row', 2, body('barbell'), ANYONE, [
       'Lie under a bar set at waist height in the rack.',
       'Pull your chest to it with your body straight; bend your knees to ease it.',
     ]),
-    lift('One-arm cable row', 2, cable(7.5, 12.5, 20), ANYONE, [
+    exercise('One-arm cable row', 2, cable(7.5, 12.5, 20), ANYONE, [
       'Stand in a stride facing the pulley.',
       'Pull to your ribs without twisting. Do the reps on each arm.',
     ]),
-    ladder(
-      lift('Seated band row', 1, band(), NEW, [
+    chain(
+      exercise('Seated band row', 1, band(), NEW, [
         'Sit with the band looped securely around your feet.',
         'Pull to your lower ribs and pause.',
       ]),
-      lift('Bent-over band row', 2, band(), ANYONE, [
+      exercise('Bent-over band row', 2, band(), ANYONE, [
         'Stand on the band and hinge forward, back long.',
         'Pull your elbows past your ribs.',
       ]),
-      lift('One-arm band row', 3, band(), SOME_AND_UP, [
+      exercise('One-arm band row', 3, band(), SOME_AND_UP, [
         'Anchor the band at waist height and hold both ends in one hand.',
         'Pull without twisting. Do the reps on each arm.',
       ]),
     ),
-    ladder(
-      lift('Door-frame row', 1, body(), NEW, [
+    chain(
+      exercise('Door-frame row', 1, body(), NEW, [
         'Grip both sides of a door frame, toes close to it, and lean back.',
         'Pull your chest through with your body straight.',
       ]),
-      lift('One-arm door-frame row', 2, body(), SOME, [
+      exercise('One-arm door-frame row', 2, body(), SOME, [
         'Grip the frame with one hand and lean back, shoulders square.',
         'Pull yourself upright. Do the reps on each arm.',
       ]),
-      lift('Table row', 3, body(), EXPERIENCED, [
+      exercise('Table row', 3, body(), EXPERIENCED, [
         'Lie under a heavy table and check that it cannot tip.',
         'Grip the edge and pull your chest to it, body straight.',
       ]),
-      lift('Feet-raised table row', 4, body(), SPARE, [
+      exercise('Feet-raised table row', 4, body(), SPARE, [
         'Lie under a heavy table that cannot tip, heels on a chair.',
         'Pull your chest to the edge with your hips up.',
       ]),
     ),
-    lift('Backpack row', 1, body(), ANYONE, [
+    exercise('Backpack row', 1, body(), ANYONE, [
       'Fill a backpack with books and hinge forward, back long.',
       'Pull it to your belly. Log its weight if you know it.',
     ]),
   ),
   ...family(
     'rear_delt',
-    lift('Face pull', 1, cable(7.5, 12.5, 17.5), ANYONE, [
+    exercise('Face pull', 1, cable(7.5, 12.5, 17.5), ANYONE, [
       'Set the rope at eye level.',
       'Pull it apart towards your ears, elbows high.',
     ]),
-    lift('Machine reverse fly', 1, machine(7.5, 15, 25), ANYONE, [
+    exercise('Machine reverse fly', 1, machine(7.5, 15, 25), ANYONE, [
       'Face the pad with the handles at shoulder height.',
       'Sweep your arms out without shrugging.',
     ]),
-    lift('Dumbbell reverse fly', 1, dumbbells(2, 3, 5), ANYONE, [
+    exercise('Dumbbell reverse fly', 1, dumbbells(2, 3, 5), ANYONE, [
       'Hinge forward with your elbows slightly bent.',
       'Lift out to the sides without swinging.',
     ]),
-    lift('Band pull-apart', 1, band(), ANYONE, [
+    exercise('Band pull-apart', 1, band(), ANYONE, [
       'Hold the band in front of your shoulders, arms long.',
       'Pull it wide until it touches your chest.',
     ]),
-    lift('Band face pull', 1, band(), ANYONE, [
+    exercise('Band face pull', 1, band(), ANYONE, [
       'Anchor the band securely at eye level.',
       'Pull your hands to your ears, elbows high.',
     ]),
-    ladder(
-      lift('Prone T raise', 1, body(), UP_TO_SOME, [
+    chain(
+      exercise('Prone T raise', 1, body(), UP_TO_SOME, [
         'Lie face down with your arms out and your thumbs up.',
         'Lift your arms and hold for two seconds.',
       ]),
-      lift('Reverse snow angel', 2, body(), EXPERIENCED, [
+      exercise('Reverse snow angel', 2, body(), EXPERIENCED, [
         'Lie face down with your hands just off the floor.',
         'Sweep them from your hips to overhead and back.',
       ]),

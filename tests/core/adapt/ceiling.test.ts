@@ -32,7 +32,7 @@ describe('the ceiling', () => {
     [[12, 12], {}, { atTop: 2, needed: 3, reached: false }],
     [[12, 11, 12], {}, { atTop: 2, needed: 3, reached: false }],
     [[14, 13, 12, 6], {}, { atTop: 3, needed: 3, reached: true }],
-    [[12, 12], { handedOverSets: 1 }, { atTop: 2, needed: 3, reached: false }],
+    [[12, 12], { swappedOutSets: 1 }, { atTop: 2, needed: 3, reached: false }],
     [[12], { sets: 1 }, { atTop: 1, needed: 2, reached: false }],
   ])('needs every prescribed set: %j with %j', (reps, more, progress) => {
     expect(ceilingProgress(did(user, 'bench', 60, reps, more))).toEqual(progress);

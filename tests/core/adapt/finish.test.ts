@@ -46,7 +46,7 @@ test('a swap for one session changes its own weight, and leaves the plan and the
 
 test('an exercise done at both places changes at each, and one done twice at a place changes once', () => {
   const user = userWith([['bench']]);
-  const begun = did(user, 'bench', 60, [12, 12], { handedOverSets: 1 });
+  const begun = did(user, 'bench', 60, [12, 12], { swappedOutSets: 1 });
   const rest = did(user, 'bench', 60, [12], { id: 'rest', sets: 1 });
   expect(finish(user, [begun, rest], 'right').changes).toMatchObject([{ to: { weightKg: 62.5 } }]);
   const moved = finish(user, [begun, { ...rest, place: 'gym' }], 'hard');

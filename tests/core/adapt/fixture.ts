@@ -88,7 +88,7 @@ export function did(state, exerciseId, weight, reps, more = {}) {
     ...next(state, exerciseId),
     id: exerciseId,
     swappedFromId: null,
-    handedOverSets: 0,
+    swappedOutSets: 0,
     doneSets,
     ...more,
   };
@@ -104,8 +104,8 @@ export const sessionOf = (exercises, more = {}) => ({
 
 /** Finishes a session, by default with everything ticked. `change` and `text` are those of the first change. */
 export function finish(state, exercises, rating, { ticked, routes = {}, ...more } = {}) {
-  const verdict = { rating, ticked: ticked ?? exercises.map((lift) => lift.id), routes };
-  const result = finishSession(state, sessionOf(exercises, more), verdict);
+  const feedback = { rating, ticked: ticked ?? exercises.map((lift) => lift.id), routes };
+  const result = finishSession(state, sessionOf(exercises, more), feedback);
   const [change] = result.changes;
   return { ...result, change, text: change && describeChange(change, catalogue, state.preferences.units) };
 }

@@ -13,7 +13,7 @@ import {
 } from '@/core/model/vocabulary';
 import { alternativesFor } from '@/core/plan/alternatives';
 import { planSession } from '@/core/plan/today';
-import { ladderFor } from '@/core/weights/ladder';
+import { loadableFor } from '@/core/weights/loadable';
 import { begun } from '@/tools/replay/answer';
 import { stateWith } from '@/tools/replay/profile';
 
@@ -63,8 +63,8 @@ function swap(state, lift, session) {
 function perform(state, lift, { reps, setsSkipped, weightShare }) {
   const { repMin, repMax } = lift;
   const count = { none: 0, short: repMin - 1, bottom: repMin, top: repMax, over: repMax + 3 }[reps];
-  const ladder = ladderFor(state.preferences, lift.place, state.catalogue.get(lift.exerciseId).load);
-  const set = { weightKg: ladder.nearest(lift.targetWeightKg * weightShare), reps: count };
+  const loadable = loadableFor(state.preferences, lift.place, state.catalogue.get(lift.exerciseId).load);
+  const set = { weightKg: loadable.nearest(lift.targetWeightKg * weightShare), reps: count };
   return { ...lift, doneSets: Array(Math.max(0, lift.sets - setsSkipped)).fill(set) };
 }
 
@@ -81,14 +81,14 @@ function* live(first, days) {
         efforts[index],
       );
     });
-    const verdict = {
+    const feedback = {
       rating,
       ticked: exercises.filter((_, index) => efforts[index].ticked).map((lift) => lift.id),
       routes: Object.fromEntries(exercises.map((lift, index) => [lift.id, efforts[index].route])),
     };
-    const finished = finishSession(before, session, verdict);
+    const finished = finishSession(before, session, feedback);
     state = finished.state;
-    yield { before, session, verdict, ...finished };
+    yield { before, session, feedback, ...finished };
   }
 }
 

@@ -14,7 +14,7 @@ const LIFTS = FINISHES.flatMap((finish) =>
   finish.session.exercises.map((lift) => ({
     ...finish,
     lift,
-    isTicked: finish.verdict.rating !== 'right' && finish.verdict.ticked.includes(lift.id),
+    isTicked: finish.feedback.rating !== 'right' && finish.feedback.ticked.includes(lift.id),
     own: finish.changes.filter((change) => change.sessionExerciseId === lift.id),
   })),
 );
@@ -70,8 +70,8 @@ test('a tick gives one change, which moves the lift or says why not', () => {
 test('an unticked lift takes no change from the rating', () => {
   const unticked = LIFTS.filter(({ isTicked }) => !isTicked);
   expectAll(unticked, ({ own }) => own.every(({ cause }) => cause === 'ceiling' || cause === 'logged'));
-  expectAll(FINISHES, ({ before, session, verdict }) => {
-    const rated = (rating) => finishSession(before, session, { ...verdict, rating, ticked: [] }).changes;
+  expectAll(FINISHES, ({ before, session, feedback }) => {
+    const rated = (rating) => finishSession(before, session, { ...feedback, rating, ticked: [] }).changes;
     return JSON.stringify(rated('easy')) === JSON.stringify(rated('right'));
   });
 });

@@ -29,7 +29,7 @@ describe('the suggestion', () => {
 
   test('ticks everything when nothing stands out, and sets handed over are not skipped', () => {
     const even = sessionOf([
-      did(user, 'bench', 60, [10], { handedOverSets: 2 }),
+      did(user, 'bench', 60, [10], { swappedOutSets: 2 }),
       did(user, 'row', 8, [9, 9, 9]),
     ]);
     expect(suggestTicks(even, 'hard').map((row) => row.suggested)).toEqual([true, true]);

@@ -1,7 +1,7 @@
 import { canReplace, replaceInPlan } from '@/core/plan/replace';
 import { replaceForGood } from '@/core/plan/replaceForGood';
 import { applyPlanInputs } from '@/core/plan/setup';
-import { slotsOf } from '@/core/plan/templates';
+import { templateSlots } from '@/core/plan/templates';
 import { planSession } from '@/core/plan/today';
 
 import { inputsFor, rotationIds, stateFor } from '../../support/plans';
@@ -47,7 +47,7 @@ describe('replacing', () => {
 
   test('gives the new exercise its own rest', () => {
     const state = stateFor({ home: ['barbell'], sessionMinutes: 60, experience: 'new' });
-    const restOf = ({ plan }) => slotsOf(plan, 'home', 0)[0].restSec;
+    const restOf = ({ plan }) => templateSlots(plan, 'home', 0)[0].restSec;
     expect([restOf(state), restOf(replaced(state, 'back_squat', 'paused_squat'))]).toEqual([180, 90]);
   });
 

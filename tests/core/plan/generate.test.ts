@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
-import { openCatalogue } from '@/core/catalogue/open';
+import { openCatalogue } from '@/core/catalogue/lookup';
 import { EQUIPMENT, EXPERIENCES, GOALS, SESSION_MINUTES } from '@/core/model/vocabulary';
 import { generateTemplates } from '@/core/plan/generate';
 import { templateFocus } from '@/core/plan/templates';

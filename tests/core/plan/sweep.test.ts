@@ -1,5 +1,5 @@
 import { EQUIPMENT, EXPERIENCES, GOALS, SESSION_MINUTES } from '@/core/model/vocabulary';
-import { slotsOf } from '@/core/plan/templates';
+import { templateSlots } from '@/core/plan/templates';
 
 import { catalogue, stateFor } from '../../support/plans';
 
@@ -79,7 +79,7 @@ test.each(PEOPLE)(
         for (const sessionMinutes of SESSION_MINUTES) {
           const answers = { goal, experience, daysPerWeek, sessionMinutes, home };
           const { plan } = stateFor(answers);
-          const templates = DAYS[daysPerWeek].map((_, index) => slotsOf(plan, 'home', index));
+          const templates = DAYS[daysPerWeek].map((_, index) => templateSlots(plan, 'home', index));
           const broken = [
             ...templates.flatMap((slots, index) => templateFaults(slots, DAYS[daysPerWeek][index], answers)),
             ...rotationFaults(templates, answers),

@@ -1,5 +1,5 @@
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
-import { openCatalogue } from '@/core/catalogue/open';
+import { openCatalogue } from '@/core/catalogue/lookup';
 import { alternativesFor } from '@/core/plan/alternatives';
 import { replaceInPlan } from '@/core/plan/replace';
 import { planSession } from '@/core/plan/today';

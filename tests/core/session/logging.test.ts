@@ -3,8 +3,8 @@ import { entriesOf, rowKey, steppedWeight, suspiciousMultiple } from '@/core/ses
 import { endedSession, wasLeftOpen } from '@/core/session/lifecycle';
 import { addRow, adjustRest, dropRow, setSkipped, untickSet } from '@/core/session/logging';
 import { daysSince, untriedChanges } from '@/core/session/news';
-import { performedSession, stationAfter, stationsOf } from '@/core/session/stations';
-import { ladderFor } from '@/core/weights/ladder';
+import { performedSession, slotAfter, slotsOf } from '@/core/session/slots';
+import { loadableFor } from '@/core/weights/loadable';
 
 import { stateFor } from '../../support/plans';
 import { address, opened, ticked } from '../../support/sessions';
@@ -12,8 +12,7 @@ import { address, opened, ticked } from '../../support/sessions';
 const MINUTE = 60_000;
 const fresh = opened(stateFor());
 const first = fresh.exercises[0];
-const entries = (open, typings = {}, units = 'kg') =>
-  entriesOf(stationsOf(open)[0], typings, units, 'dumbbell');
+const entries = (open, typings = {}, units = 'kg') => entriesOf(slotsOf(open)[0], typings, units, 'dumbbell');
 const typed = (number, typing) => ({ [rowKey(address(fresh, 0, number))]: typing });
 
 describe('rows', () => {
@@ -51,8 +50,8 @@ describe('rows', () => {
       units: 'lb',
       racks: { home: { units: 'kg', dumbbells: [8, 10, 12] } },
     };
-    const ladder = ladderFor(preferences, 'home', 'dumbbell');
-    const up = (typing) => steppedWeight(entries(fresh, typed(1, typing), 'lb')[0], ladder, 1);
+    const loadable = loadableFor(preferences, 'home', 'dumbbell');
+    const up = (typing) => steppedWeight(entries(fresh, typed(1, typing), 'lb')[0], loadable, 1);
     expect(up(up({ weight: { kg: 8 } }))).toEqual({ weight: { kg: 12 } });
     expect(up({ weight: { kg: 12 } })).toBeUndefined();
   });
@@ -63,7 +62,7 @@ describe('rows', () => {
   });
 
   test('a row can be added and removed, but a ticked one stays', () => {
-    const rows = (open) => stationsOf(open)[0].rows.length;
+    const rows = (open) => slotsOf(open)[0].rows.length;
     const four = addRow(fresh, first.id);
     expect([rows(four), rows(dropRow(four, first.id)), rows(dropRow(ticked(four, 0, 4), first.id))]).toEqual([
       4, 3, 4,
@@ -85,26 +84,26 @@ describe('rest', () => {
 
   test('a tick starts it, and a repeat or a correction leaves it and logs no second set', () => {
     const again = ticked(resting, 0, 1, { now: 5000, reps: 11 });
-    expect([resting.bookmark.rest.endsAt, again.bookmark.rest.endsAt]).toEqual([endsAt, endsAt]);
+    expect([resting.resume.rest.endsAt, again.resume.rest.endsAt]).toEqual([endsAt, endsAt]);
     expect(again.sets).toEqual([{ ...resting.sets[0], reps: 11 }]);
   });
 
   test('unticking ends it, and so does taking off more than is left', () => {
-    expect(untickSet(resting, address(resting, 0, 1)).bookmark.rest).toBeNull();
-    expect(adjustRest(resting, -15, endsAt - 10_000).bookmark.rest).toBeNull();
-    expect(adjustRest(resting, 15, endsAt - 10_000).bookmark.rest.endsAt).toBe(endsAt + 15_000);
+    expect(untickSet(resting, address(resting, 0, 1)).resume.rest).toBeNull();
+    expect(adjustRest(resting, -15, endsAt - 10_000).resume.rest).toBeNull();
+    expect(adjustRest(resting, 15, endsAt - 10_000).resume.rest.endsAt).toBe(endsAt + 15_000);
   });
 
   test('the last set of the session starts none', () => {
     const skipped = fresh.exercises.slice(1).reduce((open, { id }) => setSkipped(open, id, true), fresh);
-    expect([1, 2, 3].reduce((open, number) => ticked(open, 0, number), skipped).bookmark.rest).toBeNull();
+    expect([1, 2, 3].reduce((open, number) => ticked(open, 0, number), skipped).resume.rest).toBeNull();
   });
 });
 
 test('the next exercise passes over skipped ones and comes back round', () => {
   const open = setSkipped(fresh, fresh.exercises[1].id, true);
-  expect(open.bookmark.order).toBe(2);
-  expect([0, 4].map((order) => stationAfter(stationsOf(open), order).exercise.order)).toEqual([2, 0]);
+  expect(open.resume.order).toBe(2);
+  expect([0, 4].map((order) => slotAfter(slotsOf(open), order).exercise.order)).toEqual([2, 0]);
 });
 
 describe('time', () => {

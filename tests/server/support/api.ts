@@ -1,7 +1,7 @@
 import type { FastifyInstance, InjectOptions } from 'fastify';
 
 import { ROUTES } from '@/core/sync/protocol';
-import { openPostgres, openSqlite } from '@/server/storage/open';
+import { openPostgres, openSqlite } from '@/server/storage/connect';
 import { startStandIn, type StandIn } from '@/tests/support/standIn';
 
 import { scratchSchema } from './databases';

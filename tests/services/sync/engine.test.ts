@@ -30,7 +30,7 @@ beforeEach(async () => {
     };
   }
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-  sync = startSync(phone.store, phone.api, onSignedOut);
+  sync = startSync(phone.db, phone.api, onSignedOut);
 });
 
 afterEach(async () => {

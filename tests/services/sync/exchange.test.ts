@@ -3,7 +3,7 @@ import { MAX_PUSH_CHANGES, PULL_PAGE_SIZE } from '@/core/sync/protocol';
 import { readCatalogue } from '@/db/trainingState';
 import { createApi } from '@/services/api/client';
 import { updateCatalogue } from '@/services/sync/catalogue';
-import { loadRestored } from '@/services/sync/state';
+import { loadFirstFetchDone } from '@/services/sync/state';
 
 import { newPhone, notesOnServer, register, server, startServer, token } from './support';
 
@@ -35,13 +35,13 @@ test('a first pull that is cut off is not taken for finished, and goes on from i
   await first.sync();
 
   await expect(second.sync(() => (server.switches.offline = true))).rejects.toThrow('could not be reached');
-  expect(await loadRestored(second.store)).toBe(false);
+  expect(await loadFirstFetchDone(second.db)).toBe(false);
 
   server.switches.offline = false;
   const onPage = jest.fn();
   await second.sync(onPage);
   expect(onPage.mock.calls.flat()).toEqual([{ received: 50, remaining: 0 }]);
-  expect(await loadRestored(second.store)).toBe(true);
+  expect(await loadFirstFetchDone(second.db)).toBe(true);
 });
 
 test('an edit made while the last version is on its way is sent too', async () => {
@@ -136,8 +136,8 @@ describe('the catalogue', () => {
     await server.close();
     await startServer({ catalogue: { version, exercises } });
     const phone = await newPhone();
-    await updateCatalogue(phone.store, phone.api);
-    return { phone, catalogue: await phone.store.read(readCatalogue) };
+    await updateCatalogue(phone.db, phone.api);
+    return { phone, catalogue: await phone.db.read(readCatalogue) };
   }
 
   test('arrives once for each version', async () => {
@@ -146,8 +146,8 @@ describe('the catalogue', () => {
     expect(catalogue.get(first.id)).toMatchObject({ name: first.name, retired: true });
 
     const onCommit = jest.fn();
-    phone.store.onCommit(onCommit);
-    await updateCatalogue(phone.store, phone.api);
+    phone.db.onCommit(onCommit);
+    await updateCatalogue(phone.db, phone.api);
     expect(onCommit).not.toHaveBeenCalled();
   });
 

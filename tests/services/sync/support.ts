@@ -3,7 +3,7 @@ import { createApi } from '@/services/api/client';
 import { exchange } from '@/services/sync/exchange';
 import { loadQueueCounts } from '@/services/sync/state';
 
-import { nodeStore } from '../../support/nodeStore';
+import { nodeDatabase } from '../../support/nodeDatabase';
 import { startStandIn, type StandIn } from '../../support/standIn';
 
 const CREDENTIALS = { email: 'nurse@example.com', password: 'night shift 42' };
@@ -22,12 +22,12 @@ export async function startServer(options = {}) {
 /** A phone that is signed in. Notes stand for any record. */
 export async function newPhone(sources = {}) {
   const phone = {
-    store: await nodeStore(sources),
+    db: await nodeDatabase(sources),
     api: createApi({ baseURL: server.url }, token),
-    sync: (onPage = (_progress) => {}) => exchange(phone.store, phone.api, onPage),
-    write: (id: string, text = 'seat at 4') => phone.store.write((tx) => tx.save('note', [{ id, text }])),
+    sync: (onPage = (_progress) => {}) => exchange(phone.db, phone.api, onPage),
+    write: (id: string, text = 'seat at 4') => phone.db.write((tx) => tx.save('note', [{ id, text }])),
     writeMany: (count: number) =>
-      phone.store.write((tx) =>
+      phone.db.write((tx) =>
         tx.save(
           'note',
           Array.from({ length: count }, (_, n) => ({ id: `n${n}`, text: '' })),
@@ -35,9 +35,9 @@ export async function newPhone(sources = {}) {
       ),
     notes: async () =>
       Object.fromEntries(
-        (await phone.store.read((sql) => readAll(sql, 'note'))).map(({ id, text }) => [id, text]),
+        (await phone.db.read((sql) => readAll(sql, 'note'))).map(({ id, text }) => [id, text]),
       ),
-    queue: () => loadQueueCounts(phone.store),
+    queue: () => loadQueueCounts(phone.db),
   };
   return phone;
 }

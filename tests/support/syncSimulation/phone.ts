@@ -1,11 +1,11 @@
 import { setImmediate as settle } from 'node:timers/promises';
 
-import { openStore } from '@/db/store';
+import { openDeviceDb } from '@/db/database';
 import type { Api } from '@/services/api/client';
 import { CallFailure } from '@/services/api/failure';
 import { exchange } from '@/services/sync/exchange';
 
-import { nodeConnection } from '../nodeStore';
+import { nodeConnection } from '../nodeDatabase';
 
 class Killed extends Error {}
 
@@ -22,14 +22,14 @@ export async function simulatedPhone(api: Api, sources, onFault: (error: unknown
         return call(...args);
       };
     const connection = { ...disk, all: mortal(disk.all), run: mortal(disk.run), exec: mortal(disk.exec) };
-    return Object.assign(life, { store: await openStore(connection, sources) });
+    return Object.assign(life, { db: await openDeviceDb(connection, sources) });
   }
   let app = await boot();
 
   return {
     disk,
-    get store() {
-      return app.store;
+    get db() {
+      return app.db;
     },
     killAfter: (statements: number) => void (app.statementsLeft = Math.min(app.statementsLeft, statements)),
 
@@ -41,15 +41,15 @@ export async function simulatedPhone(api: Api, sources, onFault: (error: unknown
       return true;
     },
 
-    async use(action: (store) => Promise<unknown>) {
-      await action(app.store).catch((error) => error instanceof Killed || Promise.reject(error));
+    async use(action: (db) => Promise<unknown>) {
+      await action(app.db).catch((error) => error instanceof Killed || Promise.reject(error));
     },
 
     async startSync() {
       const life = app;
       if (life.syncing) return;
       life.syncing = true;
-      exchange(life.store, api, () => undefined)
+      exchange(life.db, api, () => undefined)
         .catch((error) => {
           const expected = error instanceof CallFailure && ['unreachable', 'reset'].includes(error.reason);
           if (!expected && !(error instanceof Killed)) onFault(error);

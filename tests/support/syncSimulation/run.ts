@@ -6,7 +6,7 @@ import { seededChance } from './chance';
 import { unreliableNetwork } from './network';
 import { simulatedPhone } from './phone';
 import { simulatedUser } from './user';
-import { assertNothingLost, latestWrites } from './verdict';
+import { assertNothingLost, latestWrites } from './checks';
 
 const STEPS = 400;
 const MINUTE = 60_000;

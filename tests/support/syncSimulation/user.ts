@@ -1,7 +1,7 @@
 import { RATINGS } from '@/core/model/vocabulary';
 import { untickSet } from '@/core/session/logging';
-import { stationsOf } from '@/core/session/stations';
-import { swapOptions } from '@/core/session/handOver';
+import { slotsOf } from '@/core/session/slots';
+import { swapOptions } from '@/core/session/swap';
 import { deleteSession, loadHistoryPage } from '@/services/history/sessions';
 import { editPlan, finishSetup } from '@/services/plan/setup';
 import { completeSession, stopSession } from '@/services/session/ending';
@@ -13,7 +13,7 @@ import {
   saveSet,
   startSession,
   swapInSession,
-} from '@/services/session/open';
+} from '@/services/session/logging';
 import { loadRecap } from '@/services/session/overview';
 import { changePreferences } from '@/services/training/preferences';
 import { loadTrainingState } from '@/services/training/state';
@@ -38,56 +38,56 @@ export function simulatedUser(chance: Chance, count: (event: string) => void) {
     equipment: { gym: ['barbell', 'dumbbells', 'bench'], home: ['dumbbells'] },
   });
 
-  async function betweenSessions(store) {
-    const { sessions } = await loadHistoryPage(store, null);
+  async function betweenSessions(db) {
+    const { sessions } = await loadHistoryPage(db, null);
     if (sessions.length > 0 && chance.percent(12)) {
       const { id } = chance.pick(sessions);
-      await deleteSession(store, id);
+      await deleteSession(db, id);
       memory.deleted.add(id);
       count('deleted session');
-    } else if (sessions[0] && chance.percent(15) && (await loadRecap(store, sessions[0].id))?.revocable) {
-      await reopenSession(store, sessions[0].id);
-    } else await startSession(store, { place: place() });
+    } else if (sessions[0] && chance.percent(15) && (await loadRecap(db, sessions[0].id))?.revocable) {
+      await reopenSession(db, sessions[0].id);
+    } else await startSession(db, { place: place() });
   }
 
-  async function inSession(store, state, open) {
-    const station = chance.pick(stationsOf(open));
-    const row = chance.pick(station.rows);
-    const at = { sessionExerciseId: station.exercise.id, number: row.number };
+  async function inSession(db, state, open) {
+    const slot = chance.pick(slotsOf(open));
+    const row = chance.pick(slot.rows);
+    const at = { sessionExerciseId: slot.exercise.id, number: row.number };
     const sessionId = open.session.id;
     const roll = chance.below(100);
     if (roll < 62) {
       const set = { weightKg: 2 * (1 + chance.below(30)), reps: 1 + chance.below(15) };
-      const saved = await saveSet(store, at, set);
+      const saved = await saveSet(db, at, set);
       const known = new Set(open.sets.map(({ id }) => id));
       if (row.log) memory.amended.add(row.log.id);
       else memory.ticked.set(saved.sets.find(({ id }) => !known.has(id)).id, { sessionId, ...set });
       count('ticked set');
     } else if (roll < 67) {
-      await editSession(store, (current) => untickSet(current, at));
+      await editSession(db, (current) => untickSet(current, at));
       if (row.log) memory.amended.add(row.log.id);
     } else if (roll < 72) {
-      const exerciseId = chance.pick(swapOptions(state, open, station))?.prescription.exerciseId;
-      await swapInSession(store, { ...at, exerciseId, keepInPlan: chance.percent(50) });
-    } else if (roll < 76) await moveSession(store, place());
-    else if (roll < 80 || !open.sets.some((set) => set.done)) await stopSession(store, sessionId);
+      const exerciseId = chance.pick(swapOptions(state, open, slot))?.prescription.exerciseId;
+      await swapInSession(db, { ...at, exerciseId, keepInPlan: chance.percent(50) });
+    } else if (roll < 76) await moveSession(db, place());
+    else if (roll < 80 || !open.sets.some((set) => set.done)) await stopSession(db, sessionId);
     else {
-      await completeSession(store, sessionId, {
+      await completeSession(db, sessionId, {
         rating: chance.pick(RATINGS),
-        ticked: [station.exercise.id],
+        ticked: [slot.exercise.id],
         routes: {},
       });
       count('rated session');
     }
   }
 
-  async function act(store) {
-    const state = await loadTrainingState(store);
-    if (!state) return finishSetup(store, { inputs: inputs(), units: 'kg', racks: {} });
-    if (chance.percent(4)) return editPlan(store, inputs()).then(() => count('plan edit'));
-    if (chance.percent(3)) return changePreferences(store, { units: chance.pick(['kg', 'lb'] as const) });
-    const { open } = await loadOpenSession(store);
-    return open ? inSession(store, state, open) : betweenSessions(store);
+  async function act(db) {
+    const state = await loadTrainingState(db);
+    if (!state) return finishSetup(db, { inputs: inputs(), units: 'kg', racks: {} });
+    if (chance.percent(4)) return editPlan(db, inputs()).then(() => count('plan edit'));
+    if (chance.percent(3)) return changePreferences(db, { units: chance.pick(['kg', 'lb'] as const) });
+    const { open } = await loadOpenSession(db);
+    return open ? inSession(db, state, open) : betweenSessions(db);
   }
 
   return { memory, act };

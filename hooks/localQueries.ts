@@ -7,7 +7,8 @@ import {
 } from '@tanstack/react-query';
 
 import { useAccount } from '@/contexts/AccountContext';
-import type { Store, Topic } from '@/services/store';
+import type { DeviceDb } from '@/db/database';
+import type { Topic } from '@/db/transaction';
 
 /** Options for a query over the device database. It runs offline and is refreshed only by a commit on its topics. */
 export function localQueryOptions(topics: readonly Topic[]): {
@@ -23,21 +24,21 @@ export function localQueryOptions(topics: readonly Topic[]): {
 export function useLocalQuery<T>(
   key: readonly unknown[],
   topics: readonly Topic[],
-  load: (store: Store) => Promise<T>,
+  load: (db: DeviceDb) => Promise<T>,
 ): UseQueryResult<T> {
-  const { store } = useAccount();
-  return useQuery({ queryKey: key, queryFn: () => load(store), ...localQueryOptions(topics) });
+  const { db } = useAccount();
+  return useQuery({ queryKey: key, queryFn: () => load(db), ...localQueryOptions(topics) });
 }
 
 export function useLocalMutation<Input = void, Result = void>(
-  act: (store: Store, input: Input) => Promise<Result>,
+  act: (db: DeviceDb, input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {
-  const { store } = useAccount();
-  return useMutation({ mutationFn: (input: Input) => act(store, input), networkMode: 'always' });
+  const { db } = useAccount();
+  return useMutation({ mutationFn: (input: Input) => act(db, input), networkMode: 'always' });
 }
 
-export function refreshOnCommit(store: Store, client: QueryClient): () => void {
-  return store.onCommit(({ topics }) => {
+export function refreshOnCommit(db: DeviceDb, client: QueryClient): () => void {
+  return db.onCommit(({ topics }) => {
     const filter = {
       predicate: (query: { meta?: { topics?: unknown } }): boolean =>
         (query.meta?.topics as Topic[] | undefined)?.some((topic) => topics.has(topic)) ?? false,

@@ -5,11 +5,11 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
 import { rowKey, type Typing, type Typings } from '@/core/session/entries';
 import type { RowAddress } from '@/core/session/logging';
-import type { Moment, OpenSession } from '@/core/session/open';
+import type { Moment, OpenSession } from '@/core/session/openSession';
 import type { DoneSet } from '@/core/model/session';
 import { cancelRestAlert, setRestAlert } from '@/services/rest/alert';
-import { editSession, loadOpenSession, saveSet, saveTypings } from '@/services/session/open';
-import type { Store } from '@/services/store';
+import { editSession, loadOpenSession, saveSet, saveTypings } from '@/services/session/logging';
+import type { DeviceDb } from '@/db/database';
 
 export interface SessionState {
   /** What is on disk. Undefined until it has been read. */
@@ -24,7 +24,7 @@ export interface SessionState {
 export interface SessionActions {
   reload(): Promise<void>;
   /** Shows a write's result once it is on disk, or else its failure. Resolves to whether it was saved. */
-  commit(write: (store: Store) => Promise<OpenSession | null>): Promise<boolean>;
+  commit(write: (db: DeviceDb) => Promise<OpenSession | null>): Promise<boolean>;
   edit(change: (open: OpenSession, moment: Moment) => OpenSession): Promise<boolean>;
   tick(at: RowAddress, set: DoneSet): Promise<boolean>;
   type(at: RowAddress, typing: Typing): void;
@@ -36,13 +36,13 @@ interface LiveSession {
   readonly actions: SessionActions;
 }
 
-function actionsFor(store: Store, { getState, setState }: StoreApi<SessionState>): SessionActions {
+function actionsFor(db: DeviceDb, { getState, setState }: StoreApi<SessionState>): SessionActions {
   const failed = (error: unknown): false => {
     setState({ saveError: error as Error });
     return false;
   };
   const commit: SessionActions['commit'] = (write) =>
-    write(store).then((open) => {
+    write(db).then((open) => {
       setState({
         open: replaceEqualDeep(getState().open, open),
         saveError: null,
@@ -53,12 +53,12 @@ function actionsFor(store: Store, { getState, setState }: StoreApi<SessionState>
 
   function setTypings(typings: Typings): void {
     setState({ typings });
-    saveTypings(store, typings).catch(failed);
+    saveTypings(db, typings).catch(failed);
   }
 
   return {
     reload: () =>
-      loadOpenSession(store).then(
+      loadOpenSession(db).then(
         ({ open, typings, own }) => {
           const first = getState().open === undefined;
           setState({ open, loadError: null, ...(first && { typings, interrupted: own }) });
@@ -66,10 +66,10 @@ function actionsFor(store: Store, { getState, setState }: StoreApi<SessionState>
         (loadError: Error) => setState({ loadError }),
       ),
     commit,
-    edit: (change) => commit(() => editSession(store, change)),
+    edit: (change) => commit(() => editSession(db, change)),
     async tick(at, set) {
       const typed = getState().typings[rowKey(at)];
-      const saved = await commit(() => saveSet(store, at, set));
+      const saved = await commit(() => saveSet(db, at, set));
       const { [rowKey(at)]: typedNow, ...others } = getState().typings;
       if (saved && typed && typed === typedNow) setTypings(others);
       return saved;
@@ -82,7 +82,7 @@ function actionsFor(store: Store, { getState, setState }: StoreApi<SessionState>
   };
 }
 
-function follow(store: Store): LiveSession {
+function follow(db: DeviceDb): LiveSession {
   const state = createStore<SessionState>(() => ({
     open: undefined,
     typings: {},
@@ -90,26 +90,26 @@ function follow(store: Store): LiveSession {
     loadError: null,
     saveError: null,
   }));
-  const actions = actionsFor(store, state);
+  const actions = actionsFor(db, state);
   state.subscribe((now, before) => {
-    const endsAt = now.open?.bookmark.rest?.endsAt;
-    if (endsAt === before.open?.bookmark.rest?.endsAt) return;
+    const endsAt = now.open?.resume.rest?.endsAt;
+    if (endsAt === before.open?.resume.rest?.endsAt) return;
     if (endsAt === undefined) cancelRestAlert();
     else setRestAlert(endsAt);
   });
-  store.onCommit(({ topics }) => {
+  db.onCommit(({ topics }) => {
     if (topics.has('received')) void actions.reload();
   });
   void actions.reload();
   return { state, actions };
 }
 
-const live = new WeakMap<Store, LiveSession>();
+const live = new WeakMap<DeviceDb, LiveSession>();
 
 function useLiveSession(): LiveSession {
-  const { store } = useAccount();
-  if (!live.has(store)) live.set(store, follow(store));
-  return live.get(store)!;
+  const { db } = useAccount();
+  if (!live.has(db)) live.set(db, follow(db));
+  return live.get(db)!;
 }
 
 export function useSessionState<T>(select: (state: SessionState) => T): T {

@@ -8,7 +8,7 @@ const PLATE_STEP: Readonly<Record<Units, number>> = { kg: 2.5, lb: 5 };
 const DUMBBELL_STEP: Readonly<Record<Units, number>> = { kg: 1, lb: 5 };
 
 /** The weights that can be loaded for one kind of exercise at one place. Kilograms in and out. */
-export interface Ladder {
+export interface Loadable {
   /** Whether these are the user's own weights and not the default steps. */
   readonly listed: boolean;
   /** A tie goes to the lighter. */
@@ -19,13 +19,13 @@ export interface Ladder {
   readonly below: (kg: number) => number | undefined;
 }
 
-function ladderOf(weights: readonly number[], units: Units, listed: boolean): Ladder {
+function loadableOf(weights: readonly number[], units: Units, listed: boolean): Loadable {
   const allowed = weights.map((weight) => toKg(weight, units)).filter((kg) => kg <= MAX_WEIGHT_KG);
-  const rungs = allowed.sort((a, b) => a - b);
-  const descending = [...rungs].reverse();
-  const above = (kg: number): number | undefined => rungs.find((rung) => rung > kg + TOLERANCE_KG);
-  const below = (kg: number): number | undefined => descending.find((rung) => rung < kg - TOLERANCE_KG);
-  const atMost = (kg: number): number => below(kg + 2 * TOLERANCE_KG) ?? rungs[0] ?? MAX_WEIGHT_KG;
+  const steps = allowed.sort((a, b) => a - b);
+  const descending = [...steps].reverse();
+  const above = (kg: number): number | undefined => steps.find((step) => step > kg + TOLERANCE_KG);
+  const below = (kg: number): number | undefined => descending.find((step) => step < kg - TOLERANCE_KG);
+  const atMost = (kg: number): number => below(kg + 2 * TOLERANCE_KG) ?? steps[0] ?? MAX_WEIGHT_KG;
   const nearest = (kg: number): number => {
     const lighter = atMost(kg);
     const heavier = above(kg) ?? lighter;
@@ -34,24 +34,25 @@ function ladderOf(weights: readonly number[], units: Units, listed: boolean): La
   return { listed, nearest, atMost, above, below };
 }
 
-function evenSteps(first: number, step: number, units: Units, listed = false): Ladder {
+function evenSteps(first: number, step: number, units: Units, listed = false): Loadable {
   const length = Math.max(1, Math.floor((fromKg(MAX_WEIGHT_KG, units) - first) / step) + 1);
   const weights = Array.from({ length }, (_, index) => first + index * step);
-  return ladderOf(weights, units, listed);
+  return loadableOf(weights, units, listed);
 }
 
-function build(preferences: Preferences, place: Place, load: Load): Ladder {
+function build(preferences: Preferences, place: Place, load: Load): Loadable {
   const { units } = preferences;
   const rack = preferences.racks[place];
   switch (load) {
     case 'band':
-      return ladderOf([0], units, false);
+      return loadableOf([0], units, false);
     case 'bodyweight':
       return evenSteps(0, PLATE_STEP[units], units);
     case 'dumbbell':
       return rack?.dumbbells?.length
-        ? ladderOf(rack.dumbbells, rack.units, true)
+        ? loadableOf(rack.dumbbells, rack.units, true)
         : evenSteps(DUMBBELL_STEP[units], DUMBBELL_STEP[units], units);
+    case 'assisted':
     case 'machine':
       return rack?.machineStep
         ? evenSteps(rack.machineStep, rack.machineStep, rack.units, true)
@@ -59,29 +60,29 @@ function build(preferences: Preferences, place: Place, load: Load): Ladder {
     case 'barbell': {
       const set = barSetAt(preferences, place);
       return set.pairs
-        ? ladderOf([...loadings(set).keys()], set.units, true)
+        ? loadableOf([...loadings(set).keys()], set.units, true)
         : evenSteps(set.bar, PLATE_STEP[set.units], set.units);
     }
   }
 }
 
 /** Working out what a pile of plates can make is too slow to repeat on every tap. */
-const built = new WeakMap<Preferences, Record<string, Ladder>>();
+const built = new WeakMap<Preferences, Record<string, Loadable>>();
 
-export function ladderFor(preferences: Preferences, place: Place, load: Load): Ladder {
-  const ladders = built.get(preferences) ?? {};
-  built.set(preferences, ladders);
-  return (ladders[`${place}:${load}`] ??= build(preferences, place, load));
+export function loadableFor(preferences: Preferences, place: Place, load: Load): Loadable {
+  const known = built.get(preferences) ?? {};
+  built.set(preferences, known);
+  return (known[`${place}:${load}`] ??= build(preferences, place, load));
 }
 
 /** 5% more, and at least one weight up. Undefined at the heaviest. */
-export function raisedKg(ladder: Ladder, kg: number): number | undefined {
-  const next = ladder.above(kg);
-  return next === undefined ? undefined : Math.max(next, ladder.nearest(kg * 1.05));
+export function raisedKg(loadable: Loadable, kg: number): number | undefined {
+  const next = loadable.above(kg);
+  return next === undefined ? undefined : Math.max(next, loadable.nearest(kg * 1.05));
 }
 
 /** 10% less, and at least one weight down. Undefined at the lightest. */
-export function loweredKg(ladder: Ladder, kg: number): number | undefined {
-  const next = ladder.below(kg);
-  return next === undefined ? undefined : Math.min(next, ladder.nearest(kg * 0.9));
+export function loweredKg(loadable: Loadable, kg: number): number | undefined {
+  const next = loadable.below(kg);
+  return next === undefined ? undefined : Math.min(next, loadable.nearest(kg * 0.9));
 }

@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 import { randomUUID } from 'node:crypto';
 
-import { openStore } from '@/db/store';
+import { openDeviceDb } from '@/db/database';
 
 /** The device's connection interface over real SQLite. */
 export function nodeConnection(file = ':memory:') {
@@ -14,6 +14,6 @@ export function nodeConnection(file = ':memory:') {
   };
 }
 
-export function nodeStore({ file = ':memory:', now = Date.now, newId = randomUUID } = {}) {
-  return openStore(nodeConnection(file), { now, newId });
+export function nodeDatabase({ file = ':memory:', now = Date.now, newId = randomUUID } = {}) {
+  return openDeviceDb(nodeConnection(file), { now, newId });
 }

@@ -23,5 +23,5 @@ export function useReplaceExercise(): Save<Replacement> {
 }
 
 export function useSaveRacks(): Save<Preferences['racks']> {
-  return useLocalMutation((store, racks: Preferences['racks']) => changePreferences(store, { racks }));
+  return useLocalMutation((db, racks: Preferences['racks']) => changePreferences(db, { racks }));
 }

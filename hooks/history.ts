@@ -12,7 +12,7 @@ import { useIsFocused } from 'expo-router';
 import { useAccount } from '@/contexts/AccountContext';
 import type { SessionLog } from '@/core/model/session';
 import type { Point } from '@/core/stats/series';
-import { loadLiftCharts, loadVolumeChart, type LiftCharts } from '@/services/history/charts';
+import { loadExerciseCharts, loadVolumeChart, type ExerciseChartSet } from '@/services/history/charts';
 import { loadOverview, type Overview } from '@/services/history/overview';
 import {
   deleteSession,
@@ -21,7 +21,7 @@ import {
   type HistoryPage,
   type ListCursor,
 } from '@/services/history/sessions';
-import type { Store } from '@/services/store';
+import type { DeviceDb } from '@/db/database';
 
 import { localQueryOptions, useLocalMutation, useLocalQuery } from './localQueries';
 import { useTraining } from './training';
@@ -32,10 +32,10 @@ function useWhileInView(): ReturnType<typeof localQueryOptions> & { subscribed: 
 }
 
 export function useHistoryPages(): UseInfiniteQueryResult<InfiniteData<HistoryPage>> {
-  const { store } = useAccount();
+  const { db } = useAccount();
   return useInfiniteQuery({
     queryKey: ['history', 'pages'],
-    queryFn: ({ pageParam }) => loadHistoryPage(store, pageParam),
+    queryFn: ({ pageParam }) => loadHistoryPage(db, pageParam),
     initialPageParam: null as ListCursor | null,
     getNextPageParam: (page) => page.next,
     ...useWhileInView(),
@@ -43,19 +43,19 @@ export function useHistoryPages(): UseInfiniteQueryResult<InfiniteData<HistoryPa
 }
 
 /** What is on screen stays there while another range or exercise loads. */
-function useHistoryQuery<T>(key: readonly unknown[], load: (store: Store) => Promise<T>): UseQueryResult<T> {
-  const { store } = useAccount();
+function useHistoryQuery<T>(key: readonly unknown[], load: (db: DeviceDb) => Promise<T>): UseQueryResult<T> {
+  const { db } = useAccount();
   return useQuery({
     queryKey: ['history', ...key],
-    queryFn: () => load(store),
+    queryFn: () => load(db),
     placeholderData: keepPreviousData,
     ...useWhileInView(),
   });
 }
 
 export function useEndedSession(sessionId: string): UseQueryResult<SessionLog | null> {
-  return useLocalQuery(['history', 'session', sessionId], ['history'], (store) =>
-    loadEndedSession(store, sessionId),
+  return useLocalQuery(['history', 'session', sessionId], ['history'], (db) =>
+    loadEndedSession(db, sessionId),
   );
 }
 
@@ -64,16 +64,19 @@ export function useDeleteSession(): UseMutationResult<void, Error, string> {
 }
 
 export function useOverview(today: number): UseQueryResult<Overview> {
-  return useHistoryQuery(['overview', today], (store) => loadOverview(store, today));
+  return useHistoryQuery(['overview', today], (db) => loadOverview(db, today));
 }
 
 export function useVolumeChart(from: number): UseQueryResult<Point[]> {
-  return useHistoryQuery(['volume', from], (store) => loadVolumeChart(store, from));
+  return useHistoryQuery(['volume', from], (db) => loadVolumeChart(db, from));
 }
 
-export function useLiftCharts(chosenId: string | null, from: number): UseQueryResult<LiftCharts | null> {
+export function useExerciseCharts(
+  chosenId: string | null,
+  from: number,
+): UseQueryResult<ExerciseChartSet | null> {
   const { catalogue } = useTraining();
-  return useHistoryQuery(['lift', catalogue.version, chosenId, from], (store) =>
-    loadLiftCharts(store, { catalogue, chosenId, from }),
+  return useHistoryQuery(['lift', catalogue.version, chosenId, from], (db) =>
+    loadExerciseCharts(db, { catalogue, chosenId, from }),
   );
 }

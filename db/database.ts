@@ -5,7 +5,7 @@ import { migrate } from './migrations';
 import { transactionOver, type Commit, type Sources, type Transaction } from './transaction';
 
 /** One account's records on this device. Never call `read` or `write` from inside another: it would wait for ever. */
-export interface Store extends Sources {
+export interface DeviceDb extends Sources {
   read<T>(task: (sql: Sql) => Promise<T>): Promise<T>;
   /** Resolves once all that the task wrote is on disk. If the task fails, nothing is written. */
   write<T>(task: (tx: Transaction) => Promise<T>): Promise<T>;
@@ -13,18 +13,18 @@ export interface Store extends Sources {
   close(): Promise<void>;
 }
 
-export async function openStore(connection: Connection, sources: Sources): Promise<Store> {
+export async function openDeviceDb(connection: Connection, sources: Sources): Promise<DeviceDb> {
   await migrate(connection);
   const listeners = new Set<(commit: Commit) => void>();
   // One connection has one transaction at a time.
-  const inTurn = serialQueue();
+  const inOrder = serialQueue();
 
   return {
     ...sources,
-    read: (task) => inTurn(() => task(connection)),
+    read: (task) => inOrder(() => task(connection)),
     async write(task) {
       const commit: Commit = { topics: new Set() };
-      const result = await inTurn(() =>
+      const result = await inOrder(() =>
         inTransaction(connection, () => task(transactionOver(connection, sources, commit))),
       );
       for (const listener of listeners) listener(commit);
@@ -34,6 +34,6 @@ export async function openStore(connection: Connection, sources: Sources): Promi
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => inTurn(() => connection.close()),
+    close: () => inOrder(() => connection.close()),
   };
 }

@@ -12,7 +12,7 @@ interface AccountQueriesProps {
 /** Gives each account a query cache of its own, so that nothing read for one is ever shown to another. */
 export function AccountQueries({ children }: AccountQueriesProps): ReactElement {
   const { account } = usePresence();
-  const { client, store } = useMemo(() => ({ client: new QueryClient(), store: account?.store }), [account]);
-  useEffect(() => store && refreshOnCommit(store, client), [store, client]);
+  const { client, db } = useMemo(() => ({ client: new QueryClient(), db: account?.db }), [account]);
+  useEffect(() => db && refreshOnCommit(db, client), [db, client]);
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

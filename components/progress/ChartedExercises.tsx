@@ -5,17 +5,22 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Catalogue } from '@/core/model/exercise';
-import type { ChartedLift } from '@/services/history/charts';
+import type { ChartedExercise } from '@/services/history/charts';
 import { dateText } from '@/utils/dateText';
 
-interface LiftPickerProps {
+interface ChartedExercisesProps {
   readonly catalogue: Catalogue;
-  readonly lifts: readonly ChartedLift[];
+  readonly lifts: readonly ChartedExercise[];
   readonly chosenId: string;
   readonly onChoose: (exerciseId: string) => void;
 }
 
-export function LiftPicker({ catalogue, lifts, chosenId, onChoose }: LiftPickerProps): ReactElement {
+export function ChartedExercises({
+  catalogue,
+  lifts,
+  chosenId,
+  onChoose,
+}: ChartedExercisesProps): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>

@@ -8,27 +8,33 @@ import { canReplace, type Replacement } from '../plan/replace';
 import { replaceForGood } from '../plan/replaceForGood';
 import { planSession } from '../plan/today';
 import { sessionExerciseFor } from './lifecycle';
-import { withRecord, type OpenSession } from './open';
-import { isDone, liftsOf, performedOf, stationsOf, type Station } from './stations';
+import { withRecord, type OpenSession } from './openSession';
+import { isDone, liftsOf, performedOf, slotsOf, type Slot } from './slots';
 
-function setsRemaining(station: Station): number {
-  const performed = performedOf(station);
+function setsRemaining(slot: Slot): number {
+  const performed = performedOf(slot);
   return Math.max(0, setsDue(performed) - performed.doneSets.length);
 }
 
 /** Passes the sets that remain to another exercise. Sets already done stay with the one they were done on. */
-function handOver(
+function passSetsTo(
   open: OpenSession,
-  station: Station,
+  slot: Slot,
   to: Prescription,
   swappedFromId: string | null,
   id: string,
 ): OpenSession {
-  const from = station.exercise;
-  const remaining = setsRemaining(station);
-  const position = { id, sessionId: from.sessionId, order: from.order, turn: from.turn + 1, swappedFromId };
+  const from = slot.exercise;
+  const remaining = setsRemaining(slot);
+  const position = {
+    id,
+    sessionId: from.sessionId,
+    order: from.order,
+    swapNumber: from.swapNumber + 1,
+    swappedFromId,
+  };
   const next = sessionExerciseFor({ ...to, sets: Math.max(1, remaining), restSec: from.restSec }, position);
-  const closed = { ...from, handedOverSets: from.handedOverSets + remaining };
+  const closed = { ...from, swappedOutSets: from.swappedOutSets + remaining };
   return { ...open, exercises: [...withRecord(open.exercises, closed), { ...next, skipped: from.skipped }] };
 }
 
@@ -38,7 +44,7 @@ export interface SwapOption {
   readonly keepable: boolean;
 }
 
-function plannedId({ exercise }: Station): string {
+function plannedId({ exercise }: Slot): string {
   return exercise.swappedFromId ?? exercise.exerciseId;
 }
 
@@ -46,30 +52,30 @@ function plannedId({ exercise }: Station): string {
 function planChange(
   state: TrainingState,
   open: OpenSession,
-  station: Station,
+  slot: Slot,
   toId: string,
 ): Replacement | undefined {
-  const everywhere = { place: station.exercise.place, fromId: plannedId(station), toId };
+  const everywhere = { place: slot.exercise.place, fromId: plannedId(slot), toId };
   return [everywhere, { ...everywhere, templateIndex: open.session.templateIndex }].find((change) =>
     canReplace(state.plan, change),
   );
 }
 
-export function swapOptions(state: TrainingState, open: OpenSession, station: Station): SwapOption[] {
-  const from = station.exercise;
-  const others = liftsOf(stationsOf(open)).filter(({ exercise }) => exercise.order !== from.order);
+export function swapOptions(state: TrainingState, open: OpenSession, slot: Slot): SwapOption[] {
+  const from = slot.exercise;
+  const others = liftsOf(slotsOf(open)).filter(({ exercise }) => exercise.order !== from.order);
   const exclude = others.map(({ exercise }) => exercise.exerciseId);
   return alternativesFor(state, { exerciseId: from.exerciseId, place: from.place, exclude }).map(
     ({ id }) => ({
       prescription: prescribe(state, {
         exerciseId: id,
         place: from.place,
-        sets: Math.max(1, setsRemaining(station)),
+        sets: Math.max(1, setsRemaining(slot)),
         restSec: from.restSec,
         lighter: open.session.lighter,
         standsInFor: from,
       }),
-      keepable: id === plannedId(station) || planChange(state, open, station, id) !== undefined,
+      keepable: id === plannedId(slot) || planChange(state, open, slot, id) !== undefined,
     }),
   );
 }
@@ -86,18 +92,16 @@ export function swapExercise(
   choice: SwapChoice,
   id: string,
 ): { state: TrainingState; open: OpenSession } {
-  const station = stationsOf(open).find(({ exercise }) => exercise.id === choice.sessionExerciseId);
+  const slot = slotsOf(open).find(({ exercise }) => exercise.id === choice.sessionExerciseId);
   const option =
-    station &&
-    swapOptions(state, open, station).find(
-      ({ prescription }) => prescription.exerciseId === choice.exerciseId,
-    );
-  if (!station || !option) return { state, open };
-  const change = choice.keepInPlan ? planChange(state, open, station, choice.exerciseId) : undefined;
-  const inPlan = change !== undefined || choice.exerciseId === plannedId(station);
+    slot &&
+    swapOptions(state, open, slot).find(({ prescription }) => prescription.exerciseId === choice.exerciseId);
+  if (!slot || !option) return { state, open };
+  const change = choice.keepInPlan ? planChange(state, open, slot, choice.exerciseId) : undefined;
+  const inPlan = change !== undefined || choice.exerciseId === plannedId(slot);
   return {
     state: change ? replaceForGood(state, change) : state,
-    open: handOver(open, station, option.prescription, inPlan ? null : plannedId(station), id),
+    open: passSetsTo(open, slot, option.prescription, inPlan ? null : plannedId(slot), id),
   };
 }
 
@@ -115,11 +119,11 @@ export function changePlace(
   if (place === open.session.place || !canChangePlace(state, open)) return open;
   const { templateIndex, lighter } = open.session;
   const there = planSession(state, { place, templateIndex, lighter }).exercises;
-  return stationsOf(open).reduce<OpenSession>(
-    (moved, station) => {
-      const counterpart = there[station.exercise.order];
-      const stays = !counterpart || station.exercise.place === place || station.rows.every(isDone);
-      return stays ? moved : handOver(moved, station, counterpart, null, newId());
+  return slotsOf(open).reduce<OpenSession>(
+    (moved, slot) => {
+      const counterpart = there[slot.exercise.order];
+      const stays = !counterpart || slot.exercise.place === place || slot.rows.every(isDone);
+      return stays ? moved : passSetsTo(moved, slot, counterpart, null, newId());
     },
     { ...open, session: { ...open.session, place } },
   );

@@ -29,7 +29,7 @@ export function usePremium(): UseQueryResult<PremiumStatus> {
 
 /** Keeps the status in step with time, for as long as the tabs are mounted. */
 export function usePremiumWatch(): void {
-  const { store } = useAccount();
+  const { db } = useAccount();
   const billing = useBilling();
   const { data, refetch } = usePremium();
   const hasEntitlement = data !== undefined && data.phase !== 'new';
@@ -39,9 +39,9 @@ export function usePremiumWatch(): void {
     // Without signal or disk space the last entitlement stands, so a failure only leads to another read.
     const thenReread = (check: Promise<void>): void =>
       void check.catch(() => undefined).then(() => refetch());
-    thenReread(notePassedTime(store).then(() => verifyPremium(store, billing)));
-    return watchClock(() => thenReread(notePassedTime(store)));
-  }, [store, billing, hasEntitlement, refetch]);
+    thenReread(notePassedTime(db).then(() => verifyPremium(db, billing)));
+    return watchClock(() => thenReread(notePassedTime(db)));
+  }, [db, billing, hasEntitlement, refetch]);
 }
 
 export function useProducts(): UseQueryResult<readonly Product[]> {
@@ -57,7 +57,7 @@ export function useProducts(): UseQueryResult<readonly Product[]> {
 /** Buys the product with this id. Null restores purchases. */
 export function useStoreCall(): UseMutationResult<PremiumStatus, Error, string | null> {
   const billing = useBilling();
-  return useLocalMutation((store, productId: string | null) =>
-    productId === null ? restorePremium(store, billing) : subscribe(store, billing, productId),
+  return useLocalMutation((db, productId: string | null) =>
+    productId === null ? restorePremium(db, billing) : subscribe(db, billing, productId),
   );
 }

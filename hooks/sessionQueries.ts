@@ -22,8 +22,8 @@ export function useRememberPlace(): UseMutationResult<void, Error, Place> {
 }
 
 export function useLiftMemory(exerciseId: string, place: Place): UseQueryResult<LiftMemory> {
-  return useLocalQuery(['lift-memory', exerciseId, place], ['history', 'note'], (store) =>
-    loadLiftMemory(store, exerciseId, place),
+  return useLocalQuery(['lift-memory', exerciseId, place], ['history', 'note'], (db) =>
+    loadLiftMemory(db, exerciseId, place),
   );
 }
 
@@ -32,7 +32,7 @@ export function useSaveNote(): UseMutationResult<void, Error, { id: string; text
 }
 
 export function useRecap(sessionId: string): UseQueryResult<Recap | null> {
-  return useLocalQuery(['recap', sessionId], ['history', 'session'], (store) => loadRecap(store, sessionId));
+  return useLocalQuery(['recap', sessionId], ['history', 'session'], (db) => loadRecap(db, sessionId));
 }
 
 export function useTakeOffer(): UseMutationResult<void, Error, OfferChoice> {

@@ -1,4 +1,4 @@
-import type { Verdict } from '../model/change';
+import type { Feedback } from '../model/change';
 import type { SessionLog } from '../model/session';
 
 export interface Rest {
@@ -7,7 +7,7 @@ export interface Rest {
 }
 
 /** Where this device is in the open session. It never syncs. */
-export interface Bookmark {
+export interface ResumePoint {
   readonly sessionId: string;
   /** The `order` of the exercise on the screen. */
   readonly order: number;
@@ -17,13 +17,13 @@ export interface Bookmark {
   /** Set at Finish when a later session has been completed, so that this one's rating changes nothing. */
   readonly overtaken?: boolean;
   /** The answer so far on Rate Session. */
-  readonly verdict: Verdict | null;
+  readonly feedback: Feedback | null;
   /** When the user started, reopened or chose to continue. */
   readonly resumedAt: number;
 }
 
 export interface OpenSession extends SessionLog {
-  readonly bookmark: Bookmark;
+  readonly resume: ResumePoint;
 }
 
 export interface Moment {
@@ -31,12 +31,12 @@ export interface Moment {
   readonly newId: () => string;
 }
 
-export function freshBookmark(sessionId: string, resumedAt: number): Bookmark {
-  return { sessionId, order: 0, rest: null, finishedAt: null, verdict: null, resumedAt };
+export function firstResumePoint(sessionId: string, resumedAt: number): ResumePoint {
+  return { sessionId, order: 0, rest: null, finishedAt: null, feedback: null, resumedAt };
 }
 
-export function marked(open: OpenSession, change: Partial<Bookmark>): OpenSession {
-  return { ...open, bookmark: { ...open.bookmark, ...change } };
+export function withResumePoint(open: OpenSession, change: Partial<ResumePoint>): OpenSession {
+  return { ...open, resume: { ...open.resume, ...change } };
 }
 
 /** Puts a record in the place of the one with its id, or at the end. */

@@ -5,12 +5,12 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import type { TrainingState } from '@/core/model/state';
-import type { Station } from '@/core/session/stations';
+import type { Slot } from '@/core/session/slots';
 import { prescriptionText } from '@/utils/liftText';
 
-interface StationSheetProps {
+interface SlotSheetProps {
   readonly training: TrainingState;
-  readonly stations: readonly Station[];
+  readonly slots: readonly Slot[];
   readonly order: number;
   /** The Gym/Home switch, for someone who has one. */
   readonly children: ReactNode;
@@ -20,20 +20,20 @@ interface StationSheetProps {
 }
 
 /** What is left of the session. Any exercise can be done next, as when a machine is taken. */
-export function StationSheet({
+export function SlotSheet({
   training,
-  stations,
+  slots,
   order,
   children,
   onPick,
   onStop,
   onClose,
-}: StationSheetProps): ReactElement {
+}: SlotSheetProps): ReactElement {
   return (
     <Sheet title="Exercises" onClose={onClose}>
       {children}
       <RowGroup>
-        {stations.map(({ exercise: lift, left }) => {
+        {slots.map(({ exercise: lift, left }) => {
           const { name, load } = training.catalogue.get(lift.exerciseId);
           const here = lift.order === order;
           return (

@@ -1,13 +1,19 @@
 import type { Place } from '@/core/model/vocabulary';
 import { planSession, type SessionOptions } from '@/core/plan/today';
 import type { Typings } from '@/core/session/entries';
-import { changePlace, swapExercise, type SwapChoice } from '@/core/session/handOver';
+import { changePlace, swapExercise, type SwapChoice } from '@/core/session/swap';
 import { beginSession } from '@/core/session/lifecycle';
 import { tickSet, type RowAddress } from '@/core/session/logging';
-import type { Moment, OpenSession } from '@/core/session/open';
+import type { Moment, OpenSession } from '@/core/session/openSession';
 import type { DoneSet } from '@/core/model/session';
-import { readOpenSession, savedBookmark, savePlace, savedTypings, saveOpenSession } from '@/db/openSession';
-import type { Store } from '@/db/store';
+import {
+  readOpenSession,
+  savedResumePoint,
+  savePlace,
+  savedTypings,
+  saveOpenSession,
+} from '@/db/openSession';
+import type { DeviceDb } from '@/db/database';
 import { requireTrainingState, saveTrainingState } from '@/db/trainingState';
 import type { Transaction } from '@/db/transaction';
 
@@ -18,11 +24,11 @@ export interface Resumable {
   readonly own: boolean;
 }
 
-export function loadOpenSession(store: Store): Promise<Resumable> {
-  return store.read(async (sql) => {
+export function loadOpenSession(db: DeviceDb): Promise<Resumable> {
+  return db.read(async (sql) => {
     const open = await readOpenSession(sql);
     if (!open) return { open: null, typings: {}, own: false };
-    const own = (await savedBookmark.read(sql))?.sessionId === open.session.id;
+    const own = (await savedResumePoint.read(sql))?.sessionId === open.session.id;
     return { open, typings: (await savedTypings.read(sql)) ?? {}, own };
   });
 }
@@ -30,40 +36,38 @@ export function loadOpenSession(store: Store): Promise<Resumable> {
 export type StartOptions = Omit<SessionOptions, 'templateIndex'>;
 
 /** Starts the next session. While one is open, it gives that one. */
-export function startSession(store: Store, options: StartOptions): Promise<OpenSession> {
-  return store.write(async (tx) => {
+export function startSession(db: DeviceDb, options: StartOptions): Promise<OpenSession> {
+  return db.write(async (tx) => {
     const open = await readOpenSession(tx);
     if (open) return open;
     const state = await requireTrainingState(tx);
-    const moment = { now: store.now(), newId: store.newId };
+    const moment = { now: db.now(), newId: db.newId };
     return saveOpenSession(tx, undefined, beginSession(planSession(state, options), state.plan.id, moment));
   });
 }
 
 /** Edits the session as it is on disk, in one transaction, so that quick taps and sync never undo each other. */
 export function editSession(
-  store: Store,
+  db: DeviceDb,
   edit: (open: OpenSession, moment: Moment, tx: Transaction) => OpenSession | Promise<OpenSession>,
 ): Promise<OpenSession | null> {
-  return store.write(async (tx) => {
+  return db.write(async (tx) => {
     const open = await readOpenSession(tx);
-    return open
-      ? saveOpenSession(tx, open, await edit(open, { now: store.now(), newId: store.newId }, tx))
-      : null;
+    return open ? saveOpenSession(tx, open, await edit(open, { now: db.now(), newId: db.newId }, tx)) : null;
   });
 }
 
 /** The set, its queue item and the rest deadline commit together. */
-export function saveSet(store: Store, at: RowAddress, set: DoneSet): Promise<OpenSession | null> {
-  return editSession(store, (open, moment) => tickSet(open, at, set, moment));
+export function saveSet(db: DeviceDb, at: RowAddress, set: DoneSet): Promise<OpenSession | null> {
+  return editSession(db, (open, moment) => tickSet(open, at, set, moment));
 }
 
-export function saveTypings(store: Store, typings: Typings): Promise<void> {
-  return store.write((tx) => savedTypings.write(tx, typings));
+export function saveTypings(db: DeviceDb, typings: Typings): Promise<void> {
+  return db.write((tx) => savedTypings.write(tx, typings));
 }
 
-export function swapInSession(store: Store, choice: SwapChoice): Promise<OpenSession | null> {
-  return editSession(store, async (open, { newId }, tx) => {
+export function swapInSession(db: DeviceDb, choice: SwapChoice): Promise<OpenSession | null> {
+  return editSession(db, async (open, { newId }, tx) => {
     const state = await requireTrainingState(tx);
     const swapped = swapExercise(state, open, choice, newId());
     await saveTrainingState(tx, state, swapped.state);
@@ -71,8 +75,8 @@ export function swapInSession(store: Store, choice: SwapChoice): Promise<OpenSes
   });
 }
 
-export function moveSession(store: Store, place: Place): Promise<OpenSession | null> {
-  return editSession(store, async (open, { newId }, tx) => {
+export function moveSession(db: DeviceDb, place: Place): Promise<OpenSession | null> {
+  return editSession(db, async (open, { newId }, tx) => {
     await savePlace(tx, place);
     return changePlace(await requireTrainingState(tx), open, place, newId);
   });

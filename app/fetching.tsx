@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Track } from '@/components/ui/Track';
-import { useSignOut } from '@/stores/account';
-import { useSyncStatus } from '@/stores/sync';
+import { useSignOut } from '@/hooks/account';
+import { useSyncStatus } from '@/hooks/sync';
 
-export default function Restoring(): ReactElement {
+export default function FirstFetch(): ReactElement {
   const { online, problem, progress, retry } = useSyncStatus();
   const signOut = useSignOut();
   const { received = 0, remaining = 1 } = progress ?? {};

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
 import { DEFAULT_PREFERENCES } from '@/core/model/profile';
-import { ladderFor, loweredKg, raisedKg } from '@/core/weights/ladder';
+import { loadableFor, loweredKg, raisedKg } from '@/core/weights/loadable';
 import { fromKg, toKg } from '@/core/weights/units';
 
-const ladder = (load, units = 'kg', rack = undefined) =>
-  ladderFor({ ...DEFAULT_PREFERENCES, units, racks: { home: rack } }, 'home', load);
+const loadable = (load, units = 'kg', rack = undefined) =>
+  loadableFor({ ...DEFAULT_PREFERENCES, units, racks: { home: rack } }, 'home', load);
 
 test.each([
   ['barbell', 100, 'kg', 105, 90, 102.5],
@@ -16,7 +16,7 @@ test.each([
 ])(
   '%s %d %s goes to %d when easy, %d when hard and %d at the ceiling',
   (load, weight, units, ...expected) => {
-    const steps = ladder(load, units);
+    const steps = loadable(load, units);
     const kg = toKg(weight, units);
     const results = [raisedKg(steps, kg), loweredKg(steps, kg), steps.above(kg)];
     expect(results.map((result) => fromKg(result, units))).toEqual(expected);
@@ -24,47 +24,47 @@ test.each([
 );
 
 test('a tie rounds to the lighter weight', () => {
-  expect(ladder('barbell').nearest(61.25)).toBe(60);
-  expect(raisedKg(ladder('barbell'), 75)).toBe(77.5);
-  expect(fromKg(ladder('barbell', 'lb').nearest(toKg(137.5, 'lb')), 'lb')).toBe(135);
+  expect(loadable('barbell').nearest(61.25)).toBe(60);
+  expect(raisedKg(loadable('barbell'), 75)).toBe(77.5);
+  expect(fromKg(loadable('barbell', 'lb').nearest(toKg(137.5, 'lb')), 'lb')).toBe(135);
 });
 
 test('a barbell never goes under its bar, and nothing goes over 500 kg', () => {
-  expect(ladder('barbell').nearest(5)).toBe(20);
-  expect(ladder('barbell').below(20)).toBeUndefined();
-  expect(fromKg(ladder('barbell', 'lb').atMost(1), 'lb')).toBe(45);
-  expect(raisedKg(ladder('barbell'), 490)).toBe(500);
-  expect(ladder('barbell').above(500)).toBeUndefined();
-  expect(fromKg(ladder('machine', 'lb').nearest(900), 'lb')).toBe(1100);
+  expect(loadable('barbell').nearest(5)).toBe(20);
+  expect(loadable('barbell').below(20)).toBeUndefined();
+  expect(fromKg(loadable('barbell', 'lb').atMost(1), 'lb')).toBe(45);
+  expect(raisedKg(loadable('barbell'), 490)).toBe(500);
+  expect(loadable('barbell').above(500)).toBeUndefined();
+  expect(fromKg(loadable('machine', 'lb').nearest(900), 'lb')).toBe(1100);
 });
 
 test('listed weights over the limit are not offered', () => {
-  expect(ladder('dumbbell', 'kg', { units: 'kg', dumbbells: [10, 900] }).above(10)).toBeUndefined();
+  expect(loadable('dumbbell', 'kg', { units: 'kg', dumbbells: [10, 900] }).above(10)).toBeUndefined();
 });
 
 test('listed dumbbells are the only ones, in whatever order and unit they were listed', () => {
-  const steps = ladder('dumbbell', 'kg', { units: 'lb', dumbbells: [25, 10, 15, 10] });
+  const steps = loadable('dumbbell', 'kg', { units: 'lb', dumbbells: [25, 10, 15, 10] });
   expect(fromKg(steps.nearest(7), 'lb')).toBe(15);
   expect(fromKg(steps.above(toKg(15, 'lb')), 'lb')).toBe(25);
   expect(steps.above(toKg(25, 'lb'))).toBeUndefined();
 });
 
 test('each listed pair of plates goes on once', () => {
-  const steps = ladder('barbell', 'kg', { units: 'kg', bar: 15, plates: [10, 2.5] });
+  const steps = loadable('barbell', 'kg', { units: 'kg', bar: 15, plates: [10, 2.5] });
   expect([15, 20, 35, 40].map(steps.above)).toEqual([20, 35, 40, undefined]);
 });
 
 test('whatever a rack leaves out takes the default steps', () => {
   const rack = { units: 'kg', bar: 15, machineStep: 7, dumbbells: [] };
-  expect(ladder('machine', 'kg', rack).above(7)).toBe(14);
-  expect(ladder('barbell', 'kg', rack).above(15)).toBe(17.5);
-  expect(ladder('dumbbell', 'kg', rack).above(7)).toBe(8);
+  expect(loadable('machine', 'kg', rack).above(7)).toBe(14);
+  expect(loadable('barbell', 'kg', rack).above(15)).toBe(17.5);
+  expect(loadable('dumbbell', 'kg', rack).above(7)).toBe(8);
 });
 
 test('bodyweight starts at nothing added, and bands stay at 0', () => {
-  expect(ladder('bodyweight').nearest(1)).toBe(0);
-  expect(fromKg(ladder('bodyweight', 'lb').above(0), 'lb')).toBe(5);
-  expect(ladder('band').above(0)).toBeUndefined();
+  expect(loadable('bodyweight').nearest(1)).toBe(0);
+  expect(fromKg(loadable('bodyweight', 'lb').above(0), 'lb')).toBe(5);
+  expect(loadable('band').above(0)).toBeUndefined();
 });
 
 test('a rating always moves at least one loadable weight the right way', () => {
@@ -72,7 +72,7 @@ test('a rating always moves at least one loadable weight the right way', () => {
   const weights = fc.double({ min: 25, max: 490, noNaN: true });
   fc.assert(
     fc.property(loads, fc.constantFrom('kg', 'lb'), weights, (load, units, kg) => {
-      const steps = ladder(load, units);
+      const steps = loadable(load, units);
       const [up, down] = [raisedKg(steps, kg), loweredKg(steps, kg)];
       expect(up).toBeGreaterThan(kg);
       expect(down).toBeLessThan(kg);

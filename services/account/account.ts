@@ -4,8 +4,8 @@ import { SINGLE_ID } from '@/core/model/profile';
 import type { SignInReply } from '@/core/sync/protocol';
 import { deleteDeviceFile, openDeviceFile } from '@/db/expoConnection';
 import { readRecord } from '@/db/records';
-import { openStore, type Store } from '@/db/store';
-import { markRestored, restored } from '@/db/syncState';
+import { openDeviceDb, type DeviceDb } from '@/db/database';
+import { markFirstFetchDone, firstFetchDone } from '@/db/syncState';
 
 import { serverAddress } from '../api/address';
 import { createApi, type Api } from '../api/client';
@@ -19,7 +19,7 @@ export type Arrival = 'launch' | 'signedIn' | 'created';
 export interface Account {
   readonly email: string;
   readonly userId: string;
-  readonly store: Store;
+  readonly db: DeviceDb;
   readonly api: Api;
   readonly sync: SyncEngine;
   close(): Promise<void>;
@@ -30,10 +30,10 @@ function fileOf(userId: string): string {
 }
 
 /** A new account has nothing to restore. Any other may have been set up on another phone meanwhile. */
-function noteArrival(store: Store, arrival: Arrival): Promise<void> {
-  return store.write(async (tx) => {
-    if (arrival === 'created') await markRestored(tx);
-    else if (!(await readRecord(tx, 'profile', SINGLE_ID))) await restored.clear(tx);
+function noteArrival(db: DeviceDb, arrival: Arrival): Promise<void> {
+  return db.write(async (tx) => {
+    if (arrival === 'created') await markFirstFetchDone(tx);
+    else if (!(await readRecord(tx, 'profile', SINGLE_ID))) await firstFetchDone.clear(tx);
   });
 }
 
@@ -43,29 +43,29 @@ export async function openAccount(
   onSignedOut: () => void,
 ): Promise<Account> {
   const connection = await openDeviceFile(fileOf(userId));
-  let store: Store;
+  let db: DeviceDb;
   try {
-    store = await openStore(connection, { now: () => Date.now(), newId: randomUUID });
-    if (arrival !== 'launch') await noteArrival(store, arrival);
+    db = await openDeviceDb(connection, { now: () => Date.now(), newId: randomUUID });
+    if (arrival !== 'launch') await noteArrival(db, arrival);
   } catch (error) {
     await connection.close();
     throw error;
   }
   const baseURL = serverAddress();
   const calls = new AbortController();
-  const sync = startSync(store, createApi({ baseURL, signal: calls.signal }, token), onSignedOut);
+  const sync = startSync(db, createApi({ baseURL, signal: calls.signal }, token), onSignedOut);
   const stopWaking = wakeOnDeviceEvents(sync);
   return {
     email,
     userId,
-    store,
+    db,
     sync,
     api: createApi({ baseURL }, token),
     async close() {
       stopWaking();
       calls.abort();
       await sync.stop();
-      await store.close();
+      await db.close();
     },
   };
 }

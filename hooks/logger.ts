@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { entriesOf, faultsOf, rowKey, type Entry, type Table, type Typing } from '@/core/session/entries';
 import { untickSet } from '@/core/session/logging';
-import type { Station } from '@/core/session/stations';
+import type { Slot } from '@/core/session/slots';
 import { feelTick } from '@/utils/haptics';
 
 import { useSessionActions, useSessionState } from './session';
@@ -21,14 +21,14 @@ export interface Logger {
   readonly onToggle: (entry: Entry) => void;
 }
 
-/** The rows of one station, and what typing in them and ticking them does. */
-export function useLogger(station: Station): Logger {
+/** The rows of one slot, and what typing in them and ticking them does. */
+export function useLogger(slot: Slot): Logger {
   const { catalogue, preferences } = useTraining();
   const typings = useSessionState((state) => state.typings);
   const actions = useSessionActions();
   const [touched, setTouched] = useState<string>();
 
-  const tables = [...station.earlier, station].map((lift) => {
+  const tables = [...slot.earlier, slot].map((lift) => {
     const exercise = catalogue.get(lift.exercise.exerciseId);
     return {
       id: lift.exercise.id,
@@ -39,7 +39,7 @@ export function useLogger(station: Station): Logger {
   });
   const table = tables.pop()!;
   const waiting = table.entries.filter(
-    (entry) => entry.status === 'edited' || (entry.status === 'open' && !station.exercise.skipped),
+    (entry) => entry.status === 'edited' || (entry.status === 'open' && !slot.exercise.skipped),
   );
   const current = table.entries.find((entry) => rowKey(entry) === touched) ?? waiting[0];
 

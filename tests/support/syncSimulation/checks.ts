@@ -53,11 +53,11 @@ export async function assertNothingLost(phones: Phone[], expected: any[], memory
     assert.deepEqual(await phone.disk.all('SELECT * FROM sync_queue'), [], 'the queue did not drain');
     assert.deepEqual(await recordsOn(phone), expected, 'a phone lacks the latest version of a record');
     assert.deepEqual(
-      (await loadHistoryPage(phone.store, null)).allTime,
+      (await loadHistoryPage(phone.db, null)).allTime,
       totals,
       'History does not add up to the sets',
     );
-    const { plan, profile } = await loadTrainingState(phone.store);
+    const { plan, profile } = await loadTrainingState(phone.db);
     assert.equal(plan.templateCount, profile.daysPerWeek, 'the plan does not match its inputs');
     assert(plan.nextTemplateIndex < plan.templateCount, 'the next session is outside the rotation');
   }

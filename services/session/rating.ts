@@ -1,9 +1,9 @@
 import { finishSession } from '@/core/adapt/finish';
 import type { Undo } from '@/core/adapt/undo';
-import type { Verdict } from '@/core/model/change';
+import type { Feedback } from '@/core/model/change';
 import type { SessionLog } from '@/core/model/session';
 import { endedSession } from '@/core/session/lifecycle';
-import { performedSession } from '@/core/session/stations';
+import { performedSession } from '@/core/session/slots';
 import { deviceValue } from '@/db/deviceValues';
 import { saveSessionLog } from '@/db/openSession';
 import { requireTrainingState, saveTrainingState } from '@/db/trainingState';
@@ -11,7 +11,7 @@ import type { Transaction } from '@/db/transaction';
 
 export interface LastFinish {
   readonly sessionId: string;
-  readonly verdict: Verdict;
+  readonly feedback: Feedback;
   readonly undo: Undo;
 }
 
@@ -26,16 +26,16 @@ export function withRatingApplied(log: SessionLog, ticked: readonly string[]): S
 }
 
 /** Completes the session, adapts the plan, and keeps what is needed to take that back. */
-export async function applyVerdict(
+export async function applyFeedback(
   tx: Transaction,
   log: SessionLog,
-  verdict: Verdict,
+  feedback: Feedback,
   at: number,
 ): Promise<void> {
   const before = await requireTrainingState(tx);
-  const { state, changes, undo } = finishSession(before, performedSession(log), verdict);
+  const { state, changes, undo } = finishSession(before, performedSession(log), feedback);
   await saveTrainingState(tx, before, state);
-  const session = { ...endedSession(log, 'completed', at), rating: verdict.rating, changes };
-  await saveSessionLog(tx, log, { ...log, session, exercises: withRatingApplied(log, verdict.ticked) });
-  await lastFinish.write(tx, { sessionId: session.id, verdict, undo });
+  const session = { ...endedSession(log, 'completed', at), rating: feedback.rating, changes };
+  await saveSessionLog(tx, log, { ...log, session, exercises: withRatingApplied(log, feedback.ticked) });
+  await lastFinish.write(tx, { sessionId: session.id, feedback, undo });
 }

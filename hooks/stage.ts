@@ -8,38 +8,38 @@ import type { Href } from 'expo-router';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { usePresence } from '@/contexts/AccountContext';
-import type { Store } from '@/services/store';
-import { loadRestored } from '@/services/sync/state';
+import type { DeviceDb } from '@/db/database';
+import { loadFirstFetchDone } from '@/services/sync/state';
 
 import { localQueryOptions } from './localQueries';
 import { trainingQuery } from './training';
 
 /** Which screens are open to the user. `opening` is the moment between signing in and the first read. */
-export type Stage = 'signedOut' | 'opening' | 'restoring' | 'onboarding' | 'training';
+export type Stage = 'signedOut' | 'opening' | 'fetching' | 'onboarding' | 'training';
 
 export const FIRST_SCREEN: Record<Stage, Href> = {
   signedOut: '/welcome',
   opening: '/welcome',
-  restoring: '/restoring',
+  fetching: '/fetching',
   onboarding: '/onboarding',
   training: '/',
 };
 
 // Reads run in turn, so in this order a restored plan is loaded before the restore counts as finished.
-function stageQueries(store: Store): QueryObserverOptions[] {
+function stageQueries(db: DeviceDb): QueryObserverOptions[] {
   return [
-    trainingQuery(store) as QueryObserverOptions,
-    { queryKey: ['restored'], queryFn: () => loadRestored(store), ...localQueryOptions(['device']) },
+    trainingQuery(db) as QueryObserverOptions,
+    { queryKey: ['first-fetch'], queryFn: () => loadFirstFetchDone(db), ...localQueryOptions(['device']) },
   ];
 }
 
 function stageOf(observer: QueriesObserver): Stage | Error {
-  const [training, restored] = observer.getCurrentResult();
-  if (!training || !restored) return 'signedOut';
-  if (training.data === undefined || restored.data === undefined) {
-    return training.error ?? restored.error ?? 'opening';
+  const [training, firstFetchDone] = observer.getCurrentResult();
+  if (!training || !firstFetchDone) return 'signedOut';
+  if (training.data === undefined || firstFetchDone.data === undefined) {
+    return training.error ?? firstFetchDone.error ?? 'opening';
   }
-  if (!restored.data) return 'restoring';
+  if (!firstFetchDone.data) return 'fetching';
   return training.data ? 'training' : 'onboarding';
 }
 
@@ -48,7 +48,7 @@ export function useStage(): Stage {
   const { account } = usePresence();
   const client = useQueryClient();
   const observer = useMemo(
-    () => new QueriesObserver(client, account ? stageQueries(account.store) : []),
+    () => new QueriesObserver(client, account ? stageQueries(account.db) : []),
     [client, account],
   );
   const subscribe = useCallback(

@@ -18,7 +18,7 @@ export interface Lift {
 }
 
 /** One position in the session: the exercise being done, and those it took over from that hold sets. */
-export interface Station extends Lift {
+export interface Slot extends Lift {
   readonly earlier: readonly Lift[];
   /** Rows still to tick. None when it is skipped. */
   readonly left: number;
@@ -45,27 +45,31 @@ function liftOf(exercise: SessionExercise, sets: readonly SetLog[], current: boo
   return { exercise, rows: [...rows.values()].sort((a, b) => a.number - b.number) };
 }
 
-export function stationsOf({ exercises, sets }: SessionLog): Station[] {
+export function slotsOf({ exercises, sets }: SessionLog): Slot[] {
   const orders = [...new Set(exercises.map((exercise) => exercise.order))].sort((a, b) => a - b);
   return orders.map((order) => {
-    const turns = exercises.filter((exercise) => exercise.order === order).sort((a, b) => a.turn - b.turn);
-    const lift = liftOf(turns.pop()!, sets, true);
+    const versions = exercises
+      .filter((exercise) => exercise.order === order)
+      .sort((a, b) => a.swapNumber - b.swapNumber);
+    const lift = liftOf(versions.pop()!, sets, true);
     return {
       ...lift,
-      earlier: turns.map((exercise) => liftOf(exercise, sets, false)).filter(({ rows }) => rows.length > 0),
+      earlier: versions
+        .map((exercise) => liftOf(exercise, sets, false))
+        .filter(({ rows }) => rows.length > 0),
       left: lift.exercise.skipped ? 0 : lift.rows.filter((row) => !isDone(row)).length,
     };
   });
 }
 
-export function liftsOf(stations: readonly Station[]): Lift[] {
-  return stations.flatMap((station) => [...station.earlier, station]);
+export function liftsOf(slots: readonly Slot[]): Lift[] {
+  return slots.flatMap((slot) => [...slot.earlier, slot]);
 }
 
-/** The next other station with sets left, going round to those passed over. */
-export function stationAfter(stations: readonly Station[], order: number): Station | undefined {
-  const waiting = stations.filter((station) => station.left > 0 && station.exercise.order !== order);
-  return waiting.find((station) => station.exercise.order > order) ?? waiting[0];
+/** The next other slot with sets left, going round to those passed over. */
+export function slotAfter(slots: readonly Slot[], order: number): Slot | undefined {
+  const waiting = slots.filter((slot) => slot.left > 0 && slot.exercise.order !== order);
+  return waiting.find((slot) => slot.exercise.order > order) ?? waiting[0];
 }
 
 export function performedOf({ exercise, rows }: Lift): PerformedExercise {
@@ -74,9 +78,9 @@ export function performedOf({ exercise, rows }: Lift): PerformedExercise {
 
 /** What the training rules are given. An exercise that was swapped out before any set plays no part. */
 export function performedSession(log: SessionLog): PerformedSession {
-  const exercises = stationsOf(log).flatMap((station) => [
-    ...station.earlier.map(performedOf).filter(({ doneSets }) => doneSets.length > 0),
-    performedOf(station),
+  const exercises = slotsOf(log).flatMap((slot) => [
+    ...slot.earlier.map(performedOf).filter(({ doneSets }) => doneSets.length > 0),
+    performedOf(slot),
   ]);
   const { planId, templateIndex, lighter } = log.session;
   return { planId, templateIndex, lighter, exercises };
@@ -86,6 +90,6 @@ export function doneSetsOf(log: SessionLog): SetLog[] {
   return log.sets.filter((set) => set.done);
 }
 
-export function setsLeft(stations: readonly Station[]): number {
-  return stations.reduce((sum, station) => sum + station.left, 0);
+export function setsLeft(slots: readonly Slot[]): number {
+  return slots.reduce((sum, slot) => sum + slot.left, 0);
 }

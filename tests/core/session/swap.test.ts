@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { finishSession } from '@/core/adapt/finish';
 import { suggestTicks } from '@/core/adapt/suggest';
 import { fitsKit } from '@/core/model/exercise';
-import { changePlace, swapExercise, swapOptions } from '@/core/session/handOver';
+import { changePlace, swapExercise, swapOptions } from '@/core/session/swap';
 import { addRow, dropRow, setSkipped, untickSet } from '@/core/session/logging';
-import { doneSetsOf, performedSession, stationsOf } from '@/core/session/stations';
+import { doneSetsOf, performedSession, slotsOf } from '@/core/session/slots';
 
 import { catalogue, rotationIds, stateFor } from '../../support/plans';
 import { address, newId, opened, ticked } from '../../support/sessions';
@@ -14,7 +14,7 @@ const state = stateFor();
 const both = stateFor({ location: 'both' });
 
 function swapped(open, order, exerciseId, keepInPlan = false, from = state) {
-  const sessionExerciseId = stationsOf(open)[order].exercise.id;
+  const sessionExerciseId = slotsOf(open)[order].exercise.id;
   return swapExercise(from, open, { sessionExerciseId, exerciseId, keepInPlan }, newId());
 }
 
@@ -50,7 +50,7 @@ test('"keep in plan" reaches every session that held the exercise, also after an
   const once = swapped(opened(state), 1, 'knee_push_up').open;
   const kept = swapped(once, 1, 'push_up', true);
   expect(rotationIds(kept.state).map((ids) => ids[1])).toEqual(['push_up', 'push_up', 'push_up']);
-  expect(stationsOf(kept.open)[1].exercise.swappedFromId).toBeNull();
+  expect(slotsOf(kept.open)[1].exercise.swappedFromId).toBeNull();
 });
 
 test('a change of place moves only what remains', () => {
@@ -58,15 +58,15 @@ test('a change of place moves only what remains', () => {
     (open, number) => ticked(open, 0, number),
     ticked(opened(both, { place: 'gym' }), 1, 1),
   );
-  const stations = stationsOf(changePlace(both, begun, 'home', newId));
-  expect(stations.map(({ exercise, left }) => `${exercise.place} ${left}`)).toEqual([
+  const slots = slotsOf(changePlace(both, begun, 'home', newId));
+  expect(slots.map(({ exercise, left }) => `${exercise.place} ${left}`)).toEqual([
     'gym 0',
     'home 2',
     'home 3',
     'home 3',
     'home 3',
   ]);
-  expect(stations[1].earlier[0].exercise.place).toBe('gym');
+  expect(slots[1].earlier[0].exercise.place).toBe('gym');
 });
 
 test('no run of edits hides a done set, offers what the kit lacks or puts an exercise in twice', () => {
@@ -76,16 +76,16 @@ test('no run of edits hides a done set, offers what the kit lacks or puts an exe
       let open = opened(both, { place: 'gym' });
       let training = both;
       for (const [kind, order, pick] of edits) {
-        const station = stationsOf(open)[order];
-        const { id } = station.exercise;
-        const { number } = station.rows[pick % station.rows.length];
+        const slot = slotsOf(open)[order];
+        const { id } = slot.exercise;
+        const { number } = slot.rows[pick % slot.rows.length];
         if (kind <= 1) open = ticked(open, order, number);
         if (kind === 2) open = untickSet(open, address(open, order, number));
         if (kind === 3) open = (pick % 2 ? addRow : dropRow)(open, id);
         if (kind === 4) open = setSkipped(open, id, pick % 2 === 0);
         if (kind === 5) open = changePlace(training, open, pick % 2 ? 'gym' : 'home', newId);
         if (kind >= 6) {
-          const options = swapOptions(training, open, station);
+          const options = swapOptions(training, open, slot);
           const { exerciseId } = options[pick % options.length].prescription;
           ({ open, state: training } = swapped(open, order, exerciseId, kind === 7, training));
         }
@@ -97,7 +97,7 @@ test('no run of edits hides a done set, offers what the kit lacks or puts an exe
           ),
         ).toEqual([]);
         expect(
-          new Set(stationsOf(open).map(({ exercise }) => `${exercise.place} ${exercise.exerciseId}`)).size,
+          new Set(slotsOf(open).map(({ exercise }) => `${exercise.place} ${exercise.exerciseId}`)).size,
         ).toBe(5);
       }
     }),

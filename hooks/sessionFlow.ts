@@ -1,0 +1,32 @@
+import type { Feedback } from '@/core/model/change';
+import type { Place } from '@/core/model/vocabulary';
+import type { SwapChoice } from '@/core/session/swap';
+import { completeSession, requestRating, stopSession } from '@/services/session/ending';
+import { reopenSession } from '@/services/session/reopening';
+import { moveSession, startSession, swapInSession, type StartOptions } from '@/services/session/logging';
+
+import { useSessionActions } from './session';
+
+/** Each resolves to whether it was saved. */
+export interface SessionFlow {
+  start(options: StartOptions): Promise<boolean>;
+  reopen(sessionId: string): Promise<boolean>;
+  swap(choice: SwapChoice): Promise<boolean>;
+  move(place: Place): Promise<boolean>;
+  finish(): Promise<boolean>;
+  complete(sessionId: string, feedback: Feedback): Promise<boolean>;
+  stop(sessionId: string): Promise<boolean>;
+}
+
+export function useSessionFlow(): SessionFlow {
+  const { commit } = useSessionActions();
+  return {
+    start: (options) => commit((db) => startSession(db, options)),
+    reopen: (sessionId) => commit((db) => reopenSession(db, sessionId)),
+    swap: (choice) => commit((db) => swapInSession(db, choice)),
+    move: (place) => commit((db) => moveSession(db, place)),
+    finish: () => commit(requestRating),
+    complete: (sessionId, feedback) => commit((db) => completeSession(db, sessionId, feedback)),
+    stop: (sessionId) => commit((db) => stopSession(db, sessionId)),
+  };
+}

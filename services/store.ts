@@ -1,2 +1,0 @@
-export type { Store } from '@/db/store';
-export type { Topic } from '@/db/transaction';
