@@ -48,7 +48,6 @@ export const Button = steady(function Button({
       aria-label={name ?? label}
       aria-busy={busy}
       disabled={disabled}
-      once
       onPress={() => busy || onPress()}
       style={[styles.pill, !compact && styles.tall, styles[kind]]}
     >

@@ -34,7 +34,7 @@ export function ChoiceCard({
 
   return (
     <View style={[styles.card, checked && styles.cardOn]}>
-      <Tap role={role} aria-checked={checked} once={role === 'radio'} onPress={choose} style={styles.head}>
+      <Tap role={role} aria-checked={checked} onPress={choose} style={styles.head}>
         <View style={styles.words}>
           <AppText as="button" tone={checked ? 'accent' : 'plain'}>
             {label}

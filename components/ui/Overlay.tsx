@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 're
 import { colors } from '@/constants/theme';
 
 import { useReducedMotion } from './reducedMotion';
+import { shieldSpot, TapShield } from './TapShield';
 
 const IOS_DISMISS_MS = 500;
 let mounted = 0;
@@ -45,9 +46,18 @@ export function Overlay({ name, place, onClose, children }: OverlayProps): React
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: place }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(press) => {
+            shieldSpot(press);
+            onClose();
+          }}
+          style={StyleSheet.absoluteFill}
+        />
         {children}
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -12,6 +12,8 @@ interface RoundButtonProps {
   readonly name: string;
   readonly onPress: () => void;
   readonly disabled?: boolean;
+  /** Every tap counts, as on a stepper. */
+  readonly repeats?: boolean;
 }
 
 export const RoundButton = steady(function RoundButton({
@@ -19,9 +21,10 @@ export const RoundButton = steady(function RoundButton({
   name,
   onPress,
   disabled,
+  repeats,
 }: RoundButtonProps): ReactElement {
   return (
-    <Tap once aria-label={name} onPress={onPress} disabled={disabled} style={styles.round}>
+    <Tap repeats={repeats} aria-label={name} onPress={onPress} disabled={disabled} style={styles.round}>
       <Icon name={icon} />
     </Tap>
   );

@@ -35,7 +35,7 @@ export function Row({ label, helper, value, badge, icon, tone, onPress, children
       </AppText>
     );
   return (
-    <Shell {...(onPress && { onPress, once: true })} style={styles.row}>
+    <Shell {...(onPress && { onPress })} style={styles.row}>
       {icon && !cramped && <Disc icon={icon} tone={tone} size={36} />}
       <View style={styles.words}>
         <AppText as="row" tone={tone === 'danger' ? 'danger' : 'plain'}>

@@ -9,17 +9,19 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
   /** Added while it is held down. */
   readonly pressedStyle?: StyleProp<ViewStyle>;
-  /** A double tap counts as one. */
+  /** Every tap counts, as on a stepper. Without this, a double tap counts as one. */
+  readonly repeats?: boolean;
+  /** @deprecated This is now the default. */
   readonly once?: boolean;
 }
 
 /** The base of everything that can be tapped: thumb-sized, a button by default, and it shows the press. */
-export function Tap({ style, pressedStyle, once, onPress, ...rest }: TapProps): ReactElement {
+export function Tap({ style, pressedStyle, repeats, once, onPress, ...rest }: TapProps): ReactElement {
   return (
     <Pressable
       role="button"
       onPress={(press) => {
-        if (once) shieldSpot(press);
+        if (!repeats) shieldSpot(press);
         onPress?.(press);
       }}
       style={({ pressed }) => [

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 
-const DOUBLE_TAP_MS = 350;
+/** The default in the double-click settings of desktop systems, which leaves room for a tired thumb. */
+const DOUBLE_TAP_MS = 500;
 const SIZE = 56;
 
 const useSpot = create<{ left: number; top: number } | null>(() => null);
@@ -20,6 +21,7 @@ export function shieldSpot(press: GestureResponderEvent | undefined): void {
   timer = setTimeout(() => useSpot.setState(null, true), DOUBLE_TAP_MS);
 }
 
+/** Drawn last in each window: once over the screens and the tab bar, and once in each sheet or dialog. */
 export function TapShield(): ReactElement | null {
   const spot = useSpot();
   return (
