@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { Credentials } from '@/core/account/credentials';
-import type { LinkRequestReply } from '@/core/sync/protocol';
+import type { LinkRequestReply } from '@/core/account/protocol';
 import * as actions from '@/services/account/actions';
 
 type Action<Input = void, Result = void> = UseMutationResult<Result, Error, Input>;

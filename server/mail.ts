@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-import { LINK_LIFETIME_MINUTES, type LinkRequestReply } from '@/core/sync/protocol';
+import { LINK_LIFETIME_MINUTES, type LinkRequestReply } from '@/core/account/protocol';
 
 import { Refusal } from './refusal';
 

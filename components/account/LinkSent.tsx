@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { LINK_LIFETIME_MINUTES, type LinkRequestReply } from '@/core/sync/protocol';
+import { LINK_LIFETIME_MINUTES, type LinkRequestReply } from '@/core/account/protocol';
 
 interface LinkSentProps extends LinkRequestReply {
   readonly email: string;

@@ -1,6 +1,7 @@
-import type { AccountRow, Db } from '../storage/tables';
+import type { Db } from '../storage/tables';
 import { newId } from '../secrets';
 import { saveCheckpoint } from '../sync/checkpoints';
+import type { AccountRow } from './tables';
 
 /** Gives nothing if the address already has an account. */
 export async function createAccount(

@@ -1,10 +1,11 @@
-import { LINK_LIFETIME_MINUTES, type SignInReply } from '@/core/sync/protocol';
+import { LINK_LIFETIME_MINUTES, type SignInReply } from '@/core/account/protocol';
 
-import type { AccountRow, Db } from '../storage/tables';
+import type { Db } from '../storage/tables';
 import { Refusal } from '../refusal';
 import { digest, newSecret } from '../secrets';
 import { createAccount, lockAccount } from './accounts';
 import { issueToken } from './tokens';
+import type { AccountRow } from './tables';
 
 const SET_PASSWORD_WINDOW_MS = 60 * 60_000;
 

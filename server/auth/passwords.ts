@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 
 import type { Credentials } from '@/core/account/credentials';
-import type { SignInReply } from '@/core/sync/protocol';
+import type { SignInReply } from '@/core/account/protocol';
 
 import type { Db } from '../storage/tables';
 import { Refusal } from '../refusal';

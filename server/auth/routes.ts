@@ -8,7 +8,7 @@ import {
   newPasswordSchema,
   registerSchema,
 } from '@/core/account/credentials';
-import { ROUTES, type LinkRequestReply } from '@/core/sync/protocol';
+import { ACCOUNT_ROUTES, type LinkRequestReply } from '@/core/account/protocol';
 
 import type { Db } from '../storage/tables';
 import type { LinkSender } from '../mail';
@@ -25,6 +25,8 @@ export interface SignInOptions {
   readonly linkSender?: LinkSender;
   /** Where links lead; by default the address the server listens on. A request's Host header is never used. */
   readonly publicUrl?: string;
+  /** No new accounts are made, by password or by link. */
+  readonly signUpClosed?: boolean;
 }
 
 const redeemSchema = z.object({ token: z.string() });
@@ -40,11 +42,11 @@ export async function signInRoutes(
 ): Promise<void> {
   app.addHook('onRequest', (request) => countAttempt(db, 'callsFromNetwork', networkOf(request)));
 
-  app.post(ROUTES.register, async (request, reply) =>
+  app.post(ACCOUNT_ROUTES.register, async (request, reply) =>
     reply.code(201).send(await register(db, readInput(registerSchema, request.body))),
   );
 
-  app.post(ROUTES.login, async (request) => {
+  app.post(ACCOUNT_ROUTES.login, async (request) => {
     const credentials = readInput(loginSchema, request.body);
     const guesser = `${networkOf(request)} ${credentials.email}`;
     // The narrow limit comes first, so that one network cannot lock the owner out everywhere.
@@ -56,7 +58,7 @@ export async function signInRoutes(
     return signedIn;
   });
 
-  app.post(ROUTES.requestLink, async (request): Promise<LinkRequestReply> => {
+  app.post(ACCOUNT_ROUTES.requestLink, async (request): Promise<LinkRequestReply> => {
     const { email } = readInput(linkRequestSchema, request.body);
     if (!linkSender) throw new Refusal('mail_unavailable');
     await countAttempt(db, 'linksFromNetwork', networkOf(request));
@@ -70,23 +72,25 @@ export async function signInRoutes(
     return { delivery: linkSender.delivery };
   });
 
-  app.post(ROUTES.redeemLink, (request) => redeemLink(db, readInput(redeemSchema, request.body).token));
+  app.post(ACCOUNT_ROUTES.redeemLink, (request) =>
+    redeemLink(db, readInput(redeemSchema, request.body).token),
+  );
 }
 
 export function accountRoutes(app: FastifyInstance, db: Db): void {
-  app.post(ROUTES.setPassword, async (request, reply) => {
+  app.post(ACCOUNT_ROUTES.setPassword, async (request, reply) => {
     const { password } = readInput(newPasswordSchema, request.body);
     await countAttempt(db, 'callsFromNetwork', networkOf(request));
     await setPassword(db, request.caller, password);
     return reply.code(204).send();
   });
 
-  app.post(ROUTES.logout, async (request, reply) => {
+  app.post(ACCOUNT_ROUTES.logout, async (request, reply) => {
     await revokeToken(db, request.caller);
     return reply.code(204).send();
   });
 
-  app.delete(ROUTES.account, async (request, reply) => {
+  app.delete(ACCOUNT_ROUTES.account, async (request, reply) => {
     await deleteAccount(db, request.caller.account_id);
     return reply.code(204).send();
   });

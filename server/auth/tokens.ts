@@ -1,10 +1,11 @@
 import type { FastifyRequest } from 'fastify';
 
-import type { SignInReply } from '@/core/sync/protocol';
+import type { SignInReply } from '@/core/account/protocol';
 
-import type { AccountRow, Db, Tables } from '../storage/tables';
+import type { Db, Tables } from '../storage/tables';
 import { Refusal } from '../refusal';
 import { digest, newSecret } from '../secrets';
+import type { AccountRow } from './tables';
 
 export type Caller = Readonly<Tables['tokens']>;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { SINGLE_ID } from '@/core/model/profile';
-import type { SignInReply } from '@/core/sync/protocol';
+import type { SignInReply } from '@/core/account/protocol';
 import { deleteDeviceFile, openDeviceFile } from '@/db/expoConnection';
 import { readRecord } from '@/db/records';
 import { openDeviceDb, type DeviceDb } from '@/db/database';

@@ -1,5 +1,5 @@
 import type { Credentials } from '@/core/account/credentials';
-import type { LinkRequestReply, SignInReply } from '@/core/sync/protocol';
+import type { LinkRequestReply, SignInReply } from '@/core/account/protocol';
 
 import { serverAddress } from '../api/address';
 import { createApi, type Api } from '../api/client';
