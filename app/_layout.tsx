@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { OtherTabNotice } from '@/components/account/OtherTabNotice';
 import { Breakdown } from '@/components/shell/Breakdown';
 import { useAppFonts } from '@/components/shell/useAppFonts';
+import { TapShield } from '@/components/ui/TapShield';
 import { colors } from '@/constants/theme';
 import { AccountProvider, retryLaunch, usePresence } from '@/contexts/AccountContext';
 import { AccountQueries } from '@/hooks/accountQueries';
@@ -86,6 +87,7 @@ export default function RootLayout(): ReactElement {
           <Launch />
         </AccountQueries>
       </AccountProvider>
+      <TapShield />
     </ThemeProvider>
   );
 }
