@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { space } from '@/constants/theme';
+
+interface CueListProps {
+  readonly cues: readonly string[];
+  readonly small?: boolean;
+}
+
+export function CueList({ cues, small }: CueListProps): ReactElement {
+  const face = small ? 'caption' : 'body';
+  return (
+    <View role="list" style={{ gap: small ? space.xs : space.sm }}>
+      {cues.map((cue, index) => (
+        <View key={cue} role="listitem" style={styles.cue}>
+          <AppText as={face} tone="accent" style={styles.number}>
+            {index + 1}
+          </AppText>
+          <AppText as={face} style={styles.words}>
+            {cue}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cue: { flexDirection: 'row', gap: space.sm },
+  number: { flexShrink: 0 },
+  words: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
+import { ExerciseStill } from '@/components/figure/ExerciseStill';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { useReducedMotion } from '@/components/ui/reducedMotion';
+import { steady } from '@/components/ui/steady';
+import { Tap } from '@/components/ui/Tap';
+import { colors, radius, space } from '@/constants/theme';
+import type { Exercise } from '@/core/model/exercise';
+import { useCramped } from '@/utils/cramped';
+
+import { CueList } from './CueList';
+
+/** The screen stays awake through a session, so the figure rests once it has shown the lift a few times. */
+const LOOPS = 5;
+
+interface HowToProps {
+  readonly exercise: Exercise;
+  readonly firstOuting: boolean;
+  readonly onOpen: (exerciseId: string) => void;
+}
+
+/** The figure and cues on a lift's first outing, and one line after that. A tap opens the exercise's sheet. */
+export const HowTo = steady(function HowTo({ exercise, firstOuting, onOpen }: HowToProps): ReactElement {
+  const cramped = useCramped();
+  const reduced = useReducedMotion();
+  const open = (): void => onOpen(exercise.id);
+  if (!firstOuting || cramped || exercise.cues.length === 0) {
+    return (
+      <Tap aria-label={`How to do ${exercise.name}`} onPress={open} style={[styles.card, styles.folded]}>
+        <ExerciseStill exercise={exercise} size={40} />
+        <AppText as="row" style={styles.words}>
+          {exercise.own ? 'About this exercise' : 'How to do it'}
+        </AppText>
+        <Icon name="chevron-right" size={18} tone="muted" />
+      </Tap>
+    );
+  }
+  return (
+    <Tap testID="how-to" accessibilityHint="Opens the exercise's sheet" onPress={open} style={styles.card}>
+      <View style={[styles.figure, reduced && styles.twoFigures]}>
+        <View style={styles.inset}>
+          <ExerciseFigure exercise={exercise} loops={LOOPS} />
+        </View>
+      </View>
+      <View style={styles.words}>
+        <CueList small cues={exercise.cues} />
+      </View>
+    </Tap>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: space.md,
+    padding: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+  folded: { alignItems: 'center', padding: space.xs, paddingRight: space.md },
+  figure: { width: 104, minHeight: 120, borderRadius: radius.sm, backgroundColor: colors.inset },
+  twoFigures: { width: 128 },
+  inset: { position: 'absolute', inset: space.xs },
+  words: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,11 @@
+const listeners = new Set<() => void>();
+
+/** A scroll view calls this as it moves, so that a figure inside it can tell whether it is still in view. */
+export function announceScroll(): void {
+  for (const listener of listeners) listener();
+}
+
+export function watchScrolls(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}

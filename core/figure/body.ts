@@ -1,0 +1,86 @@
+import type { Muscle } from '../model/vocabulary';
+import type { PlacedLimb } from './limb';
+import { limbPatches, trunkPatches } from './muscles';
+import { ballOf, type Skeleton } from './skeleton';
+import { piece, rod, type Ball, type Ink, type Piece } from './solids';
+import { add, between, offset, type Axes, type Vec } from './vector';
+
+interface Shade {
+  readonly skin: Ink;
+  readonly muscle: Ink;
+}
+
+const LIT: Shade = { skin: 'limb', muscle: 'muscle' };
+const DIM: Shade = { skin: 'farLimb', muscle: 'farMuscle' };
+
+function arm(limb: PlacedLimb, worked: readonly Muscle[], { skin, muscle }: Shade): Piece[] {
+  const { root, joint, end } = limb;
+  return [
+    piece(
+      between(root, joint),
+      rod(skin, root, joint, 6, 4.3),
+      ...limbPatches(worked, 'upperArm', limb, muscle),
+    ),
+    piece(
+      between(joint, end),
+      rod(skin, joint, between(joint, end, 0.85), 4.4, 2.9),
+      { ink: skin, balls: [[end, 4]] },
+      ...limbPatches(worked, 'forearm', limb, muscle),
+    ),
+  ];
+}
+
+function leg(limb: PlacedLimb, worked: readonly Muscle[], { skin, muscle }: Shade): Piece {
+  const { root, joint, end, sole } = limb;
+  const calf = between(joint, end, 0.3);
+  const shoe: Ball[] = [
+    [end, 3.7],
+    [offset(end, sole, [-2.5, -3.5, 0]), 3.5],
+    [ballOf(limb), 3],
+  ];
+  return piece(
+    between(root, joint, 0.3),
+    rod(skin, root, joint, 8.8, 5.8),
+    rod(skin, joint, calf, 5.8, 5.9),
+    rod(skin, calf, end, 5.9, 3.4),
+    { ink: skin, balls: shoe },
+    ...limbPatches(worked, 'thigh', limb, muscle),
+    ...limbPatches(worked, 'shin', limb, muscle),
+  );
+}
+
+function trunk(body: Skeleton, worked: readonly Muscle[]): Piece {
+  const { hips, waist, collar, head, pelvis, chest, face, arms } = body;
+  const across = (centre: Vec, axes: Axes, half: number, radius: number): Ball[] =>
+    [half, -half].map((out) => [add(centre, axes.right, out), radius]);
+  const middle = across(waist, pelvis, 4, 9.6);
+  const shoulders = arms.map(({ root }): Ball => [between(root, collar, 0.1), 5.8]);
+  const ribs = across(add(collar, chest.up, -9), chest, 6, 11.6);
+  const cheeks: Ball[] = [
+    [offset(head, face, [1.4, -0.8, 0]), 9.2],
+    [offset(head, face, [4.2, -7, 0]), 4.8],
+  ];
+  return piece(
+    between(hips, collar),
+    { ink: 'trunk', balls: [...across(add(hips, pelvis.up, 1), pelvis, 6, 10.8), ...middle] },
+    { ink: 'trunk', balls: [...middle, ...ribs, ...shoulders, [add(collar, chest.up, 3), 6]] },
+    rod('trunk', collar, head, 4.6),
+    ...trunkPatches(worked, body),
+    { ink: 'hair', balls: [[offset(head, face, [-0.8, 1, 0]), 10.6]] },
+    { ink: 'limb', balls: cheeks, facing: face.front },
+    {
+      ...rod('limb', offset(head, face, [9, 0, 0]), offset(head, face, [11, -3, 0]), 1.2, 1.5),
+      facing: face.front,
+    },
+  );
+}
+
+/** The figure's flesh, with the worked muscles marked. Seen from the side, its left limbs are dimmer. */
+export function bodyPieces(body: Skeleton, worked: readonly Muscle[], sideOn: boolean): Piece[] {
+  const shade = (limb: PlacedLimb): Shade => (sideOn && limb.side < 0 ? DIM : LIT);
+  return [
+    trunk(body, worked),
+    ...body.legs.map((limb) => leg(limb, worked, shade(limb))),
+    ...body.arms.flatMap((limb) => arm(limb, worked, shade(limb))),
+  ];
+}

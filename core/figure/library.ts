@@ -1,0 +1,16 @@
+import type { Exercise } from '../model/exercise';
+import type { Figures } from './figure';
+import { filmOf, stillOf, type Film, type Picture } from './picture';
+
+export const FIGURES: Figures = {};
+
+/** Null for an exercise with no figure, such as one from a newer catalogue. */
+export function stillFor({ id, muscles }: Exercise): Picture | null {
+  const figure = FIGURES[id];
+  return figure ? stillOf(figure, muscles) : null;
+}
+
+export function filmFor({ id, muscles }: Exercise): Film | null {
+  const figure = FIGURES[id];
+  return figure ? filmOf(figure, muscles) : null;
+}

@@ -1,0 +1,8 @@
+import type { DeviceDb } from '@/db/database';
+import { readRecord } from '@/db/records';
+
+/** The user's note on an exercise, or an empty string. */
+export async function loadNote(db: DeviceDb, exerciseId: string): Promise<string> {
+  const note = await db.read((sql) => readRecord(sql, 'note', exerciseId));
+  return note?.text ?? '';
+}
