@@ -1,33 +1,52 @@
-import type { Exercise } from '../model/exercise';
+import type { Muscle, Pattern, SoreArea } from '../model/vocabulary';
 
-/** The jobs that an exercise can do in a session. Trunk work and marches count as accessories, and so come last. */
+interface FamilyTraits {
+  readonly pattern: Pattern;
+  readonly isCompound: boolean;
+  /** These two hold for each exercise of the family that does not give its own. */
+  readonly muscles: readonly Muscle[];
+  readonly strains: readonly SoreArea[];
+}
+
+function compound(pattern: Pattern, muscles: Muscle[], ...strains: SoreArea[]): FamilyTraits {
+  return { pattern, isCompound: true, muscles, strains };
+}
+
+function accessory(pattern: Pattern, muscles: Muscle[], ...strains: SoreArea[]): FamilyTraits {
+  return { pattern, isCompound: false, muscles, strains };
+}
+
+/** The jobs that an exercise can do in a session. Trunk work and carries count as accessories, and so come last. */
 export const FAMILIES = {
-  squat: { pattern: 'squat', isCompound: true },
-  leg_extension: { pattern: 'squat', isCompound: false },
-  calf: { pattern: 'squat', isCompound: false },
-  deadlift: { pattern: 'hinge', isCompound: true },
-  romanian: { pattern: 'hinge', isCompound: true },
-  bridge: { pattern: 'hinge', isCompound: true },
-  leg_curl: { pattern: 'hinge', isCompound: false },
-  lunge: { pattern: 'lunge', isCompound: true },
-  hip: { pattern: 'lunge', isCompound: false },
-  press: { pattern: 'push_h', isCompound: true },
-  incline: { pattern: 'push_h', isCompound: true },
-  close_press: { pattern: 'push_h', isCompound: true },
-  triceps: { pattern: 'push_h', isCompound: false },
-  fly: { pattern: 'push_h', isCompound: false },
-  overhead: { pattern: 'push_v', isCompound: true },
-  raise: { pattern: 'push_v', isCompound: false },
-  row: { pattern: 'pull_h', isCompound: true },
-  rear_delt: { pattern: 'pull_h', isCompound: false },
-  pulldown: { pattern: 'pull_v', isCompound: true },
-  curl: { pattern: 'pull_v', isCompound: false },
-  straight_arm: { pattern: 'pull_v', isCompound: false },
-  shrug: { pattern: 'pull_v', isCompound: false },
-  brace: { pattern: 'core', isCompound: false },
-  crunch: { pattern: 'core', isCompound: false },
-  oblique: { pattern: 'core', isCompound: false },
-  march: { pattern: 'carry', isCompound: false },
-} as const satisfies Record<string, Pick<Exercise, 'pattern' | 'isCompound'>>;
+  squat: compound('squat', ['quads', 'glutes'], 'knee'),
+  leg_extension: accessory('squat', ['quads'], 'knee'),
+  calf: accessory('squat', ['calves']),
+  deadlift: compound('hinge', ['glutes', 'hamstrings', 'lower_back'], 'back'),
+  romanian: compound('hinge', ['hamstrings', 'glutes', 'lower_back'], 'back'),
+  bridge: compound('hinge', ['glutes', 'hamstrings']),
+  clean: compound('hinge', ['glutes', 'quads', 'upper_back'], 'knee', 'back', 'shoulder', 'wrist', 'elbow'),
+  leg_curl: accessory('hinge', ['hamstrings']),
+  lunge: compound('lunge', ['quads', 'glutes'], 'knee'),
+  hip: accessory('lunge', ['glutes']),
+  press: compound('push_h', ['chest', 'triceps', 'shoulders']),
+  incline: compound('push_h', ['chest', 'shoulders', 'triceps'], 'shoulder'),
+  close_press: compound('push_h', ['triceps', 'chest'], 'wrist', 'elbow'),
+  triceps: accessory('push_h', ['triceps'], 'elbow'),
+  fly: accessory('push_h', ['chest'], 'shoulder'),
+  overhead: compound('push_v', ['shoulders', 'triceps'], 'shoulder'),
+  raise: accessory('push_v', ['shoulders'], 'shoulder'),
+  row: compound('pull_h', ['upper_back', 'lats', 'biceps']),
+  rear_delt: accessory('pull_h', ['shoulders', 'upper_back']),
+  pulldown: compound('pull_v', ['lats', 'upper_back', 'biceps'], 'shoulder'),
+  curl: accessory('pull_v', ['biceps'], 'elbow'),
+  straight_arm: accessory('pull_v', ['lats'], 'shoulder'),
+  shrug: accessory('pull_v', ['upper_back']),
+  grip: accessory('pull_v', ['forearms'], 'wrist', 'elbow'),
+  brace: accessory('core', ['abs']),
+  crunch: accessory('core', ['abs'], 'back'),
+  oblique: accessory('core', ['obliques', 'abs']),
+  march: accessory('carry', ['abs', 'glutes']),
+  carry: accessory('carry', ['forearms', 'upper_back', 'abs'], 'back'),
+} as const;
 
 export type Family = keyof typeof FAMILIES;
