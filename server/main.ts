@@ -45,6 +45,7 @@ async function main(): Promise<void> {
     catalogue: BUNDLED_CATALOGUE,
     linkSender: chooseLinkSender(settings),
     publicUrl: settings.publicUrl,
+    signUpClosed: settings.signUpClosed,
     trustProxy: settings.trustProxy,
     webDir: hasWebBuild ? settings.webDir : undefined,
   });

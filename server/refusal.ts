@@ -3,20 +3,18 @@ import * as z from 'zod/mini';
 
 import { ERROR_STATUS, type ErrorCode, type ErrorReply } from '@/core/sync/protocol';
 
+import { ACCOUNT_MESSAGES } from './auth/messages';
+
 const MESSAGES: Record<ErrorCode, string> = {
+  ...ACCOUNT_MESSAGES,
   invalid: 'The server could not read that request.',
-  link_expired: 'This link has expired or was already used. Ask for a new one.',
-  wrong_credentials: 'That e-mail and password do not match. Try again, or sign in with a link.',
   signed_out: 'You were signed out. Sign in again to keep syncing.',
-  link_required: 'To set a new password, first sign in with an e-mail link.',
   not_found: 'There is nothing at this address.',
-  email_taken: 'That address already has an account. Sign in instead.',
   reset: 'The server was restored from a backup, so this device needs to send its records again.',
   erased: 'The records on this device belong to an account that was deleted.',
   too_large: 'That request is too large.',
   rate_limited: 'Too many tries. Wait a minute and try again.',
   internal: 'Something went wrong on the server. Try again in a moment.',
-  mail_unavailable: 'This server cannot send e-mail. Sign in with a password instead.',
 };
 
 /** An error whose message is meant for the user. No other error's text leaves the server. */

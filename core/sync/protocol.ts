@@ -1,27 +1,15 @@
+import { ACCOUNT_ERROR_STATUS, ACCOUNT_ROUTES } from '../account/protocol';
 import type { RecordVersion } from './merge';
 
 /** The routes of the server. Requests and replies are JSON; those marked "token" need the bearer token. */
 export const ROUTES = {
-  /** POST `Credentials` → 201 `SignInReply`. */
-  register: '/auth/register',
-  /** POST `Credentials` → `SignInReply`. */
-  login: '/auth/login',
-  /** POST `{email}` → `LinkRequestReply`. */
-  requestLink: '/auth/magic-link',
-  /** POST `{token}` from the link → `SignInReply`. A new address gets an account. */
-  redeemLink: '/auth/magic-link/redeem',
-  /** POST `{password}` → 204, soon after a link sign-in. Signs out the other devices. Token. */
-  setPassword: '/auth/password',
-  /** POST → 204. Token. */
-  logout: '/auth/logout',
+  ...ACCOUNT_ROUTES,
   /** POST `PushRequest` → `PushReply`. Token. */
   push: '/sync/push',
   /** GET `PullQuery` → `PullReply`. Token. */
   pull: '/sync/pull',
   /** GET `?version=` → `CatalogueData` if the server's is newer, else 204. */
   catalogue: '/catalogue',
-  /** DELETE → 204. Token. */
-  account: '/account',
   /** GET → 204. */
   health: '/health',
 } as const;
@@ -30,17 +18,13 @@ export const ROUTES = {
 export const MAX_PUSH_CHANGES = 100;
 export const MAX_PAYLOAD_BYTES = 64 * 1024;
 export const PULL_PAGE_SIZE = 1000;
-export const LINK_LIFETIME_MINUTES = 15;
 
 /** Every refusal, with its HTTP status. Only `signed_out` is a 401 on a call that carries a token. */
 export const ERROR_STATUS = {
+  ...ACCOUNT_ERROR_STATUS,
   invalid: 400,
-  link_expired: 400,
-  wrong_credentials: 401,
   signed_out: 401,
-  link_required: 403,
   not_found: 404,
-  email_taken: 409,
   /** The server has lost writes: forget the cursor and checkpoint, queue every record and sync again. */
   reset: 410,
   /** The device's records are from an account that was deleted: empty the database and sync again. */
@@ -48,7 +32,6 @@ export const ERROR_STATUS = {
   too_large: 413,
   rate_limited: 429,
   internal: 500,
-  mail_unavailable: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
@@ -56,20 +39,6 @@ export interface ErrorReply {
   readonly error: ErrorCode;
   /** Fit to show to the user. */
   readonly message: string;
-}
-
-export interface SignInReply {
-  readonly token: string;
-  /** Follows from the address, so a device finds its records again if a restore lost the whole account. */
-  readonly userId: string;
-  readonly email: string;
-  /** False after the first link sign-in, which ends any password that was set before it. */
-  readonly hasPassword: boolean;
-}
-
-export interface LinkRequestReply {
-  /** `terminal`: the server has no mail service and printed the link. */
-  readonly delivery: 'email' | 'terminal';
 }
 
 /**

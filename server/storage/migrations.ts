@@ -1,11 +1,15 @@
 import { sql } from 'kysely';
 
+import { ACCOUNT_TABLES_FORMAT_2 } from '../auth/tables';
 import type { Db } from './tables';
 
 const OWNER = 'account_id text not null references accounts (id) on delete cascade';
 
-/** One list of statements for each version, in SQL that both databases accept. Only ever append. */
-const MIGRATIONS: readonly (readonly string[])[] = [
+/** A statement in SQL that both databases accept, or a function for what SQL alone cannot do. */
+export type Step = string | ((tx: Db) => Promise<void>);
+
+/** One list of steps for each format. Only ever append. */
+const MIGRATIONS: readonly (readonly Step[])[] = [
   [
     `create table accounts (
       id text not null primary key, email text not null unique, password_hash text, confirmed_at bigint,
@@ -23,6 +27,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     `create table checkpoints (
       ${OWNER}, counter bigint not null, mark text not null, primary key (account_id, counter))`,
   ],
+  [...ACCOUNT_TABLES_FORMAT_2],
 ];
 
 /** Call it in a transaction that keeps other instances out, so that an upgrade happens whole and once. */
@@ -32,8 +37,8 @@ export async function migrate(tx: Db): Promise<void> {
   if (applied.length > MIGRATIONS.length) {
     throw new Error('The database was written by a newer release. Run that release, or restore a backup.');
   }
-  for (const [index, statements] of [...MIGRATIONS.entries()].slice(applied.length)) {
-    for (const statement of statements) await sql.raw(statement).execute(tx);
+  for (const [index, steps] of [...MIGRATIONS.entries()].slice(applied.length)) {
+    for (const step of steps) await (typeof step === 'string' ? sql.raw(step).execute(tx) : step(tx));
     await tx
       .insertInto('schema_versions')
       .values({ version: index + 1 })

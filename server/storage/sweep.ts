@@ -1,8 +1,9 @@
+import { EXPIRING_TABLES } from '../auth/tables';
 import type { Db } from './tables';
 
 /** Expired rows already count for nothing. This frees their space and forgets their addresses. */
 export async function sweepExpired(db: Db): Promise<void> {
-  for (const table of ['links', 'attempts'] as const) {
+  for (const table of EXPIRING_TABLES) {
     await db.deleteFrom(table).where('expires_at', '<=', Date.now()).execute();
   }
 }

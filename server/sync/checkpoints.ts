@@ -1,4 +1,5 @@
-import type { AccountRow, Db } from '../storage/tables';
+import type { AccountRow } from '../auth/tables';
+import type { Db } from '../storage/tables';
 import { Refusal } from '../refusal';
 
 /**

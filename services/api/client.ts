@@ -1,29 +1,20 @@
 import { create, type AxiosRequestConfig, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
 
-import type { Credentials } from '@/core/account/credentials';
 import {
   ROUTES,
-  type LinkRequestReply,
   type PullQuery,
   type PullReply,
   type PushReply,
   type PushRequest,
-  type SignInReply,
 } from '@/core/sync/protocol';
 
+import { accountCalls, type AccountCalls } from './account';
 import { CallFailure, readFailure } from './failure';
 
 const TIMEOUT_MS = 20_000;
 
 /** Every call rejects with a `CallFailure`. */
-export interface Api {
-  register(credentials: Credentials): Promise<SignInReply>;
-  login(credentials: Credentials): Promise<SignInReply>;
-  requestLink(email: string): Promise<LinkRequestReply>;
-  redeemLink(token: string): Promise<SignInReply>;
-  setPassword(password: string): Promise<void>;
-  logout(): Promise<void>;
-  deleteAccount(): Promise<void>;
+export interface Api extends AccountCalls {
   push(request: PushRequest): Promise<PushReply>;
   pull(query: PullQuery): Promise<PullReply>;
   /** Undefined unless the server's is newer. */
@@ -53,17 +44,10 @@ export function createApi(config: CreateAxiosDefaults, token?: string): Api {
   }
   const call = async <Reply>(request: AxiosRequestConfig): Promise<Reply> =>
     (await send(request)).data || undefined;
-  const post = <Reply>(url: string, data: object): Promise<Reply> => call({ method: 'POST', url, data });
 
   return {
-    register: (credentials) => post(ROUTES.register, credentials),
-    login: (credentials) => post(ROUTES.login, credentials),
-    requestLink: (email) => post(ROUTES.requestLink, { email }),
-    redeemLink: (linkToken) => post(ROUTES.redeemLink, { token: linkToken }),
-    setPassword: (password) => post(ROUTES.setPassword, { password }),
-    logout: () => post(ROUTES.logout, {}),
-    deleteAccount: () => call({ method: 'DELETE', url: ROUTES.account }),
-    push: (request) => post(ROUTES.push, request),
+    ...accountCalls(call),
+    push: (data) => call({ method: 'POST', url: ROUTES.push, data }),
     pull: (params) => call({ url: ROUTES.pull, params }),
     catalogue: (version) => call({ url: ROUTES.catalogue, params: { version } }),
     serverTime: async () => Date.parse((await send({ url: ROUTES.health })).headers.date),

@@ -23,7 +23,10 @@ describeOnPostgres(() => {
   });
 
   test('instances that start together migrate once', async () => {
-    expect(await servers[0].db.selectFrom('schema_versions').selectAll().execute()).toEqual([{ version: 1 }]);
+    expect(await servers[0].db.selectFrom('schema_versions').selectAll().execute()).toEqual([
+      { version: 1 },
+      { version: 2 },
+    ]);
   });
 
   test('a reader that follows its cursor misses nothing while three instances write', async () => {
