@@ -37,7 +37,7 @@ const oneWay = ([folder, allowed]) => {
     allowTypeImports: namesDataTypes(folder) && DATA_LAYERS.includes(other),
     message: `${folder}/ may not depend on ${other}/.`,
   }));
-  if (folder === 'core') patterns.push({ regex: '^(?!\\.|@/|zod/|date-fns/)', message: 'core/ stays pure.' });
+  if (folder === 'core') patterns.push({ regex: '^(?!\\.|@/|zod/|date-fns/|papaparse$)', message: 'core/ stays pure.' });
   if (DATA_LAYERS.includes(folder))
     patterns.push({ regex: '^react$', message: `${folder}/ holds no React.` });
   return {
