@@ -10,6 +10,8 @@ const ARROWS = {
   components: SHARED,
   // These show the account's live state on several screens, so they subscribe to it themselves.
   'components/account': ['components', 'hooks', 'contexts', ...SHARED],
+  // These keep the alert settings of this phone, wherever they are mounted.
+  'components/alerts': ['components', 'hooks', ...SHARED],
   hooks: ['contexts', 'services', ...SHARED],
   contexts: ['services', ...SHARED],
   services: ['db', ...SHARED],
@@ -37,7 +39,8 @@ const oneWay = ([folder, allowed]) => {
     allowTypeImports: namesDataTypes(folder) && DATA_LAYERS.includes(other),
     message: `${folder}/ may not depend on ${other}/.`,
   }));
-  if (folder === 'core') patterns.push({ regex: '^(?!\\.|@/|zod/|date-fns/|papaparse$)', message: 'core/ stays pure.' });
+  if (folder === 'core')
+    patterns.push({ regex: '^(?!\\.|@/|zod/|date-fns/|papaparse$)', message: 'core/ stays pure.' });
   if (DATA_LAYERS.includes(folder))
     patterns.push({ regex: '^react$', message: `${folder}/ holds no React.` });
   return {

@@ -1,5 +1,13 @@
 const alias = { '^@/(.*)$': '<rootDir>/$1' };
 
+/** The preset leaves React Compiler out, and the screens must be tested as they ship. */
+const compiled = (platform) => ({
+  '\\.[jt]sx?$': [
+    'babel-jest',
+    { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+  ],
+});
+
 module.exports = {
   projects: [
     {
@@ -11,6 +19,7 @@ module.exports = {
     ...['ios', 'android'].map((platform) => ({
       displayName: platform,
       preset: `jest-expo/${platform}`,
+      transform: compiled(platform),
       testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}'],
       setupFilesAfterEnv: ['<rootDir>/tests/support/native/setup.ts'],
       // These presets would take the unit tests' snapshots for obsolete ones, which fails the run.

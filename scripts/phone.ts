@@ -28,6 +28,9 @@ const env = {
   EXPO_NO_TELEMETRY: '1',
 };
 
+// Expo shows this refusal only on the phone.
+console.log('For an iPhone, sign in to one Expo account both in Expo Go and here, with `npx expo login`.');
+
 const children = [
   spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
     env,

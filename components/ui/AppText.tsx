@@ -1,8 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import { Children, memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type, type Tone, type TypeRole } from '@/constants/theme';
 
+import { Announcement } from './Announcement';
 import { inks } from './toneStyles';
 
 interface AppTextProps extends TextProps {
@@ -21,13 +22,20 @@ export const AppText = memo(function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  return (
+  const text = (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={2}
       style={[faces[as], inks[tone], styles.text, center && styles.center, style]}
       {...rest}
     />
+  );
+  if (rest.role !== 'alert') return text;
+  return (
+    <>
+      {text}
+      <Announcement text={Children.toArray(rest.children).join('')} />
+    </>
   );
 });
 

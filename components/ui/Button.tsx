@@ -6,7 +6,6 @@ import { colors, GLOW, radius, space, tones, type Tone } from '@/constants/theme
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SpringTap } from './SpringTap';
-import { steady } from './steady';
 
 const KINDS = {
   main: 'inverse',
@@ -30,7 +29,7 @@ interface ButtonProps {
   readonly name?: string;
 }
 
-export const Button = steady(function Button({
+export function Button({
   label,
   onPress,
   kind = 'main',
@@ -58,7 +57,7 @@ export const Button = steady(function Button({
       </AppText>
     </SpringTap>
   );
-});
+}
 
 const styles = StyleSheet.create({
   pill: {

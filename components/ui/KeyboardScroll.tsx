@@ -1,5 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
+
+import { KeyboardEvents } from './keyboard';
 
 /** Room kept above the field being edited, for its label. */
 const HEADROOM = 72;
@@ -10,7 +12,7 @@ export function KeyboardScroll({ children, contentContainerStyle, ...rest }: Scr
   const content = useRef<View>(null);
 
   useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () => {
+    const shown = KeyboardEvents.addListener('keyboardDidShow', () => {
       if (!content.current) return;
       TextInput.State.currentlyFocusedInput()?.measureLayout(
         content.current,

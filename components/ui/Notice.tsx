@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, space, type Tone } from '@/constants/theme';
 
+import { Announcement } from './Announcement';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -11,16 +12,25 @@ interface NoticeProps {
   readonly text: string;
   readonly title?: string;
   readonly icon?: IconName;
-  /** `danger` is announced at once by screen readers. */
   readonly tone?: Tone;
+  /** Screen readers say it as soon as it appears. This is the default for `danger`. */
+  readonly announced?: boolean;
   /** The next step, usually a small button. */
   readonly children?: ReactNode;
 }
 
-export function Notice({ text, title, tone = 'accent', icon, children }: NoticeProps): ReactElement {
+export function Notice({
+  text,
+  title,
+  tone = 'accent',
+  icon,
+  announced,
+  children,
+}: NoticeProps): ReactElement {
   const failed = tone === 'danger';
+  const alerts = announced ?? failed;
   return (
-    <Card tone={tone} role={failed ? 'alert' : undefined} style={styles.card}>
+    <Card tone={tone} role={alerts ? 'alert' : undefined} style={styles.card}>
       <View style={styles.line}>
         <Icon name={icon ?? (failed ? 'alert-circle' : 'info')} tone={tone} />
         <View style={styles.words}>
@@ -33,6 +43,7 @@ export function Notice({ text, title, tone = 'accent', icon, children }: NoticeP
         </View>
       </View>
       {children}
+      {alerts && <Announcement text={title === undefined ? text : `${title}. ${text}`} />}
     </Card>
   );
 }

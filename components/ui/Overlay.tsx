@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
+import { KeyboardAvoidingView } from './keyboard';
 import { useReducedMotion } from './reducedMotion';
 import { shieldSpot, TapShield } from './TapShield';
 

@@ -5,7 +5,6 @@ import { colors, radius } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
-import { steady } from './steady';
 
 interface RoundButtonProps {
   readonly icon: IconName;
@@ -16,19 +15,13 @@ interface RoundButtonProps {
   readonly repeats?: boolean;
 }
 
-export const RoundButton = steady(function RoundButton({
-  icon,
-  name,
-  onPress,
-  disabled,
-  repeats,
-}: RoundButtonProps): ReactElement {
+export function RoundButton({ icon, name, onPress, disabled, repeats }: RoundButtonProps): ReactElement {
   return (
     <Tap repeats={repeats} aria-label={name} onPress={onPress} disabled={disabled} style={styles.round}>
       <Icon name={icon} />
     </Tap>
   );
-});
+}
 
 const styles = StyleSheet.create({
   round: {

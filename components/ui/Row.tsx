@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Disc } from './Disc';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
+import { Toggle } from './Toggle';
 
 interface RowProps {
   readonly label: string;
@@ -18,12 +19,24 @@ interface RowProps {
   readonly icon?: IconName;
   /** Colours the icon disc. `danger` colours the label too. */
   readonly tone?: Tone;
+  /** Makes the row a switch, which `onPress` turns on or off. */
+  readonly checked?: boolean;
   readonly onPress?: () => void;
   /** Chips and the like, under the helper line. */
   readonly children?: ReactNode;
 }
 
-export function Row({ label, helper, value, badge, icon, tone, onPress, children }: RowProps): ReactElement {
+export function Row({
+  label,
+  helper,
+  value,
+  badge,
+  icon,
+  tone,
+  checked,
+  onPress,
+  children,
+}: RowProps): ReactElement {
   const cramped = useCramped();
   const Shell = onPress ? Tap : View;
   const end =
@@ -35,7 +48,11 @@ export function Row({ label, helper, value, badge, icon, tone, onPress, children
       </AppText>
     );
   return (
-    <Shell {...(onPress && { onPress })} style={styles.row}>
+    <Shell
+      {...(onPress && { onPress })}
+      {...(checked !== undefined && { role: 'switch', 'aria-checked': checked })}
+      style={styles.row}
+    >
       {icon && !cramped && <Disc icon={icon} tone={tone} size={36} />}
       <View style={styles.words}>
         <AppText as="row" tone={tone === 'danger' ? 'danger' : 'plain'}>
@@ -50,7 +67,8 @@ export function Row({ label, helper, value, badge, icon, tone, onPress, children
         {children}
       </View>
       {!cramped && end}
-      {onPress && <Icon name="chevron-right" size={18} tone="muted" />}
+      {checked !== undefined && <Toggle on={checked} />}
+      {onPress && checked === undefined && <Icon name="chevron-right" size={18} tone="muted" />}
     </Shell>
   );
 }

@@ -1,12 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MAX_WIDTH, space } from '@/constants/theme';
 
+import { KeyboardAvoidingView } from './keyboard';
 import { KeyboardScroll } from './KeyboardScroll';
-import { TapShield } from './TapShield';
 
 /** The height of the tab bar that floats over a tab's screen, and 0 on any other screen. */
 export const TabBarHeight = createContext(0);
@@ -59,7 +59,6 @@ export function Screen({
           <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
         ) : null}
       </KeyboardAvoidingView>
-      <TapShield />
     </View>
   );
 }

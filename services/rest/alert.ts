@@ -1,62 +1,87 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { AppState, Vibration } from 'react-native';
+import { AppState } from 'react-native';
 
 import { serialQueue } from '@/core/serialQueue';
+import type { DeviceDb } from '@/db/database';
+import { buzz } from '@/services/device/buzz';
+import { loadChime } from '@/services/device/chime';
 import { notifications } from '@/services/device/notifications';
-import { REST_ALERT_ID, REST_VIBRATION } from '@/types/notifications';
+import type { AlertText } from '@/types/notifications';
+
+import { readAlertSettings } from './settings';
 
 /** A timer that fires later than this was suspended with the app, and the notification has done its job. */
 const LATE_MS = 1500;
+const REST_OVER: AlertText = { title: 'Rest is over', body: 'Your next set is ready.' };
 
-let deadline: number | null = null;
+interface Alert {
+  readonly endsAt: number;
+  readonly text: AlertText;
+  readonly db?: DeviceDb;
+}
+
+let pending: Alert | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let asked = false;
 const inOrder = serialQueue();
 
-/** Brings the system's pending alert in line with `deadline`. Calls run in order, so a cancel is never overtaken. */
+/** Brings the system's notification in line with `pending`. Calls run in order, so a cancel is never overtaken. */
 function updateNotification(): void {
   inOrder(async () => {
-    const ask = deadline !== null && !asked;
+    const ask = pending !== null && !asked;
     asked ||= ask;
-    const allowed = deadline !== null && (await notifications.permission(ask)) === 'granted';
-    if (allowed && deadline !== null && deadline > Date.now())
-      await notifications.schedule(deadline, 'Your next set is ready.');
-    else await notifications.cancel(REST_ALERT_ID);
+    const allowed = pending !== null && (await notifications.permission(ask)) === 'granted';
+    if (allowed && pending !== null && pending.endsAt > Date.now())
+      await notifications.schedule(pending.endsAt, pending.text);
+    else await notifications.cancel();
   })
     // The countdown and the vibration work without it.
     .catch((error: unknown) => console.warn('The rest notification could not be set.', error));
 }
 
-function reachZero(endsAt: number): void {
-  if (AppState.currentState === 'background' || Date.now() - endsAt > LATE_MS) return;
-  // Haptics alone are faint on Android and off in iOS Low Power Mode.
-  Vibration.vibrate(REST_VIBRATION);
-  notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+/** Loads the chime if the user wants it, and plays it if `play` is set. */
+function chime({ db }: Alert, { play }: { readonly play: boolean }): void {
+  if (!db) return;
+  readAlertSettings(db)
+    .then(async ({ sound }) => {
+      const start = sound ? await loadChime() : undefined;
+      if (play) await start?.();
+    })
+    .catch((error: unknown) => console.warn('The chime could not be played.', error));
+}
+
+function reachZero(alert: Alert): void {
+  if (AppState.currentState === 'background' || Date.now() - alert.endsAt > LATE_MS) return;
+  buzz();
+  chime(alert, { play: true });
   cancelRestAlert();
 }
 
 function countDown(): void {
   clearTimeout(timer);
-  const endsAt = deadline;
-  if (endsAt === null) return;
-  if (endsAt > Date.now()) timer = setTimeout(() => reachZero(endsAt), endsAt - Date.now());
-  // The user is back after the rest. An alert that the system has put off must not arrive now.
+  const alert = pending;
+  if (alert === null) return;
+  if (alert.endsAt > Date.now()) timer = setTimeout(() => reachZero(alert), alert.endsAt - Date.now());
+  // The user is back after the end, so the notification has no more to say, whether it has arrived or not.
   else if (AppState.currentState === 'active') cancelRestAlert();
 }
 
 // Timers stand still while the app is suspended.
 AppState.addEventListener('change', countDown);
 
-/** At `endsAt` the phone vibrates if the app is in front, and shows a notification if it is not. */
-export function setRestAlert(endsAt: number): void {
-  deadline = endsAt;
+/**
+ * At `endsAt` the phone vibrates and chimes if the app is in front, and shows `text` as a notification if it is
+ * not. There is one alert at a time, so this takes the place of any other. `db` holds the sound setting.
+ */
+export function setRestAlert(endsAt: number, db?: DeviceDb, text: AlertText = REST_OVER): void {
+  pending = { endsAt, text, db };
+  chime(pending, { play: false });
   countDown();
   updateNotification();
 }
 
 export function cancelRestAlert(): void {
-  if (deadline === null) return;
-  deadline = null;
+  if (pending === null) return;
+  pending = null;
   countDown();
   updateNotification();
 }

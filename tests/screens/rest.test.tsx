@@ -4,6 +4,8 @@ import { act, fireEvent, launchApp, phone, screen, waitFor } from '../support/na
 const press = async (name, role = 'button') =>
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 const pending = () => [...phone.notifications.values()];
+const buzzes = () => phone.vibrations.filter(Array.isArray);
+const isAndroid = () => require('react-native').Platform.OS === 'android';
 const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const setAppState = (state) => act(() => phone.setAppState(state));
 
@@ -21,7 +23,7 @@ async function tick(set) {
 }
 
 /** Ends on the first exercise with a fixed rest of 90 s, offline, and with the clock in the test's hands. */
-async function startSession() {
+async function startSession(inSettings = async () => {}) {
   await launchApp();
   await signUp();
   for (const answer of ['Build muscle', 'Some experience', '3 days', '45 min', 'Home'])
@@ -31,6 +33,7 @@ async function startSession() {
   await press('Settings', 'tab');
   await press(/^Default rest/);
   await press(/^(90 s|1:30)/, 'radio');
+  await inSettings();
   await press('Home', 'tab');
   await act(() => phone.setOnline(false));
   await press('Start');
@@ -47,9 +50,11 @@ test('check 7: a 90 s rest vibrates at zero in the foreground, and is a notifica
   expect(phone.notificationPermission).toBe('granted');
   expect(screen.getByText('1:30')).toBeOnTheScreen();
   await pass(89);
-  expect([screen.getByLabelText('Rest, 0:01 left'), phone.vibrations]).toEqual([expect.anything(), []]);
+  expect([screen.getByLabelText('Rest, 0:01 left'), buzzes()]).toEqual([expect.anything(), []]);
   await pass(1);
-  expect([phone.vibrations, pending()]).toEqual([[[0, 400, 200, 400]], []]);
+  expect([phone.vibrations.at(-1), pending()]).toEqual([[0, 400, 200, 400], []]);
+  expect([phone.soundsPlayed, phone.audioMode.interruptionMode]).toEqual([1, 'mixWithOthers']);
+  expect(phone.announcements).toEqual(['Rest is over']);
   expect(screen.getByText('Rest is over')).toBeOnTheScreen();
   const [[{ handleNotification }]] = require('expo-notifications').setNotificationHandler.mock.calls;
   expect(Object.values(await handleNotification())).not.toContain(true);
@@ -60,11 +65,15 @@ test('check 7: a 90 s rest vibrates at zero in the foreground, and is a notifica
   await pass(180);
   const [{ content, trigger }] = pending();
   expect([content.title, trigger.type, trigger.date]).toEqual(['Rest is over', 'date', endsAt]);
-  if (require('react-native').Platform.OS === 'android')
-    expect(phone.channels.get(trigger.channelId).enableVibrate).toBe(true);
+  expect(content.interruptionLevel).toBe('timeSensitive');
+  if (isAndroid()) expect(phone.channels.get(trigger.channelId).enableVibrate).toBe(true);
   await setAppState('active');
   await pass(5);
-  expect(phone.vibrations).toHaveLength(1);
+  expect([buzzes().length, phone.soundsPlayed, phone.tray.size]).toEqual([1, 1, 0]);
+
+  await tick(3);
+  await pass(90);
+  expect(phone.soundsPlayed).toBe(2);
 });
 
 test('a suspended app shows the true time left, replaces the alert on +15 s, and never buzzes late', async () => {
@@ -80,7 +89,7 @@ test('a suspended app shows the true time left, replaces the alert on +15 s, and
   await suspendFor(180);
   await pass(120);
   expect(screen.getByText('Rest is over')).toBeOnTheScreen();
-  expect([phone.vibrations, pending()]).toEqual([[], []]);
+  expect([buzzes(), pending()]).toEqual([[], []]);
 });
 
 test('skip, untick, Finish and signing out leave no alert pending, and only a session keeps the screen on', async () => {
@@ -99,7 +108,7 @@ test('skip, untick, Finish and signing out leave no alert pending, and only a se
   await press('Back to the session');
   await ends(3, ['Back'], ['Settings', 'tab'], [/^Sign out/], ['Sign out']);
   await pass(120);
-  expect([phone.vibrations, phone.awakeTags.size]).toEqual([[], 0]);
+  expect([buzzes(), phone.awakeTags.size]).toEqual([[], 0]);
 });
 
 test('with notifications denied it still vibrates, and Settings says why there is no alert', async () => {
@@ -108,10 +117,32 @@ test('with notifications denied it still vibrates, and Settings says why there i
   await tick(1);
   expect(pending()).toEqual([]);
   await pass(90);
-  expect(phone.vibrations).toHaveLength(1);
+  expect(buzzes()).toHaveLength(1);
   await press('Back');
   await press('Settings', 'tab');
   expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+});
+
+test('a new phone in Expo Go gets its first alert, without the sound if that is off, and one offer of exact alarms', async () => {
+  phone.inExpoGo = true;
+  await startSession(async () => {
+    jest.spyOn(require('react-native').Platform, 'Version', 'get').mockReturnValue(34);
+    await press(/^Timer sound/, 'switch');
+    await waitFor(() => expect(screen.getByRole('switch', { name: /^Timer sound/ })).not.toBeChecked());
+    expect(screen.queryByText('Notifications are off')).toBeNull();
+  });
+  const offers = () => screen.queryAllByRole('button', { name: 'No thanks' });
+  await tick(1);
+  expect(pending()).toHaveLength(1);
+  await pass(90);
+  expect([buzzes().length, phone.soundsPlayed]).toEqual([1, 0]);
+  expect(offers()).toHaveLength(isAndroid() ? 1 : 0);
+
+  await tick(2);
+  await press('Skip rest');
+  await tick(3);
+  await pass(1);
+  expect(offers()).toEqual([]);
 });
 
 test('a failed write leaves the row unticked, and a force-quit keeps the rest running', async () => {
@@ -119,6 +150,7 @@ test('a failed write leaves the row unticked, and a force-quit keeps the rest ru
   phone.storage.full = true;
   await press('Set 1 done', 'checkbox');
   await screen.findByText('That was not saved');
+  expect(phone.announcements).toEqual([expect.stringMatching(/^That was not saved\. Nothing else/)]);
   expect(screen.getByRole('checkbox', { name: 'Set 1 done' })).not.toBeChecked();
   expect([pending(), phone.haptics.includes('medium')]).toEqual([[], false]);
 

@@ -38,14 +38,42 @@ export const appState = () => ({
   },
 });
 
+export const isAndroid = () => require('react-native').Platform.OS === 'android';
+
 export const vibration = () => ({ vibrate: (pattern) => phone.vibrations.push(pattern), cancel() {} });
+
+/** On Android a haptic drives the one vibrator, and so ends whatever that was doing (HapticsModule.kt). */
+async function feel(kind) {
+  phone.haptics.push(kind);
+  if (isAndroid()) phone.vibrations.push(kind);
+}
 
 export const haptics = () => ({
   ...jest.requireActual('expo-haptics'),
-  selectionAsync: async () => void phone.haptics.push('selection'),
-  impactAsync: async (style = 'medium') => void phone.haptics.push(style),
-  notificationAsync: async (type = 'success') => void phone.haptics.push(type),
-  performAndroidHapticsAsync: async (type) => void phone.haptics.push(type),
+  selectionAsync: () => feel('selection'),
+  impactAsync: (style = 'medium') => feel(style),
+  notificationAsync: (type = 'success') => feel(type),
+});
+
+/** A player stays at the end of its sound, and is silent until it is wound back. */
+export const audio = () => ({
+  setAudioModeAsync: async (mode) => void (phone.audioMode = mode),
+  createAudioPlayer() {
+    let atEnd = false;
+    return {
+      seekTo: async (seconds) => void (atEnd = seconds > 0),
+      play() {
+        if (!atEnd) phone.soundsPlayed++;
+        atEnd = true;
+      },
+    };
+  },
+});
+
+/** The library's own mock, with its events sent by `DeviceEventEmitter.emit('keyboardDidShow')`. */
+export const keyboardController = () => ({
+  ...jest.requireActual('react-native-keyboard-controller/jest'),
+  KeyboardEvents: require('react-native').Keyboard,
 });
 
 export const keepAwake = () => ({
@@ -57,30 +85,4 @@ export const keepAwake = () => ({
   },
   activateKeepAwakeAsync: async (tag = 'default') => void phone.awakeTags.add(tag),
   deactivateKeepAwake: async (tag = 'default') => void phone.awakeTags.delete(tag),
-});
-
-const permission = () => ({
-  status: phone.notificationPermission,
-  granted: phone.notificationPermission === 'granted',
-  canAskAgain: phone.notificationPermission !== 'denied',
-});
-
-export const notifications = () => ({
-  ...jest.requireActual('expo-notifications/build/Notifications.types'),
-  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: async (id, channel) => void phone.channels.set(id, channel),
-  getPermissionsAsync: async () => permission(),
-  async requestPermissionsAsync() {
-    if (phone.notificationPermission === 'undetermined')
-      phone.notificationPermission = phone.notificationAnswer;
-    return permission();
-  },
-  async scheduleNotificationAsync({ identifier = randomUUID(), content, trigger }) {
-    phone.notifications.set(identifier, { content, trigger });
-    return identifier;
-  },
-  cancelScheduledNotificationAsync: async (id) => void phone.notifications.delete(id),
-  cancelAllScheduledNotificationsAsync: async () => phone.notifications.clear(),
-  dismissNotificationAsync: async () => {},
 });

@@ -8,9 +8,20 @@ const settings = () => ({
   notificationAnswer: 'granted',
   keychain: new Map<string, string>(),
   notifications: new Map<string, { content: any; trigger: any }>(),
+  /** The ids of the notifications that have arrived and not been dismissed. */
+  tray: new Set<string>(),
+  inExpoGo: false,
   channels: new Map<string, any>(),
   haptics: [] as string[],
+  /** Every call to the vibrator. Each ends the one before, so only the last is felt in full. */
   vibrations: [] as unknown[],
+  soundsPlayed: 0,
+  audioMode: undefined as object | undefined,
+  /** What a screen reader was told to say. */
+  announcements: [] as string[],
+  /** What the user picks in the system's file picker. With none, they cancel. */
+  fileToPick: undefined as { name: string; content: string | Uint8Array } | undefined,
+  sharedFiles: [] as { name: string; text: string; mimeType?: string }[],
   awakeTags: new Set<string>(),
 });
 
@@ -32,6 +43,9 @@ export const phone = {
     phone.networkListeners.forEach((listener) => listener(phone.network()));
   },
   setAppState(state: 'active' | 'inactive' | 'background') {
+    // What fell due while the app was away has arrived.
+    for (const [id, { trigger }] of phone.appState === 'active' ? [] : phone.notifications)
+      if (trigger.date <= Date.now() && phone.notifications.delete(id)) phone.tray.add(id);
     phone.appState = state;
     phone.appStateListeners.forEach((listener) => listener(state));
   },

@@ -1,6 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import * as mockModules from './modules';
-import { phone } from './phone';
+import { notifications as mockNotifications } from './notifications';
+import { phone as mockPhone } from './phone';
+import * as mockFiles from './sharedFiles';
 import { nativeSqlite as mockSqlite } from './sqlite';
 
 const mockDefault = (value) => ({ __esModule: true, default: value });
@@ -14,7 +16,17 @@ jest.mock('expo-secure-store', () => mockModules.secureStore());
 jest.mock('expo-crypto', () => mockModules.crypto());
 jest.mock('expo-haptics', () => mockModules.haptics());
 jest.mock('expo-keep-awake', () => mockModules.keepAwake());
-jest.mock('expo-notifications', () => mockModules.notifications());
+jest.mock('expo-notifications', () => mockNotifications());
+jest.mock('expo-audio', () => mockModules.audio());
+jest.mock('expo-document-picker', () => mockFiles.documentPicker());
+jest.mock('expo-sharing', () => mockFiles.sharing());
+jest.mock('react-native-keyboard-controller', () => mockModules.keyboardController());
+jest.mock('react-native/Libraries/Components/AccessibilityInfo/AccessibilityInfo', () =>
+  mockDefault({
+    ...jest.requireActual('@react-native/jest-preset/jest/mocks/AccessibilityInfo').default,
+    announceForAccessibility: (text) => mockPhone.announcements.push(text),
+  }),
+);
 jest.mock('@react-native-community/netinfo', () => mockModules.netInfo());
 jest.mock('react-native/Libraries/AppState/AppState', () => mockDefault(mockModules.appState()));
 jest.mock('react-native/Libraries/Vibration/Vibration', () => mockDefault(mockModules.vibration()));
@@ -25,4 +37,4 @@ jest.mock('react-native-reanimated', () => ({
 }));
 
 jest.setTimeout(120_000);
-afterEach(() => phone.factoryReset());
+afterEach(() => mockPhone.factoryReset());
