@@ -67,6 +67,9 @@ module.exports = defineConfig([
     rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' },
   },
   // Each launch loads the modules afresh, so a screen test can reach them only with require.
-  { files: ['tests/screens/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['tests/screens/**', 'tests/support/native/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   ...Object.entries(ARROWS).map(oneWay),
 ]);
