@@ -1,16 +1,18 @@
-import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, Stack, ThemeProvider, useFocusEffect } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { LaunchFailure } from '@/components/account/LaunchFailure';
 import { OtherTabNotice } from '@/components/account/OtherTabNotice';
 import { Breakdown } from '@/components/shell/Breakdown';
 import { useAppFonts } from '@/components/shell/useAppFonts';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { TapShield } from '@/components/ui/TapShield';
 import { colors } from '@/constants/theme';
-import { AccountProvider, retryLaunch, usePresence } from '@/contexts/AccountContext';
+import { AccountProvider, usePresence } from '@/contexts/AccountContext';
 import { AccountQueries } from '@/hooks/accountQueries';
-import { useStage, type Stage } from '@/hooks/stage';
+import { useGoOn, useStage, type Stage } from '@/hooks/stage';
 
 export { Breakdown as ErrorBoundary };
 export const unstable_settings = { anchor: '(tabs)' };
@@ -18,41 +20,42 @@ export const unstable_settings = { anchor: '(tabs)' };
 void preventAutoHideAsync();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page, card: colors.page } };
-const TRAINING_SCREENS = [
-  '(tabs)',
-  'session',
-  'rate',
-  'summary',
-  'rotation',
-  'edit-plan',
-  'my-weights',
-  'detail/[id]',
-  'paywall',
-];
 
-/** When a guard closes the screen in view, the first one that is open takes its place. */
+/**
+ * The stages in which each screen is open. When a guard closes the screen in view, the first one here that is open
+ * takes its place. A screen that is not listed is open only in training.
+ */
+const SCREENS: Record<string, readonly Stage[]> = {
+  '(tabs)': ['training'],
+  onboarding: ['onboarding'],
+  fetching: ['fetching'],
+  welcome: ['signedOut', 'opening'],
+  join: ['joining', 'opening'],
+  'sign-in': ['onboarding', 'training', 'opening'],
+  'set-password': ['joining', 'fetching', 'onboarding', 'training'],
+};
+const ALWAYS_OPEN = ['link', '+not-found'];
+
+/** Stands in for an unlisted screen outside training. */
+function Closed(): null {
+  const goOn = useGoOn();
+  useFocusEffect(goOn);
+  return null;
+}
+
 function Screens({ stage }: { readonly stage: Stage }): ReactElement {
-  const signedIn = stage !== 'signedOut' && stage !== 'opening';
+  const isOpen = (name: string): boolean =>
+    stage === 'training' || name in SCREENS || ALWAYS_OPEN.includes(name);
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={stage === 'training'}>
-        {TRAINING_SCREENS.map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
-      </Stack.Protected>
-      <Stack.Protected guard={stage === 'onboarding'}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-      <Stack.Protected guard={stage === 'fetching'}>
-        <Stack.Screen name="fetching" />
-      </Stack.Protected>
-      <Stack.Protected guard={signedIn}>
-        <Stack.Screen name="set-password" />
-      </Stack.Protected>
-      <Stack.Protected guard={!signedIn}>
-        <Stack.Screen name="welcome" />
-      </Stack.Protected>
-      <Stack.Screen name="link" />
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (isOpen(route.name) ? children : <Closed />)}
+    >
+      {Object.entries(SCREENS).map(([name, stages]) => (
+        <Stack.Protected key={name} guard={stages.includes(stage)}>
+          <Stack.Screen name={name} />
+        </Stack.Protected>
+      ))}
     </Stack>
   );
 }
@@ -69,7 +72,7 @@ function Launch(): ReactElement {
     if (shown || launchFailure) hide();
   }, [shown, launchFailure]);
 
-  if (launchFailure) return <Breakdown error={launchFailure} retry={retryLaunch} />;
+  if (launchFailure) return <LaunchFailure error={launchFailure} />;
   return (
     <>
       {shown && <Screens stage={stage} />}
@@ -82,11 +85,13 @@ export default function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={THEME}>
       <StatusBar style="light" />
-      <AccountProvider>
-        <AccountQueries>
-          <Launch />
-        </AccountQueries>
-      </AccountProvider>
+      <KeyboardProvider preload={false}>
+        <AccountProvider>
+          <AccountQueries>
+            <Launch />
+          </AccountQueries>
+        </AccountProvider>
+      </KeyboardProvider>
       <TapShield />
     </ThemeProvider>
   );

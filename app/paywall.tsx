@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { Offer } from '@/components/premium/Offer';
 import { STORE_RETRY, StoreAnswer } from '@/components/premium/StoreAnswer';
 import { FEATURES, statusWords } from '@/components/premium/wording';
@@ -65,6 +66,7 @@ export default function Paywall(): ReactElement {
         disabled={call.isPending && !restoring}
         onPress={() => call.mutate(null)}
       />
+      <PrivacyLink />
     </Screen>
   );
 }

@@ -1,37 +1,39 @@
-import { router } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { CallProblem } from '@/components/account/CallProblem';
 import { LinkSent } from '@/components/account/LinkSent';
 import { PasswordField } from '@/components/account/PasswordField';
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAccount } from '@/contexts/AccountContext';
 import { newPasswordSchema } from '@/core/account/credentials';
-import { useLinkRequest, usePasswordChange } from '@/hooks/account';
-import { FIRST_SCREEN, useStage } from '@/hooks/stage';
+import { failedWith, useLinkRequest, usePasswordChange } from '@/hooks/account';
+import { useGoBack } from '@/hooks/stage';
 
 export default function SetPassword(): ReactElement {
-  const { email } = useAccount();
-  const stage = useStage();
+  const { email = '' } = useAccount();
+  const afterLink = useLocalSearchParams<{ after?: 'link' }>().after === 'link';
+  const [current, setCurrent] = useState('');
   const [password, setPassword] = useState('');
   const [fault, setFault] = useState<string>();
   const change = usePasswordChange();
   const link = useLinkRequest();
-  const goOn = (): void => (router.canGoBack() ? router.back() : router.replace(FIRST_SCREEN[stage]));
+  const goBack = useGoBack();
+  const atCurrent = failedWith(change.error, 'wrong_password') || failedWith(change.error, 'link_required');
+  const needsCurrent = !afterLink || atCurrent || current !== '';
 
   function save(): void {
-    const parsed = newPasswordSchema.safeParse({ password });
+    const parsed = newPasswordSchema.safeParse({ password, currentPassword: current || undefined });
     setFault(parsed.error?.issues[0]?.message);
-    if (parsed.success && !change.isPending) change.mutate(parsed.data.password);
+    if (parsed.success && !change.isPending) change.mutate(parsed.data);
   }
 
   if (change.isSuccess) {
     return (
-      <Screen footer={<Button label="Continue" onPress={goOn} />}>
+      <Screen footer={<Button label="Continue" onPress={goBack} />}>
         <Banner
           icon="check"
           title="Password saved"
@@ -41,8 +43,16 @@ export default function SetPassword(): ReactElement {
     );
   }
   return (
-    <Screen header={<TopBar title="Set a password" onBack={goOn} />}>
-      <AppText tone="muted">{`You can set one for ${email} soon after signing in with an e-mail link.`}</AppText>
+    <Screen header={<TopBar title={afterLink ? 'Set a password' : 'Change password'} onBack={goBack} />}>
+      {needsCurrent && (
+        <PasswordField
+          label="Current password"
+          choosing={false}
+          value={current}
+          error={atCurrent ? change.error?.message : undefined}
+          onChangeText={setCurrent}
+        />
+      )}
       <PasswordField
         label="New password"
         choosing
@@ -51,10 +61,17 @@ export default function SetPassword(): ReactElement {
         onChangeText={setPassword}
         onSubmitEditing={save}
       />
-      <CallProblem error={link.error ?? change.error} />
+      <CallProblem error={link.error ?? (atCurrent ? null : change.error)} />
       <Button label="Save password" busy={change.isPending} onPress={save} />
       {link.isSuccess && <LinkSent email={email} delivery={link.data.delivery} />}
-      <Button kind="link" label="Send me a link" busy={link.isPending} onPress={() => link.mutate(email)} />
+      {needsCurrent && (
+        <Button
+          kind="link"
+          label="Forgot it, or never had one? Get a link"
+          busy={link.isPending}
+          onPress={() => link.mutate(email)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { launch, presence, type Presence } from '@/services/account/current';
 import type { Account } from '@/services/account/account';
+import { launch } from '@/services/account/current';
+import { watchErrands } from '@/services/account/errands';
+import { presence, type Presence } from '@/services/account/presence';
 
 const PresenceContext = createContext(presence.getInitialState());
 
@@ -13,18 +15,18 @@ interface AccountProviderProps {
 /** Opens the saved account, if there is one, and follows signing in and out. */
 export function AccountProvider({ children }: AccountProviderProps): ReactElement {
   useEffect(() => void launch(), []);
-  return <PresenceContext value={useStore(presence)}>{children}</PresenceContext>;
+  const current = useStore(presence);
+  useEffect(() => (current.hasErrands ? watchErrands() : undefined), [current]);
+  return <PresenceContext value={current}>{children}</PresenceContext>;
 }
 
 export function usePresence(): Presence {
   return use(PresenceContext);
 }
 
-/** For the screens that open only when signed in. Signing out removes them in the same render. */
+/** For the screens that need a database, with an account or without. Closing it removes them in the same render. */
 export function useAccount(): Account {
   const { account } = usePresence();
   if (!account) throw new Error('Nobody is signed in.');
   return account;
 }
-
-export { launch as retryLaunch };

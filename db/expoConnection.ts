@@ -17,7 +17,12 @@ const PRAGMAS = `
 
 export async function openDeviceFile(name: string): Promise<Connection> {
   const database = await openDatabaseAsync(name);
-  await database.execAsync(PRAGMAS);
+  try {
+    await database.execAsync(PRAGMAS);
+  } catch (error) {
+    await database.closeAsync();
+    throw error;
+  }
   const prepared = new Map<string, SQLiteStatement>();
 
   async function execute<Row>(

@@ -1,5 +1,6 @@
-import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { PremiumStatus } from '@/core/premium/status';
@@ -8,7 +9,6 @@ import { localBilling } from '@/services/billing/localBilling';
 import {
   loadPremium,
   loadProducts,
-  notePassedTime,
   restorePremium,
   subscribe,
   verifyPremium,
@@ -17,6 +17,10 @@ import {
 import { useLocalMutation, useLocalQuery } from './localQueries';
 import { watchClock } from './today';
 
+const KEY = ['premium'];
+/** Home needs nothing of Premium, so the first check lets it load first. */
+const AFTER_HOME_MS = 500;
+
 /** The one place that chooses the store. */
 function useBilling(): BillingService {
   const account = useAccount();
@@ -24,24 +28,34 @@ function useBilling(): BillingService {
 }
 
 export function usePremium(): UseQueryResult<PremiumStatus> {
-  return useLocalQuery(['premium'], ['entitlement'], loadPremium);
+  return useLocalQuery(KEY, ['entitlement'], loadPremium);
 }
 
 /** Keeps the status in step with time, for as long as the tabs are mounted. */
 export function usePremiumWatch(): void {
-  const { db } = useAccount();
+  const { db, sync } = useAccount();
   const billing = useBilling();
-  const { data, refetch } = usePremium();
-  const hasEntitlement = data !== undefined && data.phase !== 'new';
+  const client = useQueryClient();
 
   useEffect(() => {
-    if (!hasEntitlement) return undefined;
-    // Without signal or disk space the last entitlement stands, so a failure only leads to another read.
-    const thenReread = (check: Promise<void>): void =>
-      void check.catch(() => undefined).then(() => refetch());
-    thenReread(notePassedTime(db).then(() => verifyPremium(db, billing)));
-    return watchClock(() => thenReread(notePassedTime(db)));
-  }, [db, billing, hasEntitlement, refetch]);
+    let verifiedPhase: string | undefined;
+    async function check(): Promise<void> {
+      const status = await loadPremium(db);
+      client.setQueryData(KEY, status);
+      if (status.phase === 'new' || status.phase === verifiedPhase) return;
+      verifiedPhase = (await verifyPremium(db, billing)).phase;
+    }
+    // Without signal the last entitlement stands, and the next check asks again.
+    const checkNow = (): void => void check().catch(() => undefined);
+    const first = setTimeout(checkNow, AFTER_HOME_MS);
+    const stopClock = watchClock(checkNow);
+    const stopSync = sync.status.subscribe(({ online }, before) => online && !before.online && checkNow());
+    return () => {
+      clearTimeout(first);
+      stopClock();
+      stopSync();
+    };
+  }, [db, sync, billing, client]);
 }
 
 export function useProducts(): UseQueryResult<readonly Product[]> {
@@ -54,10 +68,29 @@ export function useProducts(): UseQueryResult<readonly Product[]> {
   });
 }
 
-/** Buys the product with this id. Null restores purchases. */
-export function useStoreCall(): UseMutationResult<PremiumStatus, Error, string | null> {
+type StoreCall = Pick<
+  UseMutationResult<PremiumStatus, Error, string | null>,
+  'mutate' | 'reset' | 'isPending' | 'isError' | 'data' | 'variables'
+>;
+
+/**
+ * Buys the product with this id. Null restores purchases. Its answer is dropped when the screen is left or Premium
+ * changes afterwards, so that it never stands beside a state that contradicts it.
+ */
+export function useStoreCall(): StoreCall {
+  const { db } = useAccount();
   const billing = useBilling();
-  return useLocalMutation((db, productId: string | null) =>
+  const phase = usePremium().data?.phase;
+  const call = useLocalMutation((_db, productId: string | null) =>
     productId === null ? restorePremium(db, billing) : subscribe(db, billing, productId),
   );
+  const { reset, isError, data } = call;
+
+  useFocusEffect(useCallback(() => reset, [reset]));
+  // The store answers late, or another phone's purchase arrives.
+  useEffect(
+    () => (isError ? db.onCommit(({ topics }) => topics.has('entitlement') && reset()) : undefined),
+    [db, isError, reset],
+  );
+  return { ...call, data: data?.phase === phase ? data : undefined };
 }

@@ -4,8 +4,8 @@ import {
   useQueryClient,
   type QueryObserverOptions,
 } from '@tanstack/react-query';
-import type { Href } from 'expo-router';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { router, type Href } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { usePresence } from '@/contexts/AccountContext';
 import type { DeviceDb } from '@/db/database';
@@ -15,17 +15,18 @@ import { localQueryOptions } from './localQueries';
 import { trainingQuery } from './training';
 
 /** Which screens are open to the user. `opening` is the moment between signing in and the first read. */
-export type Stage = 'signedOut' | 'opening' | 'fetching' | 'onboarding' | 'training';
+export type Stage = 'signedOut' | 'opening' | 'joining' | 'fetching' | 'onboarding' | 'training';
 
 export const FIRST_SCREEN: Record<Stage, Href> = {
   signedOut: '/welcome',
   opening: '/welcome',
+  joining: '/join',
   fetching: '/fetching',
   onboarding: '/onboarding',
   training: '/',
 };
 
-// Reads run in turn, so in this order a restored plan is loaded before the restore counts as finished.
+// Reads run in turn, so in this order a fetched plan is loaded before the first fetch counts as finished.
 function stageQueries(db: DeviceDb): QueryObserverOptions[] {
   return [
     trainingQuery(db) as QueryObserverOptions,
@@ -45,7 +46,7 @@ function stageOf(observer: QueriesObserver): Stage | Error {
 
 /** `useQuery` keeps the first cache it saw, and the root layout outlives each account's. */
 export function useStage(): Stage {
-  const { account } = usePresence();
+  const { account, opening, joining } = usePresence();
   const client = useQueryClient();
   const observer = useMemo(
     () => new QueriesObserver(client, account ? stageQueries(account.db) : []),
@@ -57,5 +58,25 @@ export function useStage(): Stage {
   );
   const stage = useSyncExternalStore(subscribe, () => stageOf(observer));
   if (stage instanceof Error) throw stage;
-  return stage;
+  if (opening) return 'opening';
+  return joining ? 'joining' : stage;
+}
+
+/**
+ * Gives a function that leaves for the first screen of whichever stage the app is in. The router drops a move to a
+ * screen that a guard has just closed, so the wish is kept, and acted on again when the stage changes.
+ */
+export function useGoOn(): () => void {
+  const stage = useStage();
+  const [leaving, setLeaving] = useState(false);
+  useEffect(() => {
+    if (leaving && stage !== 'opening') router.dismissTo(FIRST_SCREEN[stage]);
+  }, [leaving, stage]);
+  return useCallback(() => setLeaving(true), []);
+}
+
+/** For a screen that is open in several stages, where Home may be closed. */
+export function useGoBack(): () => void {
+  const goOn = useGoOn();
+  return () => (router.canGoBack() ? router.back() : goOn());
 }

@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 
 import { LINK_LIFETIME_MINUTES, type LinkRequestReply } from '@/core/account/protocol';
@@ -14,7 +16,8 @@ export interface LinkSender extends LinkRequestReply {
   readonly send: (email: string, link: Link) => Promise<void>;
 }
 
-const SMTP_TIMEOUT_MS = 8000;
+/** For the whole exchange with the mail server. It ends well before the app stops waiting for an answer. */
+const SMTP_DEADLINE_MS = 12_000;
 
 export const terminalSender: LinkSender = {
   delivery: 'terminal',
@@ -31,19 +34,21 @@ function letter(link: Link): string {
   ].join('\n\n');
 }
 
-export function smtpSender(url: string, from: string): LinkSender {
-  const transport = createTransport({
-    url,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+export function smtpSender(url: string, from: string, deadlineMs = SMTP_DEADLINE_MS): LinkSender {
   return {
     delivery: 'email',
-    send: async (email, link) => {
+    async send(email, link) {
+      // The library's own limits start afresh with each reply, so a slow server could hold it for far longer.
+      const socket = new Socket();
+      const transport = createTransport({ url, socket });
+      const message = { from, to: email, subject: 'Your sign-in link', text: letter(link) };
+      const deadline = sleep(deadlineMs, null, { ref: false }).then(() => {
+        throw new Error('The mail server took too long.');
+      });
       try {
-        await transport.sendMail({ from, to: email, subject: 'Your sign-in link', text: letter(link) });
+        await Promise.race([transport.sendMail(message), deadline]);
       } catch (error) {
+        socket.destroy();
         console.error(`Could not send a sign-in link: ${(error as Error).message}`);
         throw new Refusal(
           'mail_unavailable',

@@ -41,7 +41,7 @@ export function PremiumSection({
         <Row
           icon="refresh-cw"
           label="Restore purchases"
-          helper={restore.isPending ? 'Asking the store…' : 'After a new phone or a wrong date'}
+          helper={restore.isPending ? 'Asking the store…' : 'After a new phone'}
           onPress={() => !restore.isPending && onRestore()}
         />
       </RowGroup>

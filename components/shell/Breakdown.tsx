@@ -1,17 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 
 interface BreakdownProps {
-  readonly error: Error;
   readonly retry: () => unknown;
+  /** The cause, where it is known, and any other way on. */
+  readonly children?: ReactNode;
 }
 
 /** Stands in for the whole app when it cannot go on. It touches no stored data. */
-export function Breakdown({ error, retry }: BreakdownProps): ReactElement {
+export function Breakdown({ retry, children }: BreakdownProps): ReactElement {
   return (
     <Screen footer={<Button label="Try again" icon="refresh-cw" onPress={() => retry()} />}>
       <Banner
@@ -20,7 +20,7 @@ export function Breakdown({ error, retry }: BreakdownProps): ReactElement {
         title="Something went wrong"
         text="Your plan and every set you ticked are still on this phone."
       />
-      <Notice tone="muted" text={error.message} />
+      {children}
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { LINK_ANSWERS } from './protocol';
+
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 const MAX_EMAIL_LENGTH = 254;
@@ -37,6 +39,15 @@ const chosenPassword = typedPassword.check(
 export const loginSchema = z.object({ email: emailSchema, password: typedPassword });
 export const registerSchema = z.object({ email: emailSchema, password: chosenPassword });
 export const linkRequestSchema = z.object({ email: emailSchema });
-export const newPasswordSchema = z.object({ password: chosenPassword });
+export const newPasswordSchema = z.object({
+  password: chosenPassword,
+  currentPassword: z.optional(typedPassword),
+});
+export const linkUseSchema = z.object({
+  token: z.string(),
+  answer: z.optional(z.enum(LINK_ANSWERS)),
+  password: z.optional(typedPassword),
+  signedInWith: z.optional(z.string()),
+});
 
 export type Credentials = Readonly<z.infer<typeof loginSchema>>;

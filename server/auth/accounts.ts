@@ -36,16 +36,18 @@ export function lockAccount(tx: Db, key: 'id' | 'email', value: string): Promise
     .executeTakeFirst();
 }
 
-/** Its tokens, records and checkpoints go with it. */
-export async function deleteAccount(db: Db, id: string): Promise<void> {
-  await db.transaction().execute(async (tx) => {
-    const account = await tx
-      .deleteFrom('accounts')
-      .where('id', '=', id)
-      .returning('email')
-      .executeTakeFirst();
-    if (!account) return;
-    await tx.deleteFrom('links').where('email', '=', account.email).execute();
-    await tx.insertInto('erased_accounts').values({ id }).execute();
-  });
+export function findAccount(db: Db, key: 'id' | 'email', value: string): Promise<AccountRow | undefined> {
+  return db.selectFrom('accounts').selectAll().where(key, '=', value).executeTakeFirst();
+}
+
+/** Its tokens, records and checkpoints go with it. Only its random id is kept. */
+export async function deleteAccount(tx: Db, id: string): Promise<void> {
+  const account = await tx.deleteFrom('accounts').where('id', '=', id).returning('email').executeTakeFirst();
+  if (!account) return;
+  await tx.deleteFrom('links').where('email', '=', account.email).execute();
+  await tx.insertInto('erased_accounts').values({ id }).execute();
+}
+
+export async function wasDeleted(db: Db, id: string): Promise<boolean> {
+  return (await db.selectFrom('erased_accounts').select('id').where('id', '=', id).execute()).length > 0;
 }

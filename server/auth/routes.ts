@@ -4,19 +4,21 @@ import * as z from 'zod/mini';
 
 import {
   linkRequestSchema,
+  linkUseSchema,
   loginSchema,
   newPasswordSchema,
   registerSchema,
 } from '@/core/account/credentials';
-import { ACCOUNT_ROUTES, type LinkRequestReply } from '@/core/account/protocol';
+import { ACCOUNT_ROUTES } from '@/core/account/protocol';
 
 import type { Db } from '../storage/tables';
 import type { LinkSender } from '../mail';
 import { readInput, Refusal } from '../refusal';
-import { deleteAccount } from './accounts';
-import { countAttempt, forgetAttempts } from './attempts';
-import { createLinkToken, redeemLink } from './links';
+import { deleteAccount, wasDeleted } from './accounts';
 import { logIn, register, setPassword } from './passwords';
+import { privacyRoute } from './privacy';
+import { redeemLink } from './redeemLink';
+import { sendLink } from './sendLink';
 import { revokeToken } from './tokens';
 
 export interface SignInOptions {
@@ -29,59 +31,47 @@ export interface SignInOptions {
   readonly signUpClosed?: boolean;
 }
 
-const redeemSchema = z.object({ token: z.string() });
+const accountIdSchema = z.object({ accountId: z.string().check(z.regex(/^[\w-]+$/)) });
 
 /** An IPv6 customer holds a whole /64, which counts as one address. */
 function networkOf(request: FastifyRequest): string {
   return normalizeIP(request.ip);
 }
 
-export async function signInRoutes(
-  app: FastifyInstance,
-  { db, linkSender, publicUrl }: SignInOptions,
-): Promise<void> {
-  app.addHook('onRequest', (request) => countAttempt(db, 'callsFromNetwork', networkOf(request)));
+export async function signInRoutes(app: FastifyInstance, options: SignInOptions): Promise<void> {
+  const { db } = options;
+  privacyRoute(app);
 
-  app.post(ACCOUNT_ROUTES.register, async (request, reply) =>
-    reply.code(201).send(await register(db, readInput(registerSchema, request.body))),
+  app.post(ACCOUNT_ROUTES.register, async (request, reply) => {
+    if (options.signUpClosed) throw new Refusal('sign_up_closed');
+    const credentials = readInput(registerSchema, request.body);
+    return reply.code(201).send(await register(db, networkOf(request), credentials));
+  });
+
+  app.post(ACCOUNT_ROUTES.login, (request) =>
+    logIn(db, networkOf(request), readInput(loginSchema, request.body)),
   );
 
-  app.post(ACCOUNT_ROUTES.login, async (request) => {
-    const credentials = readInput(loginSchema, request.body);
-    const guesser = `${networkOf(request)} ${credentials.email}`;
-    // The narrow limit comes first, so that one network cannot lock the owner out everywhere.
-    await countAttempt(db, 'guessesFromNetworkAtEmail', guesser);
-    await countAttempt(db, 'guessesAtEmail', credentials.email);
-    const signedIn = await logIn(db, credentials);
-    await forgetAttempts(db, 'guessesFromNetworkAtEmail', guesser);
-    await forgetAttempts(db, 'guessesAtEmail', credentials.email);
+  app.post(ACCOUNT_ROUTES.requestLink, (request) => {
+    const { email } = readInput(linkRequestSchema, request.body);
+    const publicUrl = options.publicUrl ?? app.listeningOrigin;
+    return sendLink({ ...options, publicUrl }, networkOf(request), email);
+  });
+
+  app.post(ACCOUNT_ROUTES.redeemLink, async (request) => {
+    const use = readInput(linkUseSchema, request.body);
+    const signedIn = await redeemLink(options, networkOf(request), use);
     return signedIn;
   });
 
-  app.post(ACCOUNT_ROUTES.requestLink, async (request): Promise<LinkRequestReply> => {
-    const { email } = readInput(linkRequestSchema, request.body);
-    if (!linkSender) throw new Refusal('mail_unavailable');
-    await countAttempt(db, 'linksFromNetwork', networkOf(request));
-    await countAttempt(db, 'linksToEmail', email);
-    // Browsers keep a fragment to themselves, so the token reaches no log and a GET cannot use it up.
-    const path = `link#token=${await createLinkToken(db, email)}`;
-    await linkSender.send(email, {
-      web: `${publicUrl ?? app.listeningOrigin}/${path}`,
-      app: `shiftworkout://${path}`,
-    });
-    return { delivery: linkSender.delivery };
-  });
-
-  app.post(ACCOUNT_ROUTES.redeemLink, (request) =>
-    redeemLink(db, readInput(redeemSchema, request.body).token),
-  );
+  app.post(ACCOUNT_ROUTES.wasDeleted, async (request) => ({
+    deleted: await wasDeleted(db, readInput(accountIdSchema, request.body).accountId),
+  }));
 }
 
 export function accountRoutes(app: FastifyInstance, db: Db): void {
   app.post(ACCOUNT_ROUTES.setPassword, async (request, reply) => {
-    const { password } = readInput(newPasswordSchema, request.body);
-    await countAttempt(db, 'callsFromNetwork', networkOf(request));
-    await setPassword(db, request.caller, password);
+    await setPassword(db, networkOf(request), request.caller, readInput(newPasswordSchema, request.body));
     return reply.code(204).send();
   });
 
@@ -91,7 +81,7 @@ export function accountRoutes(app: FastifyInstance, db: Db): void {
   });
 
   app.delete(ACCOUNT_ROUTES.account, async (request, reply) => {
-    await deleteAccount(db, request.caller.account_id);
+    await db.transaction().execute((tx) => deleteAccount(tx, request.caller.account_id));
     return reply.code(204).send();
   });
 }

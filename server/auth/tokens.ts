@@ -25,15 +25,19 @@ export async function issueToken(tx: Db, account: AccountRow, maySetPasswordUnti
   return {
     token,
     userId: digest(`user ${account.email}`).slice(0, 32),
+    accountId: account.id,
     email: account.email,
     hasPassword: account.password_hash !== null,
   };
 }
 
+export function findCaller(db: Db, token: string): Promise<Caller | undefined> {
+  return db.selectFrom('tokens').selectAll().where('hash', '=', digest(token)).executeTakeFirst();
+}
+
 export async function identifyCaller(db: Db, request: FastifyRequest): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const caller =
-    token && (await db.selectFrom('tokens').selectAll().where('hash', '=', digest(token)).executeTakeFirst());
+  const caller = token && (await findCaller(db, token));
   if (!caller) throw new Refusal('signed_out');
   return caller;
 }

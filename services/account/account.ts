@@ -1,76 +1,46 @@
-import { randomUUID } from 'expo-crypto';
-
-import { SINGLE_ID } from '@/core/model/profile';
-import type { SignInReply } from '@/core/account/protocol';
-import { deleteDeviceFile, openDeviceFile } from '@/db/expoConnection';
-import { readRecord } from '@/db/records';
-import { openDeviceDb, type DeviceDb } from '@/db/database';
-import { markFirstFetchDone, firstFetchDone } from '@/db/syncState';
+import type { DeviceDb } from '@/db/database';
 
 import { serverAddress } from '../api/address';
 import { createApi, type Api } from '../api/client';
 import { startSync, type SyncEngine } from '../sync/engine';
 import { wakeOnDeviceEvents } from '../sync/triggers';
+import { LOCAL, openDb } from './files';
+import type { Saved } from './saved';
 
-export type SignIn = Pick<SignInReply, 'email' | 'userId' | 'token'>;
-export type Arrival = 'launch' | 'signedIn' | 'created';
-
-/** A signed-in account with its database open and its sync running. */
+/** Whose training is open: its database, and its sync. */
 export interface Account {
-  readonly email: string;
-  readonly userId: string;
+  /** Undefined without an account. Then the sync stays idle and nothing leaves the phone. */
+  readonly email?: string;
   readonly db: DeviceDb;
   readonly api: Api;
   readonly sync: SyncEngine;
   close(): Promise<void>;
 }
 
-function fileOf(userId: string): string {
-  return `${userId}.db`;
-}
-
-/** A new account has nothing to restore. Any other may have been set up on another phone meanwhile. */
-function noteArrival(db: DeviceDb, arrival: Arrival): Promise<void> {
-  return db.write(async (tx) => {
-    if (arrival === 'created') await markFirstFetchDone(tx);
-    else if (!(await readRecord(tx, 'profile', SINGLE_ID))) await firstFetchDone.clear(tx);
-  });
+export function signedOutApi(): Api {
+  return createApi({ baseURL: serverAddress() });
 }
 
 export async function openAccount(
-  { email, userId, token }: SignIn,
-  arrival: Arrival,
+  { email, userId, token }: Saved,
   onSignedOut: () => void,
 ): Promise<Account> {
-  const connection = await openDeviceFile(fileOf(userId));
-  let db: DeviceDb;
-  try {
-    db = await openDeviceDb(connection, { now: () => Date.now(), newId: randomUUID });
-    if (arrival !== 'launch') await noteArrival(db, arrival);
-  } catch (error) {
-    await connection.close();
-    throw error;
-  }
+  const db = await openDb(token ? userId! : LOCAL);
   const baseURL = serverAddress();
   const calls = new AbortController();
   const sync = startSync(db, createApi({ baseURL, signal: calls.signal }, token), onSignedOut);
-  const stopWaking = wakeOnDeviceEvents(sync);
+  const stopWaking = token ? wakeOnDeviceEvents(sync) : undefined;
+  if (!token) sync.setOnline(false);
   return {
-    email,
-    userId,
+    email: token && email,
     db,
     sync,
     api: createApi({ baseURL }, token),
     async close() {
-      stopWaking();
+      stopWaking?.();
       calls.abort();
       await sync.stop();
       await db.close();
     },
   };
-}
-
-/** The account must be closed. */
-export function deleteAccountFile(account: Account): Promise<void> {
-  return deleteDeviceFile(fileOf(account.userId));
 }

@@ -1,55 +1,62 @@
 import type { Credentials } from '@/core/account/credentials';
-import type { LinkRequestReply, SignInReply } from '@/core/account/protocol';
+import type { LinkRequestReply, LinkUse, PasswordChange, SignInReply } from '@/core/account/protocol';
 
-import { serverAddress } from '../api/address';
-import { createApi, type Api } from '../api/client';
 import { failedWith } from '../api/failure';
-import { enter, leave } from './current';
-import type { Account } from './account';
+import { signedOutApi, type Account } from './account';
+import { lose, move } from './current';
+import { presence } from './presence';
+import { readSaved, signedOut, writeSaved, type Arrival } from './saved';
+import { checkStorage } from './storage';
 
-function signedOutApi(): Api {
-  return createApi({ baseURL: serverAddress() });
+export type SignedIn = Pick<SignInReply, 'email' | 'hasPassword'>;
+
+/** Takes the place of whoever is signed in. */
+async function enter(arrival: Arrival, ask: () => Promise<SignInReply>): Promise<SignedIn> {
+  await checkStorage();
+  const { email, userId, accountId, token, hasPassword } = await ask();
+  await move((saved) => ({ ...signedOut(saved), email, userId, accountId, token, arrival }));
+  return { email, hasPassword };
 }
 
-export async function createAccount(credentials: Credentials): Promise<void> {
-  await enter(await signedOutApi().register(credentials), 'created');
+export async function startWithoutAccount(): Promise<void> {
+  await checkStorage();
+  await move((saved) => (saved.token ? saved : { ...saved, local: true, arrival: 'created' }));
 }
 
-export async function signInWithPassword(credentials: Credentials): Promise<void> {
-  await enter(await signedOutApi().login(credentials), 'signedIn');
+export function createAccount(credentials: Credentials): Promise<SignedIn> {
+  return enter('created', () => signedOutApi().register(credentials));
+}
+
+export function signInWithPassword(credentials: Credentials): Promise<SignedIn> {
+  return enter('signedIn', () => signedOutApi().login(credentials));
 }
 
 export function requestLink(email: string): Promise<LinkRequestReply> {
   return signedOutApi().requestLink(email);
 }
 
-export async function signInWithLink(token: string): Promise<Pick<SignInReply, 'email' | 'hasPassword'>> {
-  const reply = await signedOutApi().redeemLink(token);
-  await enter(reply, 'signedIn');
-  return { email: reply.email, hasPassword: reply.hasPassword };
+export function signInWithLink(use: LinkUse): Promise<SignedIn> {
+  return enter('signedIn', async () =>
+    signedOutApi().redeemLink({ ...use, signedInWith: (await readSaved()).token }),
+  );
 }
 
-async function leavingOn401(account: Account, call: Promise<void>): Promise<void> {
+export async function setPassword(account: Account, change: PasswordChange): Promise<void> {
   try {
-    await call;
+    await account.api.setPassword(change);
   } catch (error) {
-    if (failedWith(error, 'signed_out')) await leave(account, 'expired');
+    if (failedWith(error, 'signed_out')) await lose(account, 'expired');
     throw error;
   }
 }
 
-export function setPassword(account: Account, password: string): Promise<void> {
-  return leavingOn401(account, account.api.setPassword(password));
+/** Works offline. The database stays on the device, and the token is ended once the server can be reached. */
+export function signOutHere(): Promise<void> {
+  return move(signedOut);
 }
 
-/** Works offline. The token is forgotten here in any case, and revoked if the server can be reached. */
-export async function signOutHere(account: Account): Promise<void> {
-  await leave(account, 'signedOut');
-  account.api.logout().catch(() => undefined);
-}
-
-/** Nothing is removed from the device until the server has confirmed. */
-export async function deleteAccount(account: Account): Promise<void> {
-  await leavingOn401(account, account.api.deleteAccount());
-  await leave(account, 'deleted');
+/** Gives up a vault that cannot be read. Every database stays, and opens again with its sign-in. */
+export async function forgetSavedSignIn(): Promise<void> {
+  await writeSaved({});
+  presence.setState({ launched: true, departure: 'unreadable' }, true);
 }

@@ -1,96 +1,89 @@
-import { createStore } from 'zustand/vanilla';
-
 import { serialQueue } from '@/core/serialQueue';
 
 import { cancelRestAlert } from '../rest/alert';
-import { deleteAccountFile, openAccount, type Account, type Arrival, type SignIn } from './account';
-import { claimStorage, makeRoomFor } from './storage';
-import { readVault, writeVault } from './vault';
-
-export type Departure = 'signedOut' | 'expired' | 'deleted';
-
-export interface Presence {
-  /** False until the saved sign-in has been read and its database opened. */
-  readonly launched: boolean;
-  readonly launchFailure?: Error;
-  readonly inOtherTab?: boolean;
-  readonly account?: Account;
-  /** While signed out: who was last signed in here, and why they no longer are. */
-  readonly lastEmail?: string;
-  readonly departure?: Departure;
-}
-
-/** Who is signed in on this device. */
-export const presence = createStore<Presence>(() => ({ launched: false }));
-
-/** The token is dropped on signing out. The address stays, to fill in the form. */
-type Saved = SignIn | { readonly email: string; readonly token?: undefined };
-
-async function readSaved(): Promise<Saved | null> {
-  return JSON.parse((await readVault()) ?? 'null');
-}
+import { openAccount, signedOutApi, type Account } from './account';
+import { prepareDb, readOwner } from './arrival';
+import { eraseDb } from './files';
+import { presence, type Departure } from './presence';
+import { deleted, readSaved, writeSaved, type Saved } from './saved';
+import { claimStorage } from './storage';
 
 /** A 401 can land in the middle of any other change, so each waits for the one before. */
-const inOrder = serialQueue();
+export const inOrder = serialQueue();
 
-async function waitForStorage(): Promise<void> {
-  await claimStorage(() => presence.setState({ inOtherTab: true }));
-  presence.setState({ inOtherTab: false });
+async function waitForStorage(): Promise<boolean> {
+  const waited = await claimStorage(() => presence.setState({ inOtherTab: true }));
+  if (waited) presence.setState({ inOtherTab: false });
+  return waited;
 }
 
-async function open(signIn: SignIn, arrival: Arrival): Promise<Account> {
-  const account: Account = await openAccount(signIn, arrival, () => void leave(account, 'expired'));
-  return account;
+function failLaunch(launchFailure: Error): void {
+  console.warn(launchFailure);
+  presence.setState({ launched: false, launchFailure }, true);
 }
 
-async function close(account: Account, departure: Departure): Promise<void> {
-  const lastEmail = departure === 'deleted' ? undefined : account.email;
-  await writeVault(lastEmail ? JSON.stringify({ email: lastEmail }) : null);
-  const wasOpen = presence.getState().account === account;
-  presence.setState({ launched: true, lastEmail, departure }, true);
-  if (wasOpen) await Promise.all([cancelRestAlert(), account.close()]);
+/** Brings the device into the state that the vault describes. A launch and every change end here. */
+async function carryOut({ erasing, arrival, ...saved }: Saved, departure?: Departure): Promise<void> {
+  if (erasing) await eraseDb(erasing);
+  if (arrival) await prepareDb({ ...saved, arrival });
+  if (erasing || arrival) await writeSaved(saved);
+  const { token, local, email: lastEmail } = saved;
+  const account: Account | undefined =
+    token || local ? await openAccount(saved, () => void lose(account!, 'expired')) : undefined;
+  const joining = Boolean(token && local);
+  const hasErrands = Boolean(saved.endedTokens || (!account && saved.accountId));
+  presence.setState({ launched: true, account, joining, hasErrands, lastEmail, departure }, true);
 }
 
 /** Uses nothing but the device. */
 export function launch(): Promise<void> {
   return inOrder(async () => {
     if (presence.getState().launched) return;
-    if ((await readSaved())?.token) await waitForStorage();
-    // Read again, because the tab that was waited for may have signed out.
     const saved = await readSaved();
-    const found =
-      saved?.token === undefined ? { lastEmail: saved?.email } : { account: await open(saved, 'launch') };
-    presence.setState({ launched: true, ...found }, true);
-  }).catch((launchFailure: Error) => presence.setState({ launchFailure }));
+    const waited = (saved.token || saved.local || saved.erasing) && (await waitForStorage());
+    // The tab that was waited for may have signed out.
+    await carryOut(waited ? await readSaved() : saved);
+  }).catch(failLaunch);
 }
 
-/** Takes the place of whoever is signed in. */
-export function enter({ email, userId, token }: SignIn, arrival: Arrival): Promise<void> {
+/** Closes what is open and opens what `change` gives. If it gives nothing or fails, everything stays as it was. */
+export function move(
+  change: (saved: Saved) => Saved | undefined | Promise<Saved | undefined>,
+  departure?: Departure,
+): Promise<void> {
   return inOrder(async () => {
-    const before = presence.getState().account;
-    if (before) {
-      await close(before, 'signedOut');
-      before.api.logout().catch(() => undefined);
-    }
     await waitForStorage();
-    await makeRoomFor(userId);
-    const account = await open({ email, userId, token }, arrival);
+    const saved = await change(await readSaved());
+    if (!saved) return;
+    await writeSaved(saved);
+    const { account } = presence.getState();
+    const opening = Boolean(saved.token || saved.local);
+    presence.setState({ launched: true, opening, lastEmail: saved.email, departure }, true);
     try {
-      await writeVault(JSON.stringify({ email, userId, token }));
+      if (account) await Promise.all([cancelRestAlert(), account.close()]);
+      await carryOut(saved, departure);
     } catch (error) {
-      await account.close();
-      throw error;
+      failLaunch(error as Error);
     }
-    presence.setState({ launched: true, account }, true);
   });
 }
 
-/** The account's database stays on the device, unless the account was deleted. */
-export function leave(account: Account, departure: Departure): Promise<void> {
-  return inOrder(async () => {
-    const current = presence.getState().account;
-    // A sync that was on its way during a deletion may have met a 401 and closed the account first.
-    if (current === account || (!current && departure === 'deleted')) await close(account, departure);
-    if (departure === 'deleted') await deleteAccountFile(account);
-  });
+/**
+ * The server no longer takes this device's token. The database stays, unless the server says that the account was
+ * deleted. If it cannot be asked now, it is asked again on reconnecting.
+ */
+export async function lose(account: Account, departure: 'expired' | 'notDeleted'): Promise<void> {
+  const accountId = await readOwner(account.db).catch(() => undefined);
+  const gone =
+    accountId !== undefined &&
+    (await signedOutApi()
+      .wasDeleted(accountId)
+      .catch(() => false));
+  await move(
+    (saved) => {
+      if (presence.getState().account !== account) return undefined;
+      return gone ? deleted(saved) : { ...saved, accountId, token: undefined };
+    },
+    gone ? 'deletedElsewhere' : departure,
+  ).catch(failLaunch);
 }

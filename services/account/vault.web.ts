@@ -1,3 +1,5 @@
+import { StorageProblem, unreadableVault } from './problems';
+
 /** A browser has no keychain. The text is encrypted under a key that scripts can use but never read. */
 interface Sealed {
   readonly key: CryptoKey;
@@ -12,7 +14,7 @@ async function inVault<T>(
   act: (vault: IDBObjectStore) => IDBRequest<T>,
 ): Promise<T> {
   if (!isSecureContext) {
-    throw new Error(
+    throw new StorageProblem(
       'A browser lets this app store your training only over https:// or on localhost. Open it at such an address.',
     );
   }
@@ -34,7 +36,9 @@ export async function readVault(): Promise<string | null> {
   const sealed = await inVault<Sealed | undefined>('readonly', (vault) => vault.get(NAME));
   if (!sealed) return null;
   const { key, iv, data } = sealed;
-  return new TextDecoder().decode(await crypto.subtle.decrypt({ name: 'AES-GCM', iv }, key, data));
+  return new TextDecoder().decode(
+    await crypto.subtle.decrypt({ name: 'AES-GCM', iv }, key, data).catch(unreadableVault),
+  );
 }
 
 export async function writeVault(text: string | null): Promise<void> {

@@ -15,6 +15,8 @@ export interface Product {
  * A call rejects when the store refuses or cannot be reached.
  */
 export interface BillingService {
+  /** False if the time in its answers is only the device's, which cannot put a wrong date right. */
+  readonly hasOwnClock: boolean;
   getProducts(): Promise<readonly Product[]>;
   purchase(productId: string): Promise<Entitlement>;
   restore(): Promise<Entitlement | null>;

@@ -15,35 +15,27 @@ const savedClock = deviceValue<SteadyClock>('premiumClock');
 async function readStanding(
   sql: Sql,
   deviceTime: number,
-  storeTime = 0,
 ): Promise<{ status: PremiumStatus; clock?: SteadyClock }> {
   const entitlement = await readRecord(sql, 'entitlement', SINGLE_ID);
   if (!entitlement) return { status: premiumStatus(entitlement, deviceTime) };
-  const clock = advanceClock(
-    await savedClock.read(sql),
-    deviceTime,
-    Math.max(storeTime, entitlement.lastVerifiedAt),
-  );
+  const clock = advanceClock(await savedClock.read(sql), deviceTime, entitlement.lastVerifiedAt);
   return { status: premiumStatus(entitlement, clock.time), clock };
 }
 
-/** From the device alone, so it holds without signal. */
+/** From the device alone, so it holds without signal. It records the time, so that setting it back returns none. */
 export async function loadPremium(db: DeviceDb): Promise<PremiumStatus> {
-  return (await db.read((sql) => readStanding(sql, db.now()))).status;
+  const { status, clock } = await db.read((sql) => readStanding(sql, db.now()));
+  if (!clock) return status;
+  // It reads again, since the store may have answered in between. A full disk must not lock Premium.
+  await db
+    .write(async (tx) => savedClock.write(tx, (await readStanding(tx, db.now())).clock!))
+    .catch(() => undefined);
+  return status;
 }
 
-/** Records the time that has passed, so that setting the clock back cannot return it. */
-export function notePassedTime(db: DeviceDb, storeTime?: number): Promise<void> {
-  return db.write(async (tx) => {
-    const { clock } = await readStanding(tx, db.now(), storeTime);
-    if (clock) await savedClock.write(tx, clock);
-  });
-}
-
-/** Catches a clock that was set back while the app was closed. */
-export async function verifyPremium(db: DeviceDb, billing: BillingService): Promise<void> {
-  if (!(await loadPremium(db)).unlocked) return;
-  await notePassedTime(db, (await billing.getEntitlement())?.lastVerifiedAt);
+/** Premium's time on this device, which stands in for the server's when there is no account. */
+export async function steadyTime(db: DeviceDb): Promise<number> {
+  return (await db.read((sql) => readStanding(sql, db.now()))).clock?.time ?? db.now();
 }
 
 function inTime<T>(call: Promise<T>): Promise<T> {
@@ -54,14 +46,24 @@ function inTime<T>(call: Promise<T>): Promise<T> {
 }
 
 /** Takes the store's time as it is, even an earlier one, which undoes a wrong jump of the device's clock. */
-async function accept(db: DeviceDb, answer: Entitlement | null): Promise<PremiumStatus> {
+async function accept(
+  db: DeviceDb,
+  billing: BillingService,
+  answer: Entitlement | null,
+): Promise<PremiumStatus> {
   if (answer) {
     await db.write(async (tx) => {
-      await savedClock.write(tx, { time: answer.lastVerifiedAt, deviceTime: db.now() });
+      if (billing.hasOwnClock)
+        await savedClock.write(tx, { time: answer.lastVerifiedAt, deviceTime: db.now() });
       tx.announce('entitlement');
     });
   }
   return loadPremium(db);
+}
+
+/** Puts right a wrong date in either direction. */
+export async function verifyPremium(db: DeviceDb, billing: BillingService): Promise<PremiumStatus> {
+  return accept(db, billing, await billing.getEntitlement());
 }
 
 export function loadProducts(billing: BillingService): Promise<readonly Product[]> {
@@ -70,9 +72,9 @@ export function loadProducts(billing: BillingService): Promise<readonly Product[
 
 /** An answer that comes after the time limit still counts. */
 export function subscribe(db: DeviceDb, billing: BillingService, productId: string): Promise<PremiumStatus> {
-  return inTime(billing.purchase(productId).then((answer) => accept(db, answer)));
+  return inTime(billing.purchase(productId).then((answer) => accept(db, billing, answer)));
 }
 
 export function restorePremium(db: DeviceDb, billing: BillingService): Promise<PremiumStatus> {
-  return inTime(billing.restore().then((answer) => accept(db, answer)));
+  return inTime(billing.restore().then((answer) => accept(db, billing, answer)));
 }

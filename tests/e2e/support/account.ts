@@ -26,3 +26,10 @@ export const signIn = (page: Page, email = EMAIL) =>
 
 /** On Home. */
 export const expectSynced = (page: Page) => expect(page.getByText('Synced', { exact: true })).toBeVisible();
+
+/** Needs no server. Ends on the first step of onboarding. */
+export async function startWithoutAccount(page: Page) {
+  if (page.url() === 'about:blank') await page.goto('/');
+  await button(page, 'Start without an account').click();
+  await expect(page.getByRole('progressbar', { name: 'Setup progress' })).toBeVisible();
+}

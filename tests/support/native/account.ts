@@ -10,3 +10,9 @@ export async function signUp() {
   fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
   await screen.findByText('Build muscle');
 }
+
+/** The same, with no server. */
+export async function startWithoutAccount() {
+  fireEvent.press(await screen.findByRole('button', { name: 'Start without an account' }));
+  await screen.findByText('Build muscle');
+}
