@@ -1,13 +1,26 @@
 import { ENTITY_SCHEMAS, type Entity } from '@/core/model/entities';
-import type { PullQuery } from '@/core/sync/protocol';
 
 import { deviceValue } from './deviceValues';
 import type { Transaction } from './transaction';
 
-/** Where this device stands in the server's history. */
-export const syncPosition = deviceValue<PullQuery>('syncPosition');
+/** Where this device stands in the server's history. `recentUntil` is set between the pages of a first fetch. */
+export const syncPosition = deviceValue<{
+  readonly since?: string;
+  readonly recentUntil?: string;
+  readonly checkpoint?: string;
+}>('syncPosition');
 
-/** Set once the device has had all that the account held. Until then, an empty database means nothing. */
+/** Set while older history is still to come, so that totals, bests and milestones are not final. */
+export const historyToFetch = deviceValue<{
+  readonly until: string;
+  readonly remaining: number;
+  readonly total: number;
+}>('historyToFetch');
+
+/** Why the server last refused a record. */
+export const lastRejection = deviceValue<string>('lastRejection');
+
+/** Set once the device has the account's plan and recent sessions. Until then, an empty database means nothing. */
 export const firstFetchDone = deviceValue<true>('restored');
 
 export async function markFirstFetchDone(tx: Transaction): Promise<void> {

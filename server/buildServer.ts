@@ -1,18 +1,16 @@
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
-import * as z from 'zod/mini';
 
 import type { CatalogueData } from '@/core/model/exercise';
-import { ROUTES } from '@/core/sync/protocol';
 
-import { accountRoutes, signInRoutes, type SignInOptions } from './auth/routes';
-import { identifyCaller } from './auth/tokens';
-import { readInput, Refusal, sendRefusal } from './refusal';
-import { queryNumber, syncRoutes } from './sync/routes';
+import { signInRoutes, type SignInOptions } from './auth/routes';
+import { publicRoutes } from './publicRoutes';
+import { Refusal, sendRefusal } from './refusal';
+import { signedInRoutes } from './signedInRoutes';
+import type { SyncOptions } from './sync/routes';
 import { webRoutes } from './web';
 
-export interface ServerOptions extends SignInOptions {
+export interface ServerOptions extends SignInOptions, SyncOptions {
   readonly catalogue: CatalogueData;
   /** The folder of the web build. Without one, only the API is served. */
   readonly webDir?: string;
@@ -21,8 +19,8 @@ export interface ServerOptions extends SignInOptions {
 }
 
 const MAX_BODY_BYTES = 8 * 1024;
-const ACCOUNT_CALLS_PER_MINUTE = 6000;
-const catalogueQuery = z.object({ version: queryNumber });
+/** A phone gives up after 20 s, so a request that takes longer to arrive has nobody waiting for it. */
+const REQUEST_DEADLINE_MS = 30_000;
 
 async function parseJson(_request: FastifyRequest, body: string): Promise<unknown> {
   try {
@@ -32,34 +30,11 @@ async function parseJson(_request: FastifyRequest, body: string): Promise<unknow
   }
 }
 
-async function signedInRoutes(app: FastifyInstance, { db }: ServerOptions): Promise<void> {
-  app.decorateRequest('caller');
-  // Before the body is read, so that only a signed-in user can send a large one.
-  app.addHook('onRequest', async (request) => {
-    request.caller = await identifyCaller(db, request);
-  });
-  // And after it, since the token may have ended while a slow body was on its way.
-  app.addHook('preHandler', async (request) => {
-    if (request.method !== 'GET') await identifyCaller(db, request);
-  });
-  await app.register(rateLimit, {
-    max: ACCOUNT_CALLS_PER_MINUTE,
-    keyGenerator: (request) => request.caller.account_id,
-    errorResponseBuilder: () => new Refusal('rate_limited'),
-  });
-  accountRoutes(app, db);
-  syncRoutes(app, db);
-}
-
 async function apiRoutes(app: FastifyInstance, options: ServerOptions): Promise<void> {
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
   });
-  app.get(ROUTES.health, (_request, reply) => reply.code(204).send());
-  app.get(ROUTES.catalogue, (request, reply) => {
-    const { version } = readInput(catalogueQuery, request.query);
-    return version < options.catalogue.version ? reply.send(options.catalogue) : reply.code(204).send();
-  });
+  await app.register(publicRoutes, options);
   await app.register(signInRoutes, options);
   await app.register(signedInRoutes, options);
 }
@@ -68,7 +43,9 @@ async function apiRoutes(app: FastifyInstance, options: ServerOptions): Promise<
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 120_000,
+    requestTimeout: REQUEST_DEADLINE_MS,
+    connectionTimeout: 2 * REQUEST_DEADLINE_MS,
+    http: { connectionsCheckingInterval: 5000, headersTimeout: REQUEST_DEADLINE_MS },
     trustProxy: options.trustProxy,
     frameworkErrors: sendRefusal,
     return503OnClosing: false,

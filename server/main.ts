@@ -2,7 +2,7 @@ import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
+import { PUBLISHED_CATALOGUE } from '@/core/catalogue/published';
 
 import { buildServer } from './buildServer';
 import { openPostgres, openSqlite } from './storage/connect';
@@ -42,9 +42,10 @@ async function main(): Promise<void> {
   const db = await openDatabase(settings);
   const app = await buildServer({
     db,
-    catalogue: BUNDLED_CATALOGUE,
+    catalogue: PUBLISHED_CATALOGUE,
     linkSender: chooseLinkSender(settings),
     publicUrl: settings.publicUrl,
+    accountLimitBytes: settings.accountLimitBytes,
     signUpClosed: settings.signUpClosed,
     trustProxy: settings.trustProxy,
     webDir: hasWebBuild ? settings.webDir : undefined,

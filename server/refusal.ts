@@ -13,6 +13,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   reset: 'The server was restored from a backup, so this device needs to send its records again.',
   erased: 'The records on this device belong to an account that was deleted.',
   too_large: 'That request is too large.',
+  update_required: 'Update the app to keep syncing. Your training is safe on this phone until you do.',
+  unavailable: 'The server cannot reach its database. Try again in a moment.',
   rate_limited: 'Too many tries. Wait a minute and try again.',
   internal: 'Something went wrong on the server. Try again in a moment.',
 };
@@ -35,6 +37,14 @@ export function readInput<T>(schema: z.ZodMiniType<T>, input: unknown): T {
   if (parsed.success) return parsed.data;
   throw new Refusal('invalid', parsed.error.issues[0]?.message);
 }
+
+/** A whole number in a query string. Absent or empty is undefined. */
+export const queryNumber = z.optional(
+  z.pipe(
+    z.string().check(z.regex(/^\d{0,15}$/)),
+    z.transform((text) => (text ? Number(text) : undefined)),
+  ),
+);
 
 function asRefusal(error: Error & { statusCode?: number }): Refusal {
   if (error instanceof Refusal) return error;

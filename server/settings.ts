@@ -27,6 +27,9 @@ const environmentSchema = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.optional(z.string().check(z.regex(/^.+@.+$/, 'must be an e-mail address'))),
   PUBLIC_URL: address(/^https?$/, 'https://train.example.com'),
+  ACCOUNT_LIMIT_MB: z.optional(
+    z.string().check(z.regex(/^[1-9]\d{0,6}$/, 'must be a whole number of megabytes')),
+  ),
   SIGN_UP: z._default(z.enum(['open', 'closed'], 'must be open or closed'), 'open'),
   TRUST_PROXY: z.optional(
     z.string().check(z.refine(isAddressList, "must list your proxies' IP addresses, like 127.0.0.1")),
@@ -42,6 +45,7 @@ export interface Settings {
   readonly smtp?: { readonly url: string; readonly from: string };
   readonly publicUrl?: string;
   readonly trustProxy?: string;
+  readonly accountLimitBytes?: number;
   readonly signUpClosed: boolean;
   /** Only this machine's users can reach the server. */
   readonly isLocal: boolean;
@@ -78,6 +82,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     smtp: env.SMTP_URL ? { url: env.SMTP_URL, from } : undefined,
     publicUrl: site?.origin,
     trustProxy: env.TRUST_PROXY,
+    accountLimitBytes: env.ACCOUNT_LIMIT_MB ? Number(env.ACCOUNT_LIMIT_MB) * 1e6 : undefined,
     signUpClosed: env.SIGN_UP === 'closed',
     isLocal,
   };

@@ -1,26 +1,42 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Wrap } from '@/components/ui/Wrap';
-import { useQueueCounts, useSyncStatus } from '@/hooks/sync';
+import { useAccount } from '@/contexts/AccountContext';
+import { usePullWhenShown, useQueueCounts, useSyncStatus } from '@/hooks/sync';
+import { standingOf } from '@/services/sync/status';
+
+/** Home may stay open for hours, and would otherwise go on offering a session that another phone has finished. */
+const LOOK_AGAIN_MS = 60_000;
 
 /** Subscribes by itself, so that syncing re-renders nothing around it. */
 export function SyncChips(): ReactElement | null {
-  const { online, gaveUp, retry } = useSyncStatus();
+  usePullWhenShown(LOOK_AGAIN_MS);
+  const status = useSyncStatus();
   const counts = useQueueCounts();
-  if (!counts) return null;
-  const issue = online && (gaveUp || counts.held > 0);
+  const { email } = useAccount();
+  if (!counts || !email) return null;
+  const standing = standingOf(status, counts);
+  const reason = status.problem ?? counts.rejection;
   return (
     <Wrap style={styles.fit}>
       <Wrap style={styles.fit}>
-        {!online && <Chip icon="wifi-off" label="Offline" />}
+        {standing === 'offline' && <Chip icon="wifi-off" label="Offline" />}
         {counts.pending > 0 && <Chip icon="upload-cloud" label={`${counts.pending} to sync`} />}
-        {online && !issue && counts.pending === 0 && <Chip icon="check" label="Synced" />}
-        {issue && <Chip icon="alert-circle" tone="notice" label="Sync issue" />}
+        {standing === 'checking' && <Chip icon="refresh-cw" label="Syncing" />}
+        {standing === 'retrying' && <Chip icon="refresh-cw" label="Trying to sync" />}
+        {standing === 'synced' && <Chip icon="check" label="Synced" />}
+        {standing === 'issue' && <Chip icon="alert-circle" tone="notice" label="Sync issue" />}
       </Wrap>
-      {issue && <Button kind="link" label="Retry" name="Retry sync" onPress={retry} />}
+      {standing === 'issue' && <Button kind="link" label="Retry" name="Retry sync" onPress={status.retry} />}
+      {standing === 'issue' && reason !== undefined && (
+        <AppText as="caption" style={styles.fit}>
+          {reason}
+        </AppText>
+      )}
     </Wrap>
   );
 }

@@ -1,23 +1,33 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect, sql, type SqliteDatabase } from 'kysely';
 import pg from 'pg';
 
 import { migrate } from './migrations';
 import type { Db, Tables } from './tables';
 
 const MIGRATION_LOCK = 7_201_001;
+const KEPT_STATEMENTS = 400;
+const LONGEST_KEPT = 3000;
+/** For a query or a whole transaction. With the wait for a connection, it is inside a phone's 20 s. */
+const POSTGRES_DEADLINE_MS = 8000;
 
-/** Kysely prepares each query afresh. The server has a few hundred distinct ones, so all are kept. */
-function reuseStatements(database: Sqlite.Database): void {
-  const prepare = database.prepare.bind(database);
-  const prepared = new Map<string, Sqlite.Statement>();
-  database.prepare = ((source: string) => {
-    if (!prepared.has(source)) prepared.set(source, prepare(source));
-    return prepared.get(source);
-  }) as typeof prepare;
+/** Kysely prepares each query afresh, so it is given this view of the database, which keeps them. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(source) {
+      const known = kept.get(source);
+      if (known) return known;
+      const statement = database.prepare(source);
+      if (kept.size === KEPT_STATEMENTS) kept.clear();
+      if (source.length <= LONGEST_KEPT) kept.set(source, statement);
+      return statement;
+    },
+  };
 }
 
-export async function openSqlite(file: string): Promise<Db> {
+export function openSqliteFile(file: string): Sqlite.Database {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   // A push is acknowledged only once it is on the disk.
@@ -26,16 +36,32 @@ export async function openSqlite(file: string): Promise<Db> {
   database.pragma('secure_delete = ON');
   database.pragma('temp_store = MEMORY');
   database.pragma('wal_autocheckpoint = 10000');
-  reuseStatements(database);
+  return database;
+}
+
+export async function openSqlite(file: string): Promise<Db> {
+  const database = keepingStatements(openSqliteFile(file));
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
   await db.transaction().execute(migrate);
   return db;
 }
 
-export async function openPostgres(url: string): Promise<Db> {
+/** A frozen server enforces no timeout of its own, so a connection that is held too long is cut from this end. */
+function cutAfter(pool: pg.Pool, deadlineMs: number): void {
+  const timers = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', (client) => {
+    timers.set(
+      client,
+      setTimeout(() => void client.end(), deadlineMs),
+    );
+  });
+  pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
+}
+
+export async function openPostgres(url: string, deadlineMs = POSTGRES_DEADLINE_MS): Promise<Db> {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: deadlineMs });
   // Without listeners, a connection that PostgreSQL closes would end the process.
   pool.on('error', (error) => console.error(`Lost a PostgreSQL connection: ${error.message}`));
   pool.on('connect', (client) => client.on('error', () => undefined));
@@ -44,5 +70,7 @@ export async function openPostgres(url: string): Promise<Db> {
     await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(tx);
     await migrate(tx);
   });
+  // An upgrade takes as long as there are records, so the deadline starts after it.
+  cutAfter(pool, deadlineMs);
   return db;
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { ACCOUNT_TABLES_FORMAT_2 } from '../auth/tables';
+import { RECORD_TABLES_FORMAT_2 } from './recordTables';
 import type { Db } from './tables';
 
 const OWNER = 'account_id text not null references accounts (id) on delete cascade';
@@ -27,7 +28,7 @@ const MIGRATIONS: readonly (readonly Step[])[] = [
     `create table checkpoints (
       ${OWNER}, counter bigint not null, mark text not null, primary key (account_id, counter))`,
   ],
-  [...ACCOUNT_TABLES_FORMAT_2],
+  [...ACCOUNT_TABLES_FORMAT_2, ...RECORD_TABLES_FORMAT_2],
 ];
 
 /** Call it in a transaction that keeps other instances out, so that an upgrade happens whole and once. */

@@ -1,5 +1,4 @@
-import { sql, SqliteAdapter } from 'kysely';
-
+import { isSqlite, runSql } from './plainSql';
 import type { Db } from './tables';
 
 /** Runs a task atomically. Resolves once its writes are on the disk. */
@@ -13,21 +12,21 @@ interface Waiting {
 
 /** A task that fails is rolled back alone. Gives what to tell its caller after the commit. */
 async function inSavepoint(tx: Db, { task, resolve, reject }: Waiting): Promise<() => void> {
-  await sql`savepoint task`.execute(tx);
+  await runSql(tx, 'savepoint task');
   try {
     const result = await task(tx);
     return () => resolve(result as never);
   } catch (error) {
-    await sql`rollback to task`.execute(tx);
+    await runSql(tx, 'rollback to task');
     return () => reject(error);
   } finally {
-    await sql`release task`.execute(tx);
+    await runSql(tx, 'release task');
   }
 }
 
 /** SQLite waits for the disk on every commit, so tasks that arrive together share one. PostgreSQL does so itself. */
 export function transactionsOn(db: Db): Transact {
-  if (!(db.getExecutor().adapter instanceof SqliteAdapter)) return (task) => db.transaction().execute(task);
+  if (!isSqlite(db)) return (task) => db.transaction().execute(task);
   const waiting: Waiting[] = [];
 
   async function commitWaiting(): Promise<void> {

@@ -1,102 +1,62 @@
 import { wins, type Stamp } from '@/core/sync/merge';
 import type { PushReply, PushResult } from '@/core/sync/protocol';
 
+import type { Caller } from '../auth/tokens';
 import type { Db } from '../storage/tables';
-import type { Transact } from '../storage/transact';
-import { Refusal } from '../refusal';
-import { newId } from '../secrets';
-import { checkpointOf, requireKnownCheckpoint, saveCheckpoint, type Head } from './checkpoints';
-import { readChange, toRecordVersion, VERSION_COLUMNS, type StoredVersion } from './versions';
+import { replyAt, requireKnownCheckpoint } from './checkpoints';
+import { keep, lockAccountOf, readHeld } from './pushStatements';
+import type { Offered } from './readChange';
+import { bytesOf, toRecordVersion, type StoredVersion } from './versions';
 
-const nameOf = (version: StoredVersion): string => `${version.entity} ${version.entity_id}`;
-const keyOf = (accountId: string, version: StoredVersion): string => `${accountId} ${nameOf(version)}`;
-const stampOf = (version: StoredVersion): Stamp => ({
-  updatedAt: version.updated_at,
-  writeId: version.write_id,
-});
-
-/** Takes `count` numbers. The row stays locked until the commit, so numbers become visible in order. */
-async function advance(tx: Db, accountId: string, count: number): Promise<Head> {
-  const head = await tx
-    .updateTable('accounts')
-    .set((row) => ({ counter: row('counter', '+', count), mark: newId() }))
-    .where('id', '=', accountId)
-    .returning(['id', 'counter', 'mark'])
-    .executeTakeFirst();
-  if (!head) throw new Refusal('signed_out');
-  await saveCheckpoint(tx, head);
-  return head;
+export interface Push {
+  readonly caller: Caller;
+  /** Each change as it was read: a version to store, or its rejection. */
+  readonly items: readonly (Offered | PushResult)[];
+  readonly checkpoint?: string;
+  readonly limitBytes: number;
 }
 
-async function readHeld(tx: Db, accountId: string, offered: StoredVersion[]): Promise<StoredVersion[]> {
-  if (offered.length === 0) return [];
-  return tx
-    .selectFrom('records')
-    .select(VERSION_COLUMNS)
-    .where(
-      'key',
-      'in',
-      offered.map((version) => keyOf(accountId, version)),
-    )
-    .execute();
+const FULL =
+  'This account has filled its space on the server. New training is safe on this phone. ' +
+  'Ask whoever runs the server for more space.';
+
+function stampOf(version: StoredVersion): Stamp {
+  return { updatedAt: version.updated_at, writeId: version.write_id };
 }
 
-async function keep(tx: Db, head: Head, versions: StoredVersion[]): Promise<void> {
-  if (versions.length === 0) return;
-  const first = head.counter - versions.length + 1;
-  await tx
-    .insertInto('records')
-    .values(
-      versions.map((version, index) => ({
-        ...version,
-        key: keyOf(head.id, version),
-        account_id: head.id,
-        counter: first + index,
-      })),
-    )
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet((row) => ({
-        counter: row.ref('excluded.counter'),
-        updated_at: row.ref('excluded.updated_at'),
-        write_id: row.ref('excluded.write_id'),
-        payload: row.ref('excluded.payload'),
-      })),
-    )
-    .execute();
-}
-
-function resultFor(version: StoredVersion, winner = version): PushResult {
+function resultFor(version: StoredVersion, held: StoredVersion | undefined): PushResult {
   const writeId = version.write_id;
-  if (!wins(stampOf(winner), stampOf(version))) return { writeId, status: 'applied' };
-  return { writeId, status: 'stale', code: 409, winner: toRecordVersion(winner) };
+  if (!held || wins(stampOf(version), stampOf(held))) return { writeId, status: 'rejected', message: FULL };
+  if (!wins(stampOf(held), stampOf(version))) return { writeId, status: 'applied' };
+  return { writeId, status: 'stale', code: 409, winner: toRecordVersion(held) };
 }
 
-export function push(
-  transact: Transact,
-  accountId: string,
-  changes: unknown[],
-  checkpoint?: string,
-): Promise<PushReply> {
-  const items = changes.map(readChange);
-  const offered = items.filter((item): item is StoredVersion => !('status' in item));
-  return transact(async (tx) => {
-    const head = await advance(tx, accountId, Math.max(offered.length, 1));
-    await requireKnownCheckpoint(tx, accountId, checkpoint);
+export async function push(tx: Db, { caller, items, checkpoint, limitBytes }: Push): Promise<PushReply> {
+  const account = await lockAccountOf(tx, caller);
+  await requireKnownCheckpoint(tx, account, checkpoint);
 
-    const winners = new Map((await readHeld(tx, accountId, offered)).map((held) => [nameOf(held), held]));
-    for (const version of offered) {
-      const held = winners.get(nameOf(version));
-      if (wins(stampOf(version), held && stampOf(held))) winners.set(nameOf(version), version);
-    }
-    await keep(
-      tx,
-      head,
-      offered.filter((version) => winners.get(nameOf(version)) === version),
-    );
+  const keys = items.map((item) =>
+    'status' in item ? '' : `${account.id} ${item.entity} ${item.entity_id}`,
+  );
+  const held = keys.length > 0 ? await readHeld(tx, keys) : new Map<string, StoredVersion>();
+  const winners = new Map<string, Offered>();
+  let storedBytes = account.stored_bytes;
+  for (const [index, item] of items.entries()) {
+    if ('status' in item) continue;
+    const key = keys[index]!;
+    const before = held.get(key);
+    const growth = bytesOf(item) - bytesOf(before);
+    // A full account can still delete, and make edits that take no more room.
+    const fits = growth <= 0 || storedBytes + growth <= limitBytes;
+    if (!fits || !wins(stampOf(item), before && stampOf(before))) continue;
+    storedBytes += growth;
+    held.set(key, item);
+    winners.set(key, item);
+  }
 
-    const results = items.map((item) =>
-      'status' in item ? item : resultFor(item, winners.get(nameOf(item))),
-    );
-    return { results, checkpoint: checkpointOf(head) };
-  });
+  const head = winners.size > 0 ? await keep(tx, account, winners, storedBytes) : account;
+  const results = items.map((item, index) =>
+    'status' in item ? item : resultFor(item, held.get(keys[index]!)),
+  );
+  return { results, ...replyAt(head) };
 }

@@ -1,57 +1,35 @@
 import * as z from 'zod/mini';
 
-import { ENTITY_SCHEMAS, type Entity } from '@/core/model/entities';
 import { identifier, instant } from '@/core/model/fields';
 import type { RecordVersion } from '@/core/sync/merge';
-import { MAX_PAYLOAD_BYTES, type PushResult } from '@/core/sync/protocol';
 
-import type { RecordRow } from '../storage/tables';
+import { NO_SESSION, type RecordRow } from '../storage/tables';
 
-/** A record version in the form that is stored. */
-export type StoredVersion = Omit<RecordRow, 'key' | 'account_id' | 'counter'>;
 export const VERSION_COLUMNS = ['entity', 'entity_id', 'updated_at', 'write_id', 'payload'] as const;
+export type StoredVersion = Pick<RecordRow, (typeof VERSION_COLUMNS)[number]>;
+/** What a first fetch finds a record by. */
+export type Place = Pick<RecordRow, 'part_of' | 'started_at'>;
 
-const envelopeSchema = z.object({
-  entity: z.enum(Object.keys(ENTITY_SCHEMAS) as Entity[]),
-  entityId: identifier,
-  op: z.enum(['upsert', 'delete']),
-  payload: z.optional(z.unknown()),
-  updatedAt: instant,
-  writeId: identifier,
-});
+/** Roughly what a record's key, stamp and index entries take. */
+export const RECORD_OVERHEAD_BYTES = 300;
 
-function faultIn(subject: string, error: z.core.$ZodError): string {
-  return `${[subject, ...(error.issues[0]?.path ?? [])].join('.')} is missing or not valid.`;
+export function bytesOf(version: StoredVersion | undefined): number {
+  return version ? RECORD_OVERHEAD_BYTES + Buffer.byteLength(version.payload ?? '') : 0;
 }
 
-/** Gives the version to store, or what is wrong with it. */
-function check(change: unknown): StoredVersion | string {
-  const envelope = envelopeSchema.safeParse(change);
-  if (!envelope.success) return faultIn('change', envelope.error);
-  const { entity, entityId, op, payload, updatedAt, writeId } = envelope.data;
-  const tombstone = { entity, entity_id: entityId, updated_at: updatedAt, write_id: writeId, payload: null };
-  if (op === 'delete') return entity === 'setLog' ? 'A logged set is never deleted by sync.' : tombstone;
-
-  const record = z.safeParse(ENTITY_SCHEMAS[entity], payload);
-  if (!record.success) return faultIn(entity, record.error);
-  if (record.data.id !== entityId) return `${entity}.id differs from entityId.`;
-  // Stored as it came, so that fields added by a newer app reach the user's other devices.
-  const json = JSON.stringify(payload);
-  if (Buffer.byteLength(json) > MAX_PAYLOAD_BYTES)
-    return `A record may be at most ${MAX_PAYLOAD_BYTES} bytes.`;
-  return { ...tombstone, payload: json };
-}
-
-export function readChange(change: unknown): StoredVersion | PushResult {
-  const checked = check(change);
-  if (typeof checked !== 'string') return checked;
-  const writeId = (change as { writeId?: unknown } | null)?.writeId;
-  return { writeId: typeof writeId === 'string' ? writeId : '', status: 'rejected', message: checked };
+export function placeOf(entity: string, payload: Record<string, unknown> | null): Place {
+  if (!payload) return { part_of: null, started_at: null };
+  const isSession = entity === 'session';
+  const [sessionId, startedAt] = isSession ? [payload.id, payload.startedAt] : [payload.sessionId];
+  return {
+    part_of: sessionId !== undefined && z.validate(identifier, sessionId) ? sessionId : NO_SESSION,
+    started_at: isSession && z.validate(instant, startedAt) ? startedAt : null,
+  };
 }
 
 export function toRecordVersion(stored: StoredVersion): RecordVersion {
   return {
-    entity: stored.entity,
+    entity: stored.entity as RecordVersion['entity'],
     entityId: stored.entity_id,
     op: stored.payload === null ? 'delete' : 'upsert',
     payload: stored.payload === null ? null : JSON.parse(stored.payload),

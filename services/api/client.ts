@@ -1,7 +1,10 @@
 import { create, type AxiosRequestConfig, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
 
 import {
+  FORMAT,
+  FORMAT_HEADER,
   ROUTES,
+  type EarlierQuery,
   type PullQuery,
   type PullReply,
   type PushReply,
@@ -9,26 +12,46 @@ import {
 } from '@/core/sync/protocol';
 
 import { accountCalls, type AccountCalls } from './account';
-import { CallFailure, readFailure } from './failure';
+import { CallFailure, readFailure, TimedOut } from './failure';
 
-const TIMEOUT_MS = 20_000;
+const DEADLINE_MS = 20_000;
 
 /** Every call rejects with a `CallFailure`. */
 export interface Api extends AccountCalls {
+  /** How long a call may take, from its start to the last byte of its reply. */
+  readonly deadlineMs: number;
   push(request: PushRequest): Promise<PushReply>;
   pull(query: PullQuery): Promise<PullReply>;
+  earlier(query: EarlierQuery): Promise<PullReply>;
   /** Undefined unless the server's is newer. */
   catalogue(version: number): Promise<unknown>;
   /** The server's clock, to the second. */
   serverTime(): Promise<number>;
 }
 
-export function createApi(config: CreateAxiosDefaults, token?: string): Api {
-  const http = create({
-    timeout: TIMEOUT_MS,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
-    ...config,
-  });
+export function createApi(
+  { timeout: deadlineMs = DEADLINE_MS, signal, ...config }: CreateAxiosDefaults,
+  token?: string,
+): Api {
+  const headers = token ? { Authorization: `Bearer ${token}`, [FORMAT_HEADER]: FORMAT } : {};
+  const http = create({ headers, ...config });
+
+  // On some platforms axios's own timeout counts only silence, so a reply that trickles would never end.
+  async function sendInTime(request: AxiosRequestConfig): Promise<AxiosResponse> {
+    const cut = new AbortController();
+    const abort = (): void => cut.abort();
+    const timer = setTimeout(abort, deadlineMs);
+    if (signal?.aborted) abort();
+    signal?.addEventListener?.('abort', abort);
+    try {
+      return await http.request({ ...request, signal: cut.signal });
+    } catch (error) {
+      throw cut.signal.aborted ? new TimedOut() : readFailure(error as Parameters<typeof readFailure>[0]);
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener?.('abort', abort);
+    }
+  }
 
   async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
     if (!config.baseURL) {
@@ -37,7 +60,7 @@ export function createApi(config: CreateAxiosDefaults, token?: string): Api {
         'This build has no server address. Set EXPO_PUBLIC_API_URL and build again.',
       );
     }
-    const response = await http.request(request).catch((error) => Promise.reject(readFailure(error)));
+    const response = await sendInTime(request);
     // A Wi-Fi sign-in page answers 200 to anything, which must not pass for "saved" or "deleted".
     if (response.status !== 204 && typeof response.data !== 'object') throw new CallFailure();
     return response;
@@ -46,9 +69,11 @@ export function createApi(config: CreateAxiosDefaults, token?: string): Api {
     (await send(request)).data || undefined;
 
   return {
+    deadlineMs,
     ...accountCalls(call),
     push: (data) => call({ method: 'POST', url: ROUTES.push, data }),
     pull: (params) => call({ url: ROUTES.pull, params }),
+    earlier: (params) => call({ url: ROUTES.earlier, params }),
     catalogue: (version) => call({ url: ROUTES.catalogue, params: { version } }),
     serverTime: async () => Date.parse((await send({ url: ROUTES.health })).headers.date),
   };

@@ -15,6 +15,9 @@ export class CallFailure extends Error {
   }
 }
 
+/** The server could be there, but the whole reply did not arrive in time. */
+export class TimedOut extends CallFailure {}
+
 export function failedWith(error: unknown, reason: CallFailure['reason']): boolean {
   return error instanceof CallFailure && error.reason === reason;
 }

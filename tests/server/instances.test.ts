@@ -34,9 +34,11 @@ describeOnPostgres(() => {
     const devices = servers.map((server) => device(server.app, token));
     const batches = Array.from({ length: 90 }, (_, index) => setLogs(index % 2 ? 1 : 40));
     let writing = true;
-    const writes = Promise.all(batches.map((batch, index) => devices[index % 2].push(batch))).then(
-      () => (writing = false),
-    );
+    const writes = Promise.all(
+      [0, 1, 2, 3, 4, 5, 6, 7, 8].map(async (lane) => {
+        for (const batch of batches.slice(10 * lane, 10 * lane + 10)) await devices[lane % 2].push(batch);
+      }),
+    ).then(() => (writing = false));
     const seen = [];
     for (let cursor = '', last = false; !last;) {
       last = !writing;

@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { ROUTES } from '@/core/sync/protocol';
+import { FORMAT, FORMAT_HEADER, ROUTES } from '@/core/sync/protocol';
 
 import { PASSWORD } from './support/api';
 import { setLogs } from './support/records';
@@ -34,7 +34,7 @@ function run(settings = {}) {
   }
   const url = () => printed(/Listening on (\S+)\n/);
   async function send(path, body, token = '') {
-    const headers = { authorization: `Bearer ${token}` };
+    const headers = { authorization: `Bearer ${token}`, [FORMAT_HEADER]: `${FORMAT}` };
     return (
       await fetch((await url()) + path, {
         method: body ? 'POST' : 'GET',
@@ -70,9 +70,9 @@ test('a local server with no mail service prints the link, and a second one name
   });
   const link = new URL(await server.printed(/Sign-in link for ada@example.com: (\S+)\n/));
   expect(link.origin).toBe(await server.url());
-  expect((await server.send(ROUTES.redeemLink, { token: link.hash.split('=')[1] })).email).toBe(
-    'ada@example.com',
-  );
+  expect(
+    (await server.send(ROUTES.redeemLink, { token: link.hash.split('=')[1], answer: 'create' })).email,
+  ).toBe('ada@example.com');
   expect(await run({ PORT: link.port }).ended).toEqual({
     code: 1,
     output: expect.stringContaining('Set PORT to a free port.'),

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
 import { wins } from '@/core/sync/merge';
-import { PULL_PAGE_SIZE } from '@/core/sync/protocol';
+import { FORMAT_HEADER, PULL_PAGE_SIZE, ROUTES } from '@/core/sync/protocol';
 
-import { onEachDatabase, signUp } from './support/api';
+import { call, onEachDatabase, post, signUp } from './support/api';
 import { note, setLog, setLogs, tombstone } from './support/records';
 
 const statuses = (reply) => reply.body.results.map((result) => result.status);
@@ -63,7 +63,7 @@ onEachDatabase((server) => {
     const bad = [
       heavy,
       null,
-      { ...good, entity: 'constructor' },
+      { ...good, entity: '__proto__' },
       { ...good, updatedAt: '1' },
       { ...good, entityId: 'other' },
       { ...good, payload: null },
@@ -82,17 +82,40 @@ onEachDatabase((server) => {
     expect((await ada.pullAll()).changes).toEqual([good]);
   });
 
-  test("any text, and a newer app's extra fields, come back unchanged", async () => {
+  test("any text, and a newer app's fields and entities, come back unchanged", async () => {
     const records = [
-      note('squat', `'); drop table records; -- "\\ \u0000 \ud83d 💪 <b>`, 8.64e15),
+      note('squat', `'); drop table records; -- "\\ \u0000 \ud83d 💪 <b>`),
       setLog('set', {}, { tempo: [3, 1, { hold: true }] }),
+      setLog('pulse', { entity: 'heartRate', payload: { id: 'pulse', sessionId: 7, beats: [90, 140] } }),
+      setLog('odd', { entity: 'constructor', payload: { id: 'odd' } }),
     ];
     await ada.push(records);
     expect((await ada.pullAll()).changes).toEqual(records);
   });
 
+  test('a stamp in the future is never stored', async () => {
+    const ahead = [Date.now() + 365 * 86_400_000, 8.64e15].map((at) => note('squat', 'ahead', at));
+    expect(statuses(await ada.push([...ahead, note('squat', 'now', Date.now())]))).toEqual([
+      'rejected',
+      'rejected',
+      'applied',
+    ]);
+  });
+
+  test('an app that names no format is told to update, and a newer one is served', async () => {
+    const old = { authorization: ada.headers.authorization };
+    const refused = {
+      status: 426,
+      body: { error: 'update_required', message: expect.stringContaining('Update the app') },
+    };
+    expect(await post(server.app, ROUTES.push, { changes: setLogs(1) }, { headers: old })).toEqual(refused);
+    expect(await call(server.app, { url: ROUTES.pull, headers: old })).toEqual(refused);
+    const newer = await call(server.app, { url: ROUTES.pull, headers: { ...old, [FORMAT_HEADER]: '3' } });
+    expect(newer.body).toMatchObject({ format: 2, changes: [] });
+  });
+
   test('pages miss nothing, even a record edited between them', async () => {
-    const records = setLogs(PULL_PAGE_SIZE + 100);
+    const records = Array.from({ length: PULL_PAGE_SIZE + 100 }, (_, n) => note(`n${n}`, ''));
     for (let at = 0; at < records.length; at += 100) await ada.push(records.slice(at, at + 100));
     const { body } = await ada.pull();
     expect(body).toMatchObject({ changes: records.slice(0, PULL_PAGE_SIZE), hasMore: true, remaining: 100 });
@@ -103,7 +126,11 @@ onEachDatabase((server) => {
 
   test('a pull crosses a long stretch of overwritten records', async () => {
     const [first, last] = setLogs(2);
-    for (let n = 0; n < 110; n++) await ada.push(Array(100).fill(first));
+    await ada.push([first]);
+    await server.db
+      .updateTable('accounts')
+      .set({ counter: 12 * PULL_PAGE_SIZE })
+      .execute();
     await ada.push([last]);
     expect((await ada.pullAll()).changes).toEqual([first, last]);
   });
@@ -122,7 +149,8 @@ onEachDatabase((server) => {
           batch.map(([id, at, writeId]) => note(`${run}${id}`, `${at}${writeId}`, at, writeId)),
         );
         const { cursor } = await ada.pullAll();
-        await Promise.all(batches.map((batch) => ada.push(batch)));
+        for (let at = 0; at < batches.length; at += 5)
+          await Promise.all(batches.slice(at, at + 5).map((batch) => ada.push(batch)));
         const expected = new Map();
         for (const version of batches.flat())
           if (wins(version, expected.get(version.entityId))) expected.set(version.entityId, version);

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
+import { PUBLISHED_CATALOGUE } from '@/core/catalogue/published';
 import { buildServer, type ServerOptions } from '@/server/buildServer';
 import { openSqlite } from '@/server/storage/connect';
 
@@ -27,7 +27,7 @@ export async function startStandIn(options: Partial<ServerOptions> = {}) {
   const db = options.db ?? (await openSqlite(':memory:'));
   const app = await buildServer({
     db,
-    catalogue: BUNDLED_CATALOGUE,
+    catalogue: PUBLISHED_CATALOGUE,
     publicUrl: url,
     linkSender: { delivery: 'email', send: async (_email, link) => void links.push(link.web) },
     ...options,

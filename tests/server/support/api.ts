@@ -1,6 +1,6 @@
 import type { FastifyInstance, InjectOptions } from 'fastify';
 
-import { ROUTES } from '@/core/sync/protocol';
+import { FORMAT, FORMAT_HEADER, ROUTES } from '@/core/sync/protocol';
 import { openPostgres, openSqlite } from '@/server/storage/connect';
 import { startStandIn, type StandIn } from '@/tests/support/standIn';
 
@@ -20,15 +20,17 @@ export function post(app: FastifyInstance, url: string, payload: unknown, extra:
 
 /** The calls of one signed-in device. */
 export function device(app: FastifyInstance, token: string) {
-  const headers = { authorization: `Bearer ${token}` };
+  const headers = { authorization: `Bearer ${token}`, [FORMAT_HEADER]: `${FORMAT}` };
   const pull = (query = {}) => call(app, { url: ROUTES.pull, query, headers });
   return {
     token,
     headers,
     pull,
+    earlier: (query = {}) => call(app, { url: ROUTES.earlier, query, headers }),
     push: (changes: unknown[], checkpoint?: string) =>
       post(app, ROUTES.push, { changes, checkpoint }, { headers }),
-    setPassword: (password: string) => post(app, ROUTES.setPassword, { password }, { headers }),
+    setPassword: (password: string, currentPassword?: string) =>
+      post(app, ROUTES.setPassword, { password, currentPassword }, { headers }),
     logOut: () => call(app, { method: 'POST', url: ROUTES.logout, headers }),
     deleteAccount: () => call(app, { method: 'DELETE', url: ROUTES.account, headers }),
     async pullAll(since = '') {
@@ -58,9 +60,9 @@ export function logIn(
 
 export const tokenOf = (link: string) => link.split('#token=')[1];
 
-export async function signInByLink(server: StandIn, email = 'ada@example.com') {
+export async function signInByLink(server: StandIn, email = 'ada@example.com', answer = 'create') {
   await post(server.app, ROUTES.requestLink, { email });
-  return post(server.app, ROUTES.redeemLink, { token: tokenOf(server.links.at(-1)) });
+  return post(server.app, ROUTES.redeemLink, { token: tokenOf(server.links.at(-1)), answer });
 }
 
 export function passMinutes(minutes: number) {

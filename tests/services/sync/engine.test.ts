@@ -1,6 +1,7 @@
 import { setTimeout as realSleep } from 'node:timers/promises';
 
-import { MAX_ATTEMPTS, startSync } from '@/services/sync/engine';
+import { startSync } from '@/services/sync/engine';
+import { MAX_ATTEMPTS } from '@/services/sync/status';
 
 import { newPhone, notesOnServer, server, startServer } from './support';
 
@@ -21,7 +22,7 @@ beforeEach(async () => {
   await startServer();
   phone = await newPhone();
   [calls, underWay, onSignedOut] = [[], 0, jest.fn()];
-  for (const name of ['push', 'pull', 'catalogue']) {
+  for (const name of ['push', 'pull', 'earlier', 'catalogue']) {
     const call = phone.api[name];
     phone.api[name] = (input) => {
       calls.push(Date.now());
@@ -40,6 +41,8 @@ afterEach(async () => {
 });
 
 test('a write is sent soon after it, not with it, and then all is quiet', async () => {
+  await sync.catchUp();
+  calls.length = 0;
   await phone.write('squat');
   await pass(0.5);
   expect(calls).toEqual([]);
@@ -95,6 +98,7 @@ test('a 401 ends syncing and keeps all 12 queued writes', async () => {
 });
 
 test('a refused record is offered again only on a retry', async () => {
+  await sync.catchUp();
   await phone.write('squat', 'x'.repeat(5000));
   const push = jest.spyOn(phone.api, 'push');
   await pass(20);

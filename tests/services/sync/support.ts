@@ -20,11 +20,11 @@ export async function startServer(options = {}) {
 }
 
 /** A phone that is signed in. Notes stand for any record. */
-export async function newPhone(sources = {}) {
+export async function newPhone(sources = {}, config = {}) {
   const phone = {
     db: await nodeDatabase(sources),
-    api: createApi({ baseURL: server.url }, token),
-    sync: (onPage = (_progress) => {}) => exchange(phone.db, phone.api, onPage),
+    api: createApi({ baseURL: server.url, ...config }, token),
+    sync: (onPage = (_progress) => {}, pacing = {}) => exchange(phone.db, phone.api, onPage, pacing),
     write: (id: string, text = 'seat at 4') => phone.db.write((tx) => tx.save('note', [{ id, text }])),
     writeMany: (count: number) =>
       phone.db.write((tx) =>
