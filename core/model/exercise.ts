@@ -30,6 +30,7 @@ export const exerciseSchema = z.object({
   family: z.string(),
   /** Who gets it in a generated plan. Among a family's staples, the earlier in the catalogue is preferred. */
   stapleFor: z.array(z.enum(EXPERIENCES)),
+  /** Empty in the bundled catalogue, so read these two through `guideFor`. */
   cues: z.array(z.string()),
   /** The commonest mistake, and how to put it right. */
   mistake: z.optional(z.string()),
@@ -41,6 +42,10 @@ export const exerciseSchema = z.object({
   own: z.optional(z.boolean()),
 });
 export type Exercise = Readonly<z.infer<typeof exerciseSchema>>;
+
+export type Guide = Pick<Exercise, 'cues' | 'mistake'>;
+/** By exercise id. */
+export type Guides = Readonly<Partial<Record<string, Guide>>>;
 
 /** The catalogue as the server sends it and the device stores it. */
 export const catalogueDataSchema = z.object({ version: z.int(), exercises: z.array(exerciseSchema) });
