@@ -6,11 +6,14 @@ const FILLER = new Set(['the', 'with', 'on', 'a']);
 
 function meaningfulWords(name: string): string[] {
   const words = plainWords(name).flatMap(standardWords);
-  return words.filter((word) => !FILLER.has(word));
+  // "Low to high" and "high to low" are different exercises, so the word after "to" keeps its place.
+  return words
+    .filter((word) => !FILLER.has(word))
+    .map((word, index, all) => (all[index - 1] === 'to' ? `to ${word}` : word));
 }
 
 function keyOf(words: readonly string[]): string {
-  return [...new Set(words)].sort().join(' ');
+  return [...new Set(words)].sort().join();
 }
 
 /** The word that other apps put after a name to say what it is done with, as in "Leg Press (Machine)". */

@@ -41,7 +41,11 @@ const SPELLINGS = new Map<string, string[]>(
   }),
 );
 
+/** Spaces and punctuation. Anything else is part of a word, whatever its alphabet. */
+const SEPARATORS = /[\s!-/:-@[-`{-~°\u2000-\u206f]+/;
+
 function singular(word: string): string {
+  if (!word.endsWith('s')) return word;
   return word.replace(/(ss|ch|sh)es$/, '$1').replace(/([^s])s$/, '$1');
 }
 
@@ -51,7 +55,7 @@ export function plainWords(text: string): string[] {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, '');
-  return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
+  return plain.split(SEPARATORS).filter(Boolean);
 }
 
 /** One spelling for each way of writing a plain word, so that "pullups" and "pull up" compare equal. */
