@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import type { PremiumStatus } from '@/core/premium/status';
@@ -25,9 +24,5 @@ function answerText({ isError, data, variables: productId }: StoreAnswerProps['c
 export function StoreAnswer({ call }: StoreAnswerProps): ReactElement | null {
   const text = answerText(call);
   if (!text) return null;
-  return (
-    <View role="alert">
-      <Notice tone={call.isError ? 'notice' : 'accent'} text={text} />
-    </View>
-  );
+  return <Notice announced tone={call.isError ? 'notice' : 'accent'} text={text} />;
 }

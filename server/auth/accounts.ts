@@ -40,7 +40,7 @@ export function findAccount(db: Db, key: 'id' | 'email', value: string): Promise
   return db.selectFrom('accounts').selectAll().where(key, '=', value).executeTakeFirst();
 }
 
-/** Its tokens, records and checkpoints go with it. Only its random id is kept. */
+/** Only its random id is kept. Call `scrubDeleted` after the transaction, to remove its records. */
 export async function deleteAccount(tx: Db, id: string): Promise<void> {
   const account = await tx.deleteFrom('accounts').where('id', '=', id).returning('email').executeTakeFirst();
   if (!account) return;

@@ -11,6 +11,7 @@ import {
 } from '@/core/account/credentials';
 import { ACCOUNT_ROUTES } from '@/core/account/protocol';
 
+import { scrubDeleted } from '../storage/scrub';
 import type { Db } from '../storage/tables';
 import type { LinkSender } from '../mail';
 import { readInput, Refusal } from '../refusal';
@@ -61,6 +62,7 @@ export async function signInRoutes(app: FastifyInstance, options: SignInOptions)
   app.post(ACCOUNT_ROUTES.redeemLink, async (request) => {
     const use = readInput(linkUseSchema, request.body);
     const signedIn = await redeemLink(options, networkOf(request), use);
+    if (use.answer === 'clean') await scrubDeleted(db);
     return signedIn;
   });
 
@@ -82,6 +84,7 @@ export function accountRoutes(app: FastifyInstance, db: Db): void {
 
   app.delete(ACCOUNT_ROUTES.account, async (request, reply) => {
     await db.transaction().execute((tx) => deleteAccount(tx, request.caller.account_id));
+    await scrubDeleted(db);
     return reply.code(204).send();
   });
 }

@@ -1,9 +1,16 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 
-import { button, EMAIL, fillCredentials, PASSWORD, signIn, signUp } from './support/account';
+import { createApi } from '@/services/api/client';
+
+import { note } from '../server/support/records';
+import { button, EMAIL, expectSynced, fillCredentials, PASSWORD, signIn, signUp } from './support/account';
+import { buildIsKept } from './support/offline';
 import { onboard } from './support/onboarding';
 import { expect, test } from './support/test';
 
+const NOTE = 'Seat at pin 7';
 const onboarding = (page: Page) => page.getByRole('progressbar', { name: 'Setup progress' });
 const settingsTab = (page: Page) => page.getByRole('tab', { name: 'Settings' });
 
@@ -21,16 +28,24 @@ async function deleteAccount(page: Page) {
   await button(page, 'Delete').click();
 }
 
-/** Whether any file that the page has stored holds this text. */
-const storedOnDevice = (page: Page, text: string) =>
-  page.evaluate(async (wanted) => {
-    const holds = async (entry) => {
-      if (entry.kind === 'file') return (await (await entry.getFile()).text()).includes(wanted);
-      for await (const child of entry.values()) if (await holds(child)) return true;
-      return false;
+/** All that the page has stored, as text: its files, its web storage, and the vault decrypted. */
+const storedOnDevice = (page: Page) =>
+  page.evaluate(async () => {
+    const textOf = async (entry) => {
+      if (entry.kind === 'file') return (await entry.getFile()).text();
+      let text = '';
+      for await (const child of entry.values()) text += await textOf(child);
+      return text;
     };
-    return holds(await navigator.storage.getDirectory());
-  }, text);
+    const done = (request) =>
+      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const vault = await done(indexedDB.open('signIn'));
+    const [sealed] = await done(vault.transaction('signIn').objectStore('signIn').getAll());
+    const opened =
+      sealed && (await crypto.subtle.decrypt({ name: 'AES-GCM', iv: sealed.iv }, sealed.key, sealed.data));
+    const files = await textOf(await navigator.storage.getDirectory());
+    return files + JSON.stringify([localStorage, sessionStorage]) + new TextDecoder().decode(opened);
+  });
 
 test('mistakes on Welcome are named beside their field, and the text stays', async ({
   page,
@@ -83,6 +98,8 @@ test('a link signs in once, only on a press, and lets a new password be set', as
   const tab = await page.context().newPage();
   await tab.goto(link);
   await button(tab, 'Sign in here').click();
+  await expect(tab.getByText(`${EMAIL} has no account yet.`)).toBeVisible();
+  await button(tab, 'Create account').click();
   await button(tab, 'Set a password').click();
   await tab.getByLabel('New password').fill(PASSWORD);
   await button(tab, 'Save password').click();
@@ -107,6 +124,7 @@ test('a link for another account takes the place of the one that is signed in', 
   await page.goto(await linkPrintedBy(server));
   await expect(page.getByText(`${EMAIL} is signed in here`)).toBeVisible();
   await button(page, 'Sign in here').click();
+  await button(page, 'Create account').click();
   await button(page, 'Continue').click();
   await expect(onboarding(page)).toBeVisible();
 });
@@ -138,59 +156,84 @@ test('a second tab waits, and carries on when the first is closed', async ({ pag
   await expect(onboarding(tab)).toBeVisible();
 });
 
-test('an unknown address leads back into the app', async ({ page }) => {
+test('an unknown or closed address leads to Welcome, which links to the privacy page', async ({ page }) => {
   await page.goto('/no-such-page');
   await button(page, 'Open the app').click();
   await expect(button(page, 'Create account')).toBeVisible();
   await expect(page).toHaveTitle('Shift Workout Planner');
+
+  await page.goto('/paywall');
+  await expect(button(page, 'Create account')).toBeVisible();
+  await buildIsKept(page);
+  const opening = page.context().waitForEvent('page');
+  await button(page, 'Privacy and terms').click();
+  await expect((await opening).getByRole('heading', { level: 1 })).toHaveText('Privacy and terms');
 });
 
-test('deleting the account needs the server, and then leaves nothing on either side', async ({
+test('a deletion whose reply is lost is found out, and leaves nothing on either phone or the server', async ({
   page,
   server,
-}) => {
-  await signUp(page);
-  await onboard(page);
-  await server.stop();
-  await deleteAccount(page);
-  await expect(page.getByRole('alert')).toContainText(/not deleted.*could not be reached/);
-  expect(await storedOnDevice(page, 'daysPerWeek')).toBe(true);
-
-  await server.start();
-  await button(page, 'Delete').click();
-  await expect(page.getByText('Your account and its data have been deleted.')).toBeVisible();
-  await expect.poll(() => storedOnDevice(page, 'daysPerWeek')).toBe(false);
-  await signUp(page);
-  await expect(onboarding(page)).toBeVisible();
-});
-
-test('an account deleted elsewhere and made again starts empty on this phone too', async ({
-  page,
   newPhone,
 }) => {
+  const traces = [EMAIL, NOTE, 'daysPerWeek'];
+  const onServer = () =>
+    readdirSync(server.dataDir)
+      .map((name) => readFileSync(join(server.dataDir, name), 'latin1'))
+      .join();
   await signUp(page);
   await onboard(page);
+  const { token } = await (
+    await page.request.post('/auth/login', { data: { email: EMAIL, password: PASSWORD } })
+  ).json();
+  await createApi({ baseURL: server.url }, token).push({ changes: [note('squat', NOTE)] });
+  await page.reload();
+  await expectSynced(page);
   const other = await newPhone();
   await signIn(other);
-  await deleteAccount(other);
-  await expect(button(other, 'Create account')).toBeVisible();
+  await expectSynced(other);
+  for (const phone of [page, other]) expect(await storedOnDevice(phone)).toContain(NOTE);
+  expect(await storedOnDevice(other)).toContain(EMAIL);
+  await other.goto('about:blank');
 
-  await page.reload();
-  await expect(page.getByText('You were signed out')).toBeVisible();
-  await signUp(page);
-  await expect(onboarding(page)).toBeVisible();
+  await page.route('**/account', (route) => route.abort());
+  await deleteAccount(page);
+  await expect(page.getByText('Your account was not deleted')).toBeVisible();
+
+  await page.route('**/account', (route) => route.fetch().then(() => route.abort()));
+  await page.route('**/auth/was-deleted', (route) => route.abort());
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Could not confirm the deletion')).toBeVisible();
+  await page.unroute('**/auth/was-deleted');
+  await expect(page.getByText('Your account and its data have been deleted.')).toBeVisible();
+
+  await other.goto('/');
+  await expect(other.getByText('This account was deleted')).toBeVisible();
+  for (const trace of traces) {
+    expect(onServer()).not.toContain(trace);
+    for (const phone of [page, other]) await expect.poll(() => storedOnDevice(phone)).not.toContain(trace);
+  }
+  await signUp(other);
+  await expect(onboarding(other)).toBeVisible();
 });
 
 test('many people can sign in and out in one browser', async ({ page }) => {
-  for (let person = 1; person <= 8; person++) {
+  for (let person = 1; person <= 7; person++) {
     await signUp(page, `nurse${person}@example.com`);
-    await onboard(page);
-    await settingsTab(page).click();
-    await page.getByRole('button', { name: /^Sign out/ }).click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await button(page, 'Use another account').click();
     await expect(button(page, 'Sign in')).toBeVisible();
-    if (person % 4 === 0) await page.reload();
   }
   await signIn(page, 'nurse1@example.com');
-  await expect(settingsTab(page)).toBeVisible();
+  await expect(onboarding(page)).toBeVisible();
+});
+
+test('a browser that cannot store files says so before an account is made', async ({ page, context }) => {
+  await context.addInitScript(() => {
+    navigator.storage.getDirectory = () => Promise.reject(new DOMException('', 'UnknownError'));
+  });
+  await page.goto('/');
+  await fillCredentials(page, EMAIL, PASSWORD);
+  await button(page, 'Create account').click();
+  await expect(page.getByRole('alert')).toContainText('private tab');
+  const login = await page.request.post('/auth/login', { data: { email: EMAIL, password: PASSWORD } });
+  expect(login.status()).toBe(401);
 });

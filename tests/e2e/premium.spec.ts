@@ -75,13 +75,8 @@ test('Premium lapses after 3 days of grace, stays so with the clock set back, an
   await reopenAfter(page, 0);
   await expect(lockCard).toBeVisible();
 
-  // By the server's clock the trial has only begun, so those were wrong jumps, which Restore undoes.
+  // By the server's clock the trial has only begun, so those were wrong jumps, which its answer undoes.
   await context.setOffline(false);
-  await lockCard.click();
-  await expect(button(page, 'Subscribe')).toBeVisible();
-  await button(page, 'Restore purchases').click();
-  await expect(shown(page, 'Premium is restored.')).toBeVisible();
-  await button(page, 'Back').click();
   await expect(chart(page, 'Best weight')).toHaveAccessibleName(/22 kg each/);
 });
 
@@ -119,7 +114,26 @@ test('a store that refuses or hangs gives a retry message, and Premium never wai
 
   await context.route(/\/(sync|health|catalogue)/, () => undefined);
   await page.goto('/paywall');
-  await button(page, 'Restore purchases').click();
-  await expect(shown(page, RETRY)).toBeVisible({ timeout: 15_000 });
   await expect(shown(page, 'Premium trial')).toBeVisible();
+});
+
+test('the store’s last answer goes once it is no longer true', async ({ page, context, server }) => {
+  await userWith(page, server, pressed());
+  await openTab(page, 'Settings');
+  const nothing = shown(page, 'This account has no active subscription to restore.');
+  await page.getByRole('button', { name: /^Restore purchases/ }).click();
+  await expect(nothing).toBeVisible();
+  await page.getByRole('button', { name: /^Subscribe/ }).click();
+
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  await context.route('**/health', (route) => answered.then(() => route.continue()));
+  await button(page, 'Start free trial').click();
+  await expect(shown(page, RETRY)).toBeVisible({ timeout: 15_000 });
+  answer();
+  await expect(shown(page, 'Premium trial')).toBeVisible();
+  await expect(shown(page, RETRY)).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Premium trial')).toBeVisible();
+  await expect(nothing).toBeHidden();
 });

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
@@ -44,7 +45,9 @@ test('the mail holds a link for the web and one for the app, and it signs in', a
   expect(inbox).toMatchObject([{ from: 'gym@example.com', to: ["o'neil+gym@example.com"] }]);
   const [, token] = /https:\/\/train\.example\.com\/link#token=(\S+)/.exec(inbox[0].body);
   expect(inbox[0].body).toContain(`shiftworkout://link#token=${token}`);
-  expect((await post(server.app, ROUTES.redeemLink, { token })).body.email).toBe("o'neil+gym@example.com");
+  expect((await post(server.app, ROUTES.redeemLink, { token, answer: 'create' })).body.email).toBe(
+    "o'neil+gym@example.com",
+  );
 });
 
 test.each(['ada@example.com\r\nBcc: bo@example.com', 'ada@example.com, bo@example.com'])(
@@ -75,4 +78,23 @@ test('a server with no way to send says so', async () => {
     status: 503,
     body: { message: expect.stringContaining('cannot send e-mail') },
   });
+});
+
+test('a mail server that trickles is given up on at the deadline, and its connection is closed', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  let closed;
+  const slow = createServer((socket) => {
+    socket
+      .on('error', () => undefined)
+      .resume()
+      .write('220 ready\r\n');
+    const drip = setInterval(() => socket.write('250-still here\r\n'), 20);
+    closed = new Promise((resolve) => socket.on('close', resolve)).then(() => clearInterval(drip));
+  });
+  await once(slow.listen(0, '127.0.0.1'), 'listening');
+  const sender = smtpSender(`smtp://127.0.0.1:${slow.address().port}`, 'gym@example.com', 1000);
+  await expect(sender.send('ada@example.com', { web: '', app: '' })).rejects.toThrow('could not be sent');
+  expect(console.error).toHaveBeenCalledWith(expect.stringContaining('took too long'));
+  await closed;
+  slow.close();
 });

@@ -6,7 +6,6 @@ import { localBilling } from '@/services/billing/localBilling';
 import {
   loadPremium,
   loadProducts,
-  notePassedTime,
   restorePremium,
   subscribe,
   verifyPremium,
@@ -21,7 +20,7 @@ const MONTHLY = 'premium-monthly';
 /** Phones of one account. Each has its own clock, and `world` has the true time. */
 function account() {
   const world = { now: START, stores: [] };
-  async function newPhone() {
+  async function newPhone({ email } = { email: 'ada@example.com' }) {
     const phone = { now: START, online: true };
     const db = await nodeDatabase({ now: () => phone.now });
     world.stores.push(db);
@@ -35,6 +34,7 @@ function account() {
       }
     }
     const billing = localBilling({
+      email,
       db,
       sync: { catchUp },
       api: { serverTime: () => reach().then(() => world.now) },
@@ -46,7 +46,6 @@ function account() {
       verify: () => verifyPremium(db, billing),
       async openAt(now) {
         phone.now = now;
-        await notePassedTime(db);
         return loadPremium(db);
       },
     });
@@ -129,13 +128,45 @@ describe('a wrong clock', () => {
     expect((await phone.openAt(START)).phase).toBe('ended');
   });
 
-  test('that once jumped forward is put right by Restore', async () => {
+  test.each([365, 3650, -30, -400])(
+    'opened %d days out mends itself offline once it is right',
+    async (days) => {
+      for (const email of ['ada@example.com', undefined]) {
+        const phone = await account().newPhone({ email });
+        await phone.buy();
+        phone.online = false;
+        await phone.openAt(day(2));
+        await phone.openAt(day(2 + days));
+        await phone.restore().catch(() => undefined);
+        expect(await phone.openAt(day(3))).toEqual({ phase: 'trial', unlocked: true, until: day(14) });
+        expect((await phone.openAt(day(18))).phase).toBe('ended');
+      }
+    },
+  );
+
+  test('that was a little ahead mends itself when the server answers', async () => {
     const phone = await account().newPhone();
     await phone.buy();
-    await phone.openAt(day(3650));
+    await phone.openAt(day(30));
     expect((await phone.openAt(START)).phase).toBe('ended');
-    expect((await phone.restore()).phase).toBe('trial');
+    expect((await phone.verify()).phase).toBe('trial');
     expect((await phone.openAt(day(13))).phase).toBe('trial');
+  });
+
+  test('set back after a real end gains nothing, by Restore without an account or after a long gap', async () => {
+    const alone = await account().newPhone({});
+    alone.online = false;
+    await alone.buy();
+    await alone.openAt(day(20));
+    await alone.openAt(START);
+    expect((await alone.restore()).phase).toBe('ended');
+
+    const { world, newPhone } = account();
+    const phone = await newPhone();
+    await phone.buy();
+    await phone.openAt((world.now = day(200)));
+    await phone.verify();
+    expect((await phone.openAt(START)).phase).toBe('ended');
   });
 
   test.each([-400, 400])('%d days out at the purchase still gives the whole trial', async (days) => {
