@@ -80,5 +80,6 @@ export const HINGES: readonly Exercise[] = [
       exercise('Single-leg sliding leg curl', 4, body(), SPARE, ONE_SIDED, strains('knee')),
     ),
     exercise('Standing leg curl', 1, machine(5, 7.5, 12.5), SPARE, ONE_SIDED),
+    exercise('Nordic curl', 5, body('machines'), SPARE, strains('knee')),
   ),
 ];

@@ -44,6 +44,7 @@ export const LUNGES: readonly Exercise[] = [
     exercise('Side lunge', 2, body(), SPARE, ONE_SIDED, works('quads', 'glutes', 'inner_thighs')),
     exercise('Dumbbell lunge', 3, twoDumbbells(3, 6, 10), SPARE, ONE_SIDED),
     exercise('Lunge', 2, body(), SPARE, ONE_SIDED),
+    exercise('Barbell lunge', 4, barbell(20, 20, 30), SPARE, ONE_SIDED, strains('knee', 'back')),
   ),
   ...family(
     'hip',

@@ -43,6 +43,8 @@ export const HORIZONTAL_PULLS: readonly Exercise[] = [
     exercise('Backpack row', 1, body(), ANYONE, strains('back')),
     exercise('T-bar row', 3, machine(10, 20, 35), SPARE, strains('back')),
     exercise('Wide-grip cable row', 1, cable(12.5, 22.5, 35), SPARE),
+    exercise('Underhand barbell row', 3, barbell(20, 30, 45), SPARE, strains('back', 'elbow')),
+    exercise('Plate-loaded row', 1, machine(15, 30, 50), SPARE),
   ),
   ...family(
     'rear_delt',

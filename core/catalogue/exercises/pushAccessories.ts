@@ -54,5 +54,6 @@ export const PUSH_ACCESSORIES: readonly Exercise[] = [
     exercise('Band fly', 1, band(), ANYONE),
     exercise('Door-frame chest squeeze', 1, body(), UP_TO_SOME),
     exercise('Kneeling sliding fly', 3, body(), EXPERIENCED, strains('shoulder', 'wrist')),
+    exercise('Incline dumbbell fly', 3, twoDumbbells(3, 5, 9, 'bench'), SPARE),
   ),
 ];

@@ -72,6 +72,8 @@ export const HORIZONTAL_PUSHES: readonly Exercise[] = [
       SPARE,
       strains('shoulder', 'wrist'),
     ),
+    exercise('Paused bench press', 3, barbell(20, 27.5, 45, 'bench'), SPARE, strains('shoulder', 'wrist')),
+    exercise('Plate-loaded chest press', 1, machine(10, 25, 45), SPARE, strains('shoulder')),
   ),
   ...family(
     'incline',

@@ -51,6 +51,13 @@ export const VERTICAL_PUSHES: readonly Exercise[] = [
       SPARE,
       strains('shoulder', 'wrist'),
     ),
+    exercise(
+      'Seated barbell press',
+      3,
+      barbell(20, 20, 32.5, 'bench'),
+      SPARE,
+      strains('back', 'shoulder', 'wrist'),
+    ),
   ),
   ...family(
     'raise',

@@ -68,5 +68,7 @@ export const SQUATS: readonly Exercise[] = [
       exercise('Single-leg calf raise', 2, body(), SOME_AND_UP, ONE_SIDED),
     ),
     exercise('Calf press', 1, machine(25, 45, 75), SPARE),
+    exercise('Barbell calf raise', 2, barbell(20, 35, 55), SPARE, strains('back')),
+    exercise('Smith machine calf raise', 1, machine(15, 30, 50), SPARE, strains('back')),
   ),
 ];

@@ -56,4 +56,20 @@ export const CALF_GUIDES: Guides = {
     ],
     mistake: 'Bending your knees to help. Move only your ankles.',
   },
+  barbell_calf_raise: {
+    cues: [
+      'Stand in the rack, safety bars set, with the bar on your upper back.',
+      'Rise onto your toes as high as you can, then lower slowly.',
+      'To finish, walk the bar back onto its hooks.',
+    ],
+    mistake: 'Bending your knees to spring up. Keep your legs straight.',
+  },
+  smith_machine_calf_raise: {
+    cues: [
+      'Set the stops, and stand with the bar on your upper back.',
+      'Rise onto your toes as high as you can, then lower slowly.',
+      CUE.ontoHooks,
+    ],
+    mistake: 'Bending your knees to spring up. Keep your legs straight.',
+  },
 };

@@ -57,4 +57,12 @@ export const FLY_GUIDES: Guides = {
     ],
     mistake: MISTAKE.flyTooFar,
   },
+  incline_dumbbell_fly: {
+    cues: [
+      'Lie on a bench raised about 30 degrees, dumbbells over your chest and elbows slightly bent.',
+      'Open your arms until they are level, then bring them back together.',
+      CUE.sitUpAfter,
+    ],
+    mistake: MISTAKE.flyTooFar,
+  },
 };

@@ -71,4 +71,12 @@ export const LEG_CURL_GUIDES: Guides = {
     ],
     mistake: 'Arching your back. Keep your hips still.',
   },
+  nordic_curl: {
+    cues: [
+      'Kneel on something soft, with your ankles under pads that will bear your full weight.',
+      'Tip forward as slowly as you can, straight from knees to head.',
+      'Catch yourself on your hands and push back up.',
+    ],
+    mistake: 'Bending at the hips. Squeeze your buttocks to stay straight.',
+  },
 };

@@ -170,4 +170,12 @@ export const LUNGE_GUIDES: Guides = {
     ],
     mistake: 'Taking too short a step, so that your front heel lifts. Step further.',
   },
+  barbell_lunge: {
+    cues: [
+      'With the bar on your upper back, take a long step forward.',
+      'Lower your back knee almost to the floor, then push back. If you get stuck, drop the bar behind you.',
+      CUE.eachLeg,
+    ],
+    mistake: MISTAKE.narrowStride,
+  },
 };

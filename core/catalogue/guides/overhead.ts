@@ -120,4 +120,12 @@ export const OVERHEAD_GUIDES: Guides = {
     ],
     mistake: 'Sitting too far back. The bar should pass close to your face.',
   },
+  seated_barbell_press: {
+    cues: [
+      'Sit on an upright bench in the rack, safety bars at shoulder height and the bar at your collarbones.',
+      'Press up until your arms are straight, then lower.',
+      CUE.ontoSafetyBars,
+    ],
+    mistake: 'Arching away from the bench. Keep your back against it.',
+  },
 };

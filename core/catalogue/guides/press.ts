@@ -142,4 +142,19 @@ export const PRESS_GUIDES: Guides = {
     ],
     mistake: MISTAKE.elbowsOut,
   },
+  paused_bench_press: {
+    cues: [
+      'Set the safety bars just below chest height, or ask someone to stand by.',
+      'Lower the bar to your lower chest, wait a second, then press up.',
+      CUE.ontoSafetyBars,
+    ],
+    mistake: 'Resting the bar on your chest. Keep holding it up in the pause.',
+  },
+  plate_loaded_chest_press: {
+    cues: [
+      'Load both sides alike, and set the seat so that the handles are at the middle of your chest.',
+      'Press until your arms are almost straight, then return slowly.',
+    ],
+    mistake: MISTAKE.shouldersForward,
+  },
 };

@@ -163,4 +163,19 @@ export const ROW_GUIDES: Guides = {
     ],
     mistake: MISTAKE.leaningPull,
   },
+  underhand_barbell_row: {
+    cues: [
+      'Hold the bar palms up and lean forward from the hips, back straight.',
+      'Pull it to your belly, then lower until your arms are straight.',
+      CUE.setThemDown,
+    ],
+    mistake: MISTAKE.risingRow,
+  },
+  plate_loaded_row: {
+    cues: [
+      'Load both sides alike, and set the chest pad so that you can just reach the handles.',
+      'Pull your elbows back past your ribs, then let your arms straighten slowly.',
+    ],
+    mistake: 'Lifting your chest off the pad. Keep it there, and go lighter if you need to.',
+  },
 };
