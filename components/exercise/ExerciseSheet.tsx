@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Wrap } from '@/components/ui/Wrap';
 import { MUSCLE_LABELS } from '@/constants/muscles';
 import { EQUIPMENT_LABELS } from '@/constants/planWording';
+import { guideFor } from '@/core/catalogue/guideFor';
 import type { Catalogue, Exercise } from '@/core/model/exercise';
 
 import { CueList } from './CueList';
@@ -41,6 +42,7 @@ export function ExerciseSheet({
 }: ExerciseSheetProps): ReactElement {
   const [shownId, setShownId] = useState(exerciseId);
   const exercise = catalogue.get(shownId);
+  const { cues, mistake } = guideFor(exercise);
   const browsing = shownId !== exerciseId;
   return (
     <Sheet title={exercise.name} onClose={onClose}>
@@ -54,14 +56,12 @@ export function ExerciseSheet({
         ))}
       </Wrap>
       {!browsing && !!note && <Notice tone="muted" icon="edit-3" title="Your note" text={note} />}
-      {exercise.cues.length > 0 && (
+      {cues.length > 0 && (
         <Section title="How to do it">
-          <CueList cues={exercise.cues} />
+          <CueList cues={cues} />
         </Section>
       )}
-      {!!exercise.mistake && (
-        <Notice tone="notice" icon="eye" title="Common mistake" text={exercise.mistake} />
-      )}
+      {!!mistake && <Notice tone="notice" icon="eye" title="Common mistake" text={mistake} />}
       <Variations catalogue={catalogue} exercise={exercise} onPick={setShownId} />
       {browsing ? (
         <Button

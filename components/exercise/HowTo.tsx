@@ -9,6 +9,7 @@ import { useReducedMotion } from '@/components/ui/reducedMotion';
 import { steady } from '@/components/ui/steady';
 import { Tap } from '@/components/ui/Tap';
 import { colors, radius, space } from '@/constants/theme';
+import { guideFor } from '@/core/catalogue/guideFor';
 import type { Exercise } from '@/core/model/exercise';
 import { useCramped } from '@/utils/cramped';
 
@@ -27,8 +28,9 @@ interface HowToProps {
 export const HowTo = steady(function HowTo({ exercise, firstOuting, onOpen }: HowToProps): ReactElement {
   const cramped = useCramped();
   const reduced = useReducedMotion();
+  const cues = firstOuting && !cramped ? guideFor(exercise).cues : [];
   const open = (): void => onOpen(exercise.id);
-  if (!firstOuting || cramped || exercise.cues.length === 0) {
+  if (cues.length === 0) {
     return (
       <Tap aria-label={`How to do ${exercise.name}`} onPress={open} style={[styles.card, styles.folded]}>
         <ExerciseStill exercise={exercise} size={40} />
@@ -47,7 +49,7 @@ export const HowTo = steady(function HowTo({ exercise, firstOuting, onOpen }: Ho
         </View>
       </View>
       <View style={styles.words}>
-        <CueList small cues={exercise.cues} />
+        <CueList small cues={cues} />
       </View>
     </Tap>
   );

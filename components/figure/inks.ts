@@ -15,6 +15,7 @@ export const INKS: Readonly<Record<Ink, string>> = {
   pad: '#52688F',
   band: '#FB923C',
   wood: '#80695A',
+  cushion: '#A08877',
   wall: '#2C3B54',
   cloth: '#D9B56C',
   floor: 'rgba(255, 255, 255, 0.07)',

@@ -1,7 +1,7 @@
 import type { Muscle } from '../model/vocabulary';
 import type { PlacedLimb } from './limb';
 import { limbPatches, trunkPatches } from './muscles';
-import { ballOf, type Skeleton } from './skeleton';
+import { ballOf, wristOf, type Skeleton } from './skeleton';
 import { piece, rod, type Ball, type Ink, type Piece } from './solids';
 import { add, between, offset, type Axes, type Vec } from './vector';
 
@@ -13,7 +13,7 @@ interface Shade {
 const LIT: Shade = { skin: 'limb', muscle: 'muscle' };
 const DIM: Shade = { skin: 'farLimb', muscle: 'farMuscle' };
 
-function arm(limb: PlacedLimb, worked: readonly Muscle[], { skin, muscle }: Shade): Piece[] {
+function arm(limb: PlacedLimb, hand: Vec, worked: readonly Muscle[], { skin, muscle }: Shade): Piece[] {
   const { root, joint, end } = limb;
   return [
     piece(
@@ -23,8 +23,8 @@ function arm(limb: PlacedLimb, worked: readonly Muscle[], { skin, muscle }: Shad
     ),
     piece(
       between(joint, end),
-      rod(skin, joint, between(joint, end, 0.85), 4.4, 2.9),
-      { ink: skin, balls: [[end, 4]] },
+      rod(skin, joint, wristOf(limb), 4.4, 2.9),
+      rod(skin, wristOf(limb), hand, 2.9, 4),
       ...limbPatches(worked, 'forearm', limb, muscle),
     ),
   ];
@@ -81,6 +81,6 @@ export function bodyPieces(body: Skeleton, worked: readonly Muscle[], sideOn: bo
   return [
     trunk(body, worked),
     ...body.legs.map((limb) => leg(limb, worked, shade(limb))),
-    ...body.arms.flatMap((limb) => arm(limb, worked, shade(limb))),
+    ...body.arms.flatMap((limb, index) => arm(limb, body.hands[index]!, worked, shade(limb))),
   ];
 }

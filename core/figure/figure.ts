@@ -44,6 +44,8 @@ export interface Figure {
   readonly alternates?: boolean;
   /** From the end it comes halfway back and goes to the end again. */
   readonly extraHalf?: boolean;
+  /** It walks on and never comes back, so each loop begins afresh. */
+  readonly travels?: boolean;
   /** The start is the pose that tells it apart in a list. Otherwise the end is. */
   readonly knownByStart?: boolean;
 }

@@ -1,8 +1,6 @@
 import type { Exercise } from '../model/exercise';
-import type { Figures } from './figure';
+import { FIGURES } from './figures';
 import { filmOf, stillOf, type Film, type Picture } from './picture';
-
-export const FIGURES: Figures = {};
 
 /** Null for an exercise with no figure, such as one from a newer catalogue. */
 export function stillFor({ id, muscles }: Exercise): Picture | null {

@@ -6,14 +6,14 @@ import { cos, mix } from './vector';
 const BETWEEN_REPS_SEC = 0.4;
 
 /** One rep, as the progress (0 at the start, 1 at the end) to reach and the seconds to take over it. */
-function beats({ tempo, extraHalf }: Figure): (readonly [progress: number, sec: number])[] {
+function beats({ tempo, extraHalf, travels }: Figure): (readonly [progress: number, sec: number])[] {
   const half = [[0.5, tempo.backSec * 0.6] as const, [1, tempo.outSec * 0.6] as const];
   return [
     [0, BETWEEN_REPS_SEC],
     [1, tempo.outSec],
     [1, tempo.holdSec],
     ...(extraHalf ? half : []),
-    [0, tempo.backSec],
+    ...(travels ? [] : [[0, tempo.backSec] as const]),
   ];
 }
 

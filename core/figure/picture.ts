@@ -6,7 +6,7 @@ import { sceneAt, type Shape } from './scene';
 import type { Ink } from './solids';
 import { sin } from './vector';
 
-const FRAMES_PER_SEC = 30;
+export const FRAMES_PER_SEC = 30;
 /** More marks than this would colour the whole figure. */
 const MARKED_MUSCLES = 3;
 const MARGIN_CM = 4;

@@ -45,6 +45,8 @@ export interface Pose {
   readonly bend?: number;
   readonly twist?: number;
   readonly nod?: number;
+  /** The hands tip up at the wrists. */
+  readonly wrist?: number;
   /** Centimetres that the shoulders rise. */
   readonly shrug?: number;
   readonly arms: Limbs;

@@ -1,6 +1,6 @@
 import { onSide, placeLimb, type PlacedLimb, type Socket } from './limb';
 import { BALL, BONES, HALF_WIDTH, pair, type Pose } from './pose';
-import { add, between, mix, offset, tip, WORLD, type Axes, type Vec } from './vector';
+import { add, between, cross, minus, mix, offset, rotate, tip, WORLD, type Axes, type Vec } from './vector';
 
 /** Every joint's place in the room at one moment. Limbs are given right first. */
 export interface Skeleton {
@@ -14,11 +14,19 @@ export interface Skeleton {
   readonly face: Axes;
   readonly arms: readonly [PlacedLimb, PlacedLimb];
   readonly legs: readonly [PlacedLimb, PlacedLimb];
+  readonly hands: readonly Vec[];
 }
 
 type Amount = Exclude<keyof Pose, 'at' | 'arms' | 'legs'>;
 
 export const ballOf = (leg: PlacedLimb): Vec => offset(leg.end, leg.sole, onSide(BALL, leg.side));
+
+export const wristOf = (arm: PlacedLimb): Vec => between(arm.joint, arm.end, 0.75);
+
+function handOf(arm: PlacedLimb, wristDeg: number): Vec {
+  const straight = minus(arm.end, wristOf(arm));
+  return add(wristOf(arm), rotate(straight, cross(WORLD.right, straight), wristDeg)[0]);
+}
 
 /** The body in a pose, or `share` of the way from it to another. */
 export function skeletonOf(from: Pose, to = from, share = 0): Skeleton {
@@ -38,6 +46,7 @@ export function skeletonOf(from: Pose, to = from, share = 0): Skeleton {
     return [placeLimb(socket(1), a[0], b[0], share), placeLimb(socket(-1), a[1], b[1], share)];
   }
 
+  const arms = both('arm', add(collar, chest.up, amount('shrug')), chest, HALF_WIDTH.shoulders);
   return {
     hips,
     waist,
@@ -46,7 +55,8 @@ export function skeletonOf(from: Pose, to = from, share = 0): Skeleton {
     pelvis,
     chest,
     face,
-    arms: both('arm', add(collar, chest.up, amount('shrug')), chest, HALF_WIDTH.shoulders),
+    arms,
+    hands: arms.map((arm) => handOf(arm, amount('wrist'))),
     legs: both('leg', hips, pelvis, HALF_WIDTH.hips),
   };
 }

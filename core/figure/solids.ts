@@ -15,6 +15,7 @@ export type Ink =
   | 'pad'
   | 'band'
   | 'wood'
+  | 'cushion'
   | 'wall'
   | 'cloth'
   | 'floor';
