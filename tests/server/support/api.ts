@@ -76,7 +76,7 @@ export function describeOnPostgres(suite: () => void) {
 }
 
 /** Runs a suite on each database. Before every test, the object that the suite holds becomes a new server. */
-export function onEachDatabase(suite: (server: StandIn) => void) {
+export function onEachDatabase(suite: (server: StandIn) => void, options = {}) {
   const run = (onPostgres: boolean) => () => {
     const server = {} as StandIn;
     let schema;
@@ -84,7 +84,10 @@ export function onEachDatabase(suite: (server: StandIn) => void) {
       schema = onPostgres ? await scratchSchema(POSTGRES_URL) : undefined;
       Object.assign(
         server,
-        await startStandIn({ db: await (schema ? openPostgres(schema.url) : openSqlite(':memory:')) }),
+        await startStandIn({
+          ...options,
+          db: await (schema ? openPostgres(schema.url) : openSqlite(':memory:')),
+        }),
       );
     });
     afterEach(async () => {
