@@ -1,5 +1,6 @@
 import { ENTITY_SCHEMAS, type Entity } from '@/core/model/entities';
 
+import type { Sql } from './connection';
 import { deviceValue } from './deviceValues';
 import type { Transaction } from './transaction';
 
@@ -34,4 +35,10 @@ export async function emptyDatabase(tx: Transaction): Promise<void> {
   const entities = Object.keys(ENTITY_SCHEMAS) as Entity[];
   for (const topic of [...entities, 'history', 'queue', 'catalogue', 'device', 'received'] as const)
     tx.announce(topic);
+}
+
+/** Deleted rows stay readable in the file and its log until both are rewritten. Call it outside a transaction. */
+export async function wipeFreeSpace(sql: Sql): Promise<void> {
+  await sql.run('VACUUM');
+  await sql.all('PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -1,6 +1,6 @@
 import type { DeviceDb } from '@/db/database';
 import { enqueueEverything } from '@/db/syncQueue';
-import { emptyDatabase, historyToFetch, syncPosition } from '@/db/syncState';
+import { emptyDatabase, historyToFetch, syncPosition, wipeFreeSpace } from '@/db/syncState';
 
 import type { Api } from '../api/client';
 import { failedWith } from '../api/failure';
@@ -17,8 +17,10 @@ export interface Pacing {
 
 /** Says whether the refusal was one that the device can put right. */
 async function startOver(db: DeviceDb, refusal: unknown): Promise<boolean> {
-  if (failedWith(refusal, 'erased')) await db.write(emptyDatabase);
-  else if (failedWith(refusal, 'reset')) {
+  if (failedWith(refusal, 'erased')) {
+    await db.write(emptyDatabase);
+    await db.read(wipeFreeSpace);
+  } else if (failedWith(refusal, 'reset')) {
     await db.write(async (tx) => {
       await syncPosition.clear(tx);
       await historyToFetch.clear(tx);

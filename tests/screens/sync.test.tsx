@@ -13,7 +13,7 @@ test('the foreground, the network and Home each bring what another phone wrote, 
   fireEvent.press(await screen.findByRole('button', { name: 'Finish' }));
   await screen.findByText('Synced');
 
-  const { db } = require('@/services/account/current').presence.getState().account;
+  const { db } = require('@/services/account/presence').presence.getState().account;
   const token = [...phone.keychain.values()].map((text) => JSON.parse(text).token).find(Boolean);
   const otherPhone = createApi({ baseURL: server.url }, token);
   async function expectBroughtBy(id, event) {

@@ -15,7 +15,7 @@ onEachDatabase(
   (server) => {
     test('a full account is told so, can still read and delete, and holds up no other', async () => {
       const [ada, bo] = [await signUp(server.app), await signUp(server.app, 'bo@example.com')];
-      const notes = ['a', 'b', 'c', 'd'].map((id) => note(id, 'x'.repeat(400)));
+      const notes = ['a', 'b', 'c', 'd'].map((id) => note(id, 'x'.repeat(150)));
       const reply = await ada.push(notes);
       expect(statuses(reply)).toEqual(['applied', 'applied', 'applied', 'rejected']);
       expect(reply.body.results[3].message).toContain('New training is safe on this phone.');
@@ -62,5 +62,5 @@ onEachDatabase(
       while ((await ada.pull()).status !== 200) await sleep(20);
     });
   },
-  { accountLimitBytes: 2500 },
+  { accountLimitBytes: 1700 },
 );

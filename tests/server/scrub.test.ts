@@ -22,7 +22,7 @@ test("nothing of a deleted account can be read in SQLite's files while the serve
     // Edits of changing length move rows between pages, which is what leaves copies behind.
     for (let round = 1; round <= 150; round++) {
       for (const [name, user] of Object.entries(users)) {
-        const text = (n) => `${name} pin`.padEnd(((round * 31 + n * 17) % 40) * 10, '.');
+        const text = (n) => `${name} pin`.padEnd(((round * 31 + n * 17) % 40) * 5, '.');
         await user.push(
           Array.from({ length: 20 }, (_, n) => note(`n${(round * 37 + n * 53) % 900}`, text(n), round)),
         );

@@ -9,9 +9,9 @@ import { newPhone, notesOnServer, server, startServer } from './support';
 
 // 100 kbit/s with a deadline of 20 s, both made twenty times as quick. A call can carry 250 kB, as on a phone.
 const SPEED_UP = 20;
-const NOTES = Array.from({ length: 900 }, (_, n) => ({
+const NOTES = Array.from({ length: 2000 }, (_, n) => ({
   id: `n${n}`,
-  text: randomBytes(360).toString('base64'),
+  text: randomBytes(140).toString('base64'),
 }));
 let line, phone;
 
@@ -46,7 +46,7 @@ test('a page that trickles past the deadline is asked for again in smaller ones'
 }, 60_000);
 
 test('a batch that cannot be sent in time is sent again in smaller ones', async () => {
-  line.bytesPerSecond /= 5;
+  line.bytesPerSecond /= 10;
   await phone.db.write((tx) => tx.save('note', NOTES.slice(0, 100)));
   expect(await syncUntilDone()).toBeGreaterThan(0);
   expect(await notesOnServer()).toEqual(await phone.notes());
