@@ -18,6 +18,7 @@ test.each([
   ['Preacher Curl (Barbell)', 'barbell_preacher_curl'],
   ['Skullcrusher (Dumbbell)', 'lying_dumbbell_triceps_extension'],
   ['Rope Push Down', 'cable_triceps_pushdown'],
+  ['Seated Overhead Press (Barbell)', 'seated_barbell_press'],
   ['Low to High Press (Cable)', 'low_to_high_cable_press'],
 ])('%s is %s', (name, id) => {
   expect(match(name)?.id).toBe(id);
@@ -28,7 +29,7 @@ test.each([
   'Pause Squat (Barbell)',
   'Hack Squat (Barbell)',
   'Pull Up (Band)',
-  'Seated Overhead Press (Barbell)',
+  'Deficit Deadlift (Barbell)',
   'High to Low Cable Press',
   'Rowing (Machine)',
   'Cable Kickback',
