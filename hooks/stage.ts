@@ -70,7 +70,10 @@ export function useGoOn(): () => void {
   const stage = useStage();
   const [leaving, setLeaving] = useState(false);
   useEffect(() => {
-    if (leaving && stage !== 'opening') router.dismissTo(FIRST_SCREEN[stage]);
+    if (!leaving || stage === 'opening') return undefined;
+    // The navigator stores its new guards only after this render's effects, so the move waits for the next turn.
+    const timer = setTimeout(() => router.dismissTo(FIRST_SCREEN[stage]));
+    return () => clearTimeout(timer);
   }, [leaving, stage]);
   return useCallback(() => setLeaving(true), []);
 }
