@@ -12,6 +12,8 @@ const ARROWS = {
   'components/account': ['components', 'hooks', 'contexts', ...SHARED],
   // These keep the alert settings of this phone, wherever they are mounted.
   'components/alerts': ['components', 'hooks', ...SHARED],
+  // The exercise sheet opens from any screen, and reads its own note.
+  'components/exercise': ['components', 'hooks', ...SHARED],
   hooks: ['contexts', 'services', ...SHARED],
   contexts: ['services', ...SHARED],
   services: ['db', ...SHARED],

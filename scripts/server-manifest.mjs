@@ -1,0 +1,15 @@
+// The installed server holds the app ready built, so it needs none of the app's libraries. package.json names
+// them in `bundleDependencies`, which stops npm from fetching them. "write" takes them out of package.json while
+// the project is packed, so that npm does not copy them into the package either, and "undo" puts them back.
+import { copyFileSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+
+const KEPT = 'dist/package.whole.json';
+
+if (process.argv[2] === 'undo') renameSync(KEPT, 'package.json');
+else {
+  const { bundleDependencies, ...manifest } = JSON.parse(readFileSync('package.json', 'utf8'));
+  if (!bundleDependencies) throw new Error(`A pack was cut short. Copy ${KEPT} back to package.json.`);
+  for (const name of bundleDependencies) delete manifest.dependencies[name];
+  copyFileSync('package.json', KEPT);
+  writeFileSync('package.json', `${JSON.stringify(manifest, null, 2)}\n`);
+}
