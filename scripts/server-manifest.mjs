@@ -5,10 +5,11 @@ import { copyFileSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 
 const KEPT = 'dist/package.whole.json';
 
+const { bundleDependencies, ...manifest } = JSON.parse(readFileSync('package.json', 'utf8'));
+
 if (process.argv[2] === 'undo') renameSync(KEPT, 'package.json');
-else {
-  const { bundleDependencies, ...manifest } = JSON.parse(readFileSync('package.json', 'utf8'));
-  if (!bundleDependencies) throw new Error(`A pack was cut short. Copy ${KEPT} back to package.json.`);
+// An install from git gets here more than once, and a second write would replace the copy.
+else if (bundleDependencies) {
   for (const name of bundleDependencies) delete manifest.dependencies[name];
   copyFileSync('package.json', KEPT);
   writeFileSync('package.json', `${JSON.stringify(manifest, null, 2)}\n`);
