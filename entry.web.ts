@@ -1,10 +1,11 @@
-import { launch } from '@/services/account/current';
+import { launch, presence } from '@/services/account/current';
 
-/** About how long it takes to read the saved sign-in and start the database's worker. */
-const HEAD_START_MS = 40;
-
-// The worker then loads SQLite on its own thread while this one sets up the screens.
-void Promise.race([launch(), new Promise((resolve) => setTimeout(resolve, HEAD_START_MS))]).then(() =>
+// Opening the database is a chain of short steps on this thread, and setting up the screens would hold up each
+// one. So the screens start once there is something to show: the outcome, or that another tab has the data.
+const stopWaiting = presence.subscribe(({ launched, launchFailure, inOtherTab }) => {
+  if (!launched && !launchFailure && !inOtherTab) return;
+  stopWaiting();
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- import() would split the bundle
-  require('expo-router/entry'),
-);
+  require('expo-router/entry');
+});
+void launch();
