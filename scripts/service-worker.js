@@ -30,6 +30,6 @@ self.addEventListener('fetch', (event) => {
     );
 
   if (FILES.includes(pathname)) serve(pathname, BUILD);
-  else if (request.mode === 'navigate') serve('/', BUILD);
+  else if (request.mode === 'navigate' && !pathname.endsWith('.html')) serve('/', BUILD);
   else if (/^\/(_expo|assets)\//.test(pathname)) serve(pathname);
 });
