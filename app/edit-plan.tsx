@@ -8,25 +8,23 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { sessionName } from '@/core/model/session';
-import { keptPosition, sameInputs } from '@/core/plan/setup';
-import { templateFocus } from '@/core/plan/templates';
+import { sameInputs } from '@/core/model/profile';
+import { generatedTemplates } from '@/core/plan/templates';
 import { useEditPlan } from '@/hooks/plan';
 import { useSessionState } from '@/hooks/session';
 import { useTraining } from '@/hooks/training';
 
 export default function EditPlan(): ReactElement {
-  const { profile, plan } = useTraining();
+  const { profile, records } = useTraining();
   const [changes, setChanges] = useState<Answers>({});
   const [asking, setAsking] = useState<Question>();
   const saving = useEditPlan();
 
   const inputs = { ...profile, ...changes };
   const underWay = useSessionState(({ open }) => open?.session.templateIndex);
-  const next = keptPosition(
-    underWay === undefined ? plan : { ...plan, nextTemplateIndex: underWay + 1 },
-    inputs,
-  );
+  const position =
+    typeof underWay === 'number' ? underWay + 1 : (records.rotation[0]?.nextTemplateIndex ?? 0);
+  const next = generatedTemplates(inputs.daysPerWeek)[position % inputs.daysPerWeek]!;
 
   function answer(change: Answers): void {
     setChanges({ ...changes, ...change });
@@ -41,7 +39,7 @@ export default function EditPlan(): ReactElement {
       onSave={() => saving.mutate(inputs)}
     >
       <Notice
-        title={`Next up: ${sessionName(next)} · ${templateFocus(inputs.daysPerWeek, next)}`}
+        title={`Next up: ${next.name} · ${next.focus}`}
         text="Changes start with your next session. Your history, your weights and the swaps that still fit all stay."
       />
       <RowGroup>

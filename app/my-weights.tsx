@@ -5,18 +5,17 @@ import { EditScreen } from '@/components/plan/EditScreen';
 import { RackEditor } from '@/components/weights/RackEditor';
 import { UnreadNote } from '@/components/weights/UnreadNote';
 import { useRackForm } from '@/components/weights/useRackForm';
-import { useSaveRacks } from '@/hooks/plan';
-import { useTraining } from '@/hooks/training';
+import { useChangePreferences, useTraining } from '@/hooks/training';
 
 export default function MyWeights(): ReactElement {
   const { place } = useLocalSearchParams<{ place?: string }>();
   const { profile, preferences } = useTraining();
   const form = useRackForm(preferences, place === 'gym' ? 'gym' : 'home');
-  const saving = useSaveRacks();
+  const saving = useChangePreferences();
 
   function save(): void {
     const racks = form.submit(profile);
-    if (racks) saving.mutate(racks);
+    if (racks) saving.mutate({ racks: { gym: null, home: null, ...racks } });
   }
 
   return (

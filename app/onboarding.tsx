@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { CallProblem } from '@/components/account/CallProblem';
+import { OtherAccountLink } from '@/components/account/OtherAccountLink';
+import { KnownWeightsRow } from '@/components/finding/KnownWeightsRow';
+import type { Setup } from '@/services/plan/setup';
 import { Choices } from '@/components/plan/Choices';
 import { KitPicker } from '@/components/plan/KitPicker';
 import { QuestionHeading } from '@/components/plan/QuestionHeading';
@@ -17,9 +19,9 @@ import { Track } from '@/components/ui/Track';
 import { RackEditor } from '@/components/weights/RackEditor';
 import { UnreadNote } from '@/components/weights/UnreadNote';
 import { useRackForm } from '@/components/weights/useRackForm';
-import { DEFAULT_PREFERENCES, planInputsSchema } from '@/core/model/profile';
+import { planInputsSchema } from '@/core/model/profile';
+import { DEFAULT_PREFERENCES } from '@/core/model/preferences';
 import { STARTING_EQUIPMENT } from '@/core/plan/equipment';
-import { useSignOut } from '@/hooks/account';
 import { useFinishSetup } from '@/hooks/plan';
 
 const STEP_COUNT = QUICK_QUESTIONS.length + 1;
@@ -28,10 +30,10 @@ export default function Onboarding(): ReactElement {
   const { index, advanceSoon, back } = useSteps();
   const [answers, setAnswers] = useState<Answers>({ equipment: STARTING_EQUIPMENT });
   const [units, setUnits] = useState(DEFAULT_PREFERENCES.units);
+  const [knownWeights, setKnownWeights] = useState<Setup['knownWeights']>();
   const [listing, setListing] = useState(false);
   const weights = useRackForm({ units, racks: {} }, answers.location === 'home' ? 'home' : 'gym');
   const setup = useFinishSetup();
-  const signOut = useSignOut();
 
   const question = QUICK_QUESTIONS[index] ?? LOCATION_QUESTION;
   const isLast = question === LOCATION_QUESTION;
@@ -44,7 +46,7 @@ export default function Onboarding(): ReactElement {
 
   function finish(): void {
     const racks = inputs && weights.submit(inputs);
-    if (inputs && racks) setup.mutate({ inputs, units, racks });
+    if (inputs && racks) setup.mutate({ inputs, units, racks, knownWeights });
     else setListing(true);
   }
 
@@ -58,10 +60,7 @@ export default function Onboarding(): ReactElement {
   );
   const footer =
     index === 0 ? (
-      <>
-        <CallProblem error={signOut.error} />
-        <Button kind="link" label="Use another account" onPress={() => signOut.mutate()} />
-      </>
+      <OtherAccountLink />
     ) : (
       <StepButtons onBack={back}>
         {isLast && (
@@ -84,6 +83,7 @@ export default function Onboarding(): ReactElement {
             onUnits={setUnits}
             onOpenWeights={() => setListing(true)}
           />
+          <KnownWeightsRow setup={{ inputs, units, racks: {}, knownWeights }} onChange={setKnownWeights} />
         </>
       )}
       {inputs && listing && (

@@ -12,11 +12,12 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
-import { suggestTicks } from '@/core/adapt/suggest';
-import type { Feedback } from '@/core/model/change';
+import { suggestedFeedback } from '@/core/adapt/suggest';
+import type { Feedback } from '@/core/model/outing';
+import { outingsOf } from '@/core/session/outings';
 import type { Rating } from '@/core/model/vocabulary';
 import { withResumePoint, type OpenSession } from '@/core/session/openSession';
-import { doneSetsOf, performedSession, setsLeft, slotsOf } from '@/core/session/slots';
+import { doneSetsOf, setsLeft, slotsOf } from '@/core/session/slots';
 import { useSessionActions, useSessionState, useShownSession } from '@/hooks/session';
 import { useSessionFlow } from '@/hooks/sessionFlow';
 import { useTraining } from '@/hooks/training';
@@ -36,7 +37,7 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
   const effect = overtaken
     ? 'You have trained since, so the plan stays as it is.'
     : 'Your answer shapes the next session.';
-  const performed = performedSession(open);
+  const outings = outingsOf(open);
   const left = setsLeft(slotsOf(open));
 
   function answer(changed: Feedback): void {
@@ -45,10 +46,9 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
   }
 
   function choose(rating: Rating): void {
-    if (rating === 'right' || overtaken) return onDone({ rating, ticked: [], routes: {} });
+    if (rating === 'right' || overtaken) return onDone({ rating, ticked: [], options: {} });
     if (rating === feedback?.rating) return;
-    const suggested = suggestTicks(performed, rating).filter((row) => row.suggested);
-    answer({ rating, ticked: suggested.map((row) => row.id), routes: {} });
+    answer(suggestedFeedback(outings, rating));
   }
 
   const header = (
@@ -87,13 +87,7 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
         <RatingTiles chosen={feedback?.rating} onChoose={choose} />
       </View>
       {feedback && feedback.rating !== 'right' && (
-        <Checklist
-          training={training}
-          performed={performed}
-          rows={suggestTicks(performed, feedback.rating)}
-          feedback={feedback}
-          onChange={answer}
-        />
+        <Checklist training={training} outings={outings} feedback={feedback} onChange={answer} />
       )}
     </Screen>
   );

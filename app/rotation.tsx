@@ -8,17 +8,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import type { Place } from '@/core/model/vocabulary';
-import { useReplaceExercise } from '@/hooks/plan';
-import { useTraining } from '@/hooks/training';
+import type { UsualPlace } from '@/core/model/vocabulary';
+import { replacing as replacingIn } from '@/core/plan/replace';
+import { useTraining, useTrainingEdit } from '@/hooks/training';
 import { goBack } from '@/utils/goBack';
 
 export default function Rotation(): ReactElement {
   const params = useLocalSearchParams<{ place?: string }>();
   const state = useTraining();
-  const [chosen, choose] = useState<Place>(params.place === 'home' ? 'home' : 'gym');
+  const [chosen, choose] = useState<UsualPlace>(params.place === 'home' ? 'home' : 'gym');
   const [replacing, setReplacing] = useState<Replacing>();
-  const replace = useReplaceExercise();
+  const replace = useTrainingEdit();
 
   const { location } = state.profile;
   const place = location === 'both' ? chosen : location;
@@ -34,7 +34,7 @@ export default function Rotation(): ReactElement {
         Sessions come round in order, on whichever days you train. Tap an exercise to replace it for good.
       </AppText>
       <PlaceSwitch location={location} place={place} onChange={choose} />
-      {Array.from({ length: state.plan.templateCount }, (_, index) => (
+      {state.plan.templates.map((_, index) => (
         <TemplateCard
           key={index}
           state={state}
@@ -49,7 +49,9 @@ export default function Rotation(): ReactElement {
           {...replacing}
           state={state}
           error={replace.error}
-          onReplace={(replacement) => replace.mutate(replacement, { onSuccess: close })}
+          onReplace={(replacement) =>
+            replace.mutate((held) => replacingIn(held, replacement), { onSuccess: close })
+          }
           onClose={close}
         />
       )}

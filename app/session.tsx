@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { ExactAlarmOffer } from '@/components/alerts/ExactAlarmOffer';
 import { PlaceSwitch } from '@/components/plan/PlaceSwitch';
 import { BarbellHelp } from '@/components/session/BarbellHelp';
 import { CeilingMeter } from '@/components/session/CeilingMeter';
@@ -18,17 +19,21 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
-import { ceilingProgress } from '@/core/adapt/ceiling';
-import { progressId } from '@/core/model/progress';
+import { outingOf } from '@/core/session/outings';
 import { canChangePlace } from '@/core/session/swap';
 import { wasLeftOpen } from '@/core/session/lifecycle';
 import { addRow, adjustRest, canDropRow, dropRow, MAX_ROWS, setSkipped } from '@/core/session/logging';
 import { withResumePoint, type OpenSession } from '@/core/session/openSession';
-import { doneSetsOf, isDone, performedOf, setsLeft, slotAfter, slotsOf } from '@/core/session/slots';
+import { doneSetsOf, isDone, setsLeft, slotAfter, slotsOf } from '@/core/session/slots';
+import { lastOuting } from '@/core/adapt/recall';
+import { answerSpare } from '@/core/session/logging';
+import { FindingPrompt } from '@/components/finding/FindingPrompt';
+import { useExerciseNote } from '@/hooks/exerciseNote';
 import { useLogger } from '@/hooks/logger';
 import { useShownSession, useSessionActions, useSessionState } from '@/hooks/session';
 import { useSessionFlow } from '@/hooks/sessionFlow';
-import { useHomeNews, useLiftMemory, useSaveNote } from '@/hooks/sessionQueries';
+import { useSaveNote } from '@/hooks/sessionQueries';
+import { usePullWhenShown } from '@/hooks/sync';
 import { useClockFact } from '@/hooks/today';
 import { useTraining } from '@/hooks/training';
 import { goBack } from '@/utils/goBack';
@@ -37,6 +42,7 @@ import { useStayAwake } from '@/utils/stayAwake';
 
 function Logging({ open }: { readonly open: OpenSession }): ReactElement {
   useStayAwake();
+  usePullWhenShown();
   const training = useTraining();
   const { catalogue, preferences } = training;
   const { edit } = useSessionActions();
@@ -55,8 +61,8 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
   const setsDone = doneSetsOf(open).length;
   const logger = useLogger(slot);
   const { exercise } = logger.table;
-  const memory = useLiftMemory(lift.exerciseId, lift.place).data;
-  const untried = useHomeNews().data?.untried[progressId(lift.place, lift.exerciseId)];
+  const lastTime = lastOuting(training, lift);
+  const note = useExerciseNote(lift.exerciseId).data;
   const saveNote = useSaveNote();
 
   const close = (): void => setOverlay(undefined);
@@ -76,6 +82,14 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
   const footer = (
     <>
       <SaveFailure error={saveError} />
+      <FindingPrompt
+        training={training}
+        open={open}
+        slot={slot}
+        onSpare={(setId, spare) => void edit((held) => answerSpare(held, setId, spare))}
+        onWeight={(kg) => logger.due && logger.onType(logger.due, { weight: { kg } })}
+        onSwap={(exerciseId) => void flow.swap({ sessionExerciseId: lift.id, exerciseId, keepInPlan: true })}
+      />
       <SessionFooter
         rest={resume.rest}
         due={logger.due}
@@ -96,9 +110,7 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
         position={`Exercise ${slots.indexOf(slot) + 1} of ${slots.length}`}
         exercise={exercise}
         lift={lift}
-        units={preferences.units}
-        memory={memory}
-        untried={untried}
+        training={training}
       />
       {lift.skipped && (
         <Notice tone="muted" icon="skip-forward" title="Skipped" text="Sets already ticked still count.">
@@ -110,8 +122,9 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
           />
         </Notice>
       )}
-      <LiftTables {...logger} preferences={preferences} lastTime={memory?.lastTime?.sets} />
-      {!session.lighter && <CeilingMeter {...ceilingProgress(performedOf(slot))} repMax={lift.repMax} />}
+      <LiftTables {...logger} preferences={preferences} lastTime={lastTime?.sets} />
+      {resume.rest && <ExactAlarmOffer />}
+      {!session.lighter && <CeilingMeter training={training} outing={outingOf(session, slot)} />}
       <LiftActions
         finished={slot.left === 0}
         canAdd={slot.rows.length < MAX_ROWS}
@@ -131,7 +144,7 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
       )}
       <LiftNotes
         exercise={exercise}
-        note={memory?.note ?? ''}
+        note={note ?? ''}
         error={saveNote.error}
         onSave={(text) => saveNote.mutate({ id: exercise.id, text })}
       />
@@ -155,7 +168,11 @@ function Logging({ open }: { readonly open: OpenSession }): ReactElement {
           onClose={close}
         >
           {canChangePlace(training, open) && (
-            <PlaceSwitch location="both" place={session.place} onChange={(place) => void flow.move(place)} />
+            <PlaceSwitch
+              location="both"
+              place={session.place === 'home' ? 'home' : 'gym'}
+              onChange={(place) => void flow.move(place)}
+            />
           )}
         </SlotSheet>
       )}

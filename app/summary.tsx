@@ -1,46 +1,44 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { BackToHome } from '@/components/shell/BackToHome';
 import { Highlights } from '@/components/summary/Highlights';
 import { NextTime } from '@/components/summary/NextTime';
+import { RackOffer } from '@/components/summary/RackOffer';
 import { ReopenButton } from '@/components/summary/ReopenButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { RATING_LOOK } from '@/constants/ratings';
-import { shouldOfferRack } from '@/core/adapt/mismatch';
-import type { Change, Route } from '@/core/model/change';
-import { sessionName, volumeKg } from '@/core/model/session';
-import { doneSetsOf, performedSession } from '@/core/session/slots';
+import type { Option, Outing } from '@/core/model/outing';
+import { volumeKg } from '@/core/model/session';
+import { doneSetsOf } from '@/core/session/slots';
+import { outingsOf } from '@/core/session/outings';
 import type { Recap } from '@/services/session/overview';
 import { useReopen } from '@/hooks/reopen';
 import { useRecap, useTakeOffer } from '@/hooks/sessionQueries';
-import { useChangePreferences } from '@/hooks/settings';
-import { useTraining } from '@/hooks/training';
+import { useChangePreferences } from '@/hooks/training';
 import { durationText, volumeNumber } from '@/utils/format';
 
-function RecapView({ log, milestonesKg, revocable }: Recap): ReactElement {
-  const training = useTraining();
+interface RecapViewProps {
+  readonly recap: Recap;
+}
+
+function RecapView({ recap }: RecapViewProps): ReactElement {
+  const { log, training, revocable } = recap;
   const { units } = training.preferences;
   const { session } = log;
   const sets = doneSetsOf(log);
+  const outings = outingsOf(log);
   const offer = useTakeOffer();
   const reopen = useReopen(session.id);
+  const preferences = useChangePreferences();
 
-  const [rackPlace] = useState(() => shouldOfferRack(training, performedSession(log)));
-  const { mutate: changePreferences } = useChangePreferences();
-  useEffect(
-    () => void (rackPlace && changePreferences({ rackOffered: true })),
-    [rackPlace, changePreferences],
-  );
-
-  function take({ sessionExerciseId }: Change, route: Route): void {
-    offer.mutate({ sessionId: session.id, sessionExerciseId, route });
+  function take({ id }: Outing, option: Option): void {
+    offer.mutate({ sessionId: session.id, sessionExerciseId: id, option });
   }
 
   return (
@@ -48,7 +46,7 @@ function RecapView({ log, milestonesKg, revocable }: Recap): ReactElement {
       <Banner
         icon="check"
         tone="inverse"
-        title={`${sessionName(session.templateIndex)} done`}
+        title={`${session.name} done`}
         text={[session.focus, session.rating && RATING_LOOK[session.rating].label]
           .filter(Boolean)
           .join(' · ')}
@@ -64,23 +62,15 @@ function RecapView({ log, milestonesKg, revocable }: Recap): ReactElement {
           },
         ]}
       />
-      <Highlights training={training} changes={session.changes} milestonesKg={milestonesKg} />
-      <SaveFailure error={offer.error} />
-      <NextTime training={training} changes={session.changes} onTake={revocable ? take : undefined} />
-      {rackPlace && !training.preferences.racks[rackPlace] && (
-        <Notice
-          icon="sliders"
-          title="Only weights you have"
-          text="You lifted another weight than the one suggested. List yours, and only those are suggested."
-        >
-          <Button
-            small
-            kind="quiet"
-            label="List my weights"
-            onPress={() => router.push({ pathname: '/my-weights', params: { place: rackPlace } })}
-          />
-        </Notice>
-      )}
+      <Highlights recap={recap} />
+      <SaveFailure error={offer.error ?? preferences.error} />
+      <NextTime training={training} outings={outings} onTake={revocable ? take : undefined} />
+      <RackOffer
+        training={training}
+        outings={outings}
+        onList={(place) => router.push({ pathname: '/my-weights', params: { place } })}
+        onDecline={() => preferences.mutate({ rackOfferDeclined: true })}
+      />
       <ReopenButton {...reopen} />
     </>
   );
@@ -94,7 +84,7 @@ export default function SummaryScreen(): ReactElement {
       backdrop="surface"
       footer={<Button label="Done" icon="home" onPress={() => router.dismissTo('/')} />}
     >
-      <Loaded query={recap}>{(data) => (data ? <RecapView {...data} /> : <BackToHome />)}</Loaded>
+      <Loaded query={recap}>{(data) => (data ? <RecapView recap={data} /> : <BackToHome />)}</Loaded>
     </Screen>
   );
 }

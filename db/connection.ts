@@ -1,9 +1,13 @@
+import type { ReadCache } from './cachedRead';
+
 export type Param = string | number | null;
 
 /** Statements are prepared once and kept, so pass values as parameters and lists as one JSON parameter. */
 export interface Sql {
   all<Row>(statement: string, params?: readonly Param[]): Promise<Row[]>;
   run(statement: string, params?: readonly Param[]): Promise<void>;
+  /** What `cachedRead` keeps between reads. */
+  readonly cache?: ReadCache;
 }
 
 /** One open SQLite file. Its calls must not overlap: `openStore` queues them. */

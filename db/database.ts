@@ -16,16 +16,23 @@ export interface DeviceDb extends Sources {
 export async function openDeviceDb(connection: Connection, sources: Sources): Promise<DeviceDb> {
   await migrate(connection);
   const listeners = new Set<(commit: Commit) => void>();
+  const sql: Sql = { all: connection.all, run: connection.run, cache: new Map() };
   // One connection has one transaction at a time.
   const inOrder = serialQueue();
 
   return {
     ...sources,
-    read: (task) => inOrder(() => task(connection)),
+    read: (task) => inOrder(() => task(sql)),
     async write(task) {
       const commit: Commit = { topics: new Set() };
       const result = await inOrder(() =>
-        inTransaction(connection, () => task(transactionOver(connection, sources, commit))),
+        inTransaction(connection, () => task(transactionOver(sql, sources, commit))).catch(
+          (error: unknown) => {
+            // What was read during the transaction may hold writes that are now taken back.
+            sql.cache?.clear();
+            throw error;
+          },
+        ),
       );
       for (const listener of listeners) listener(commit);
       return result;

@@ -71,7 +71,7 @@ export function readExerciseSeries(
   from: number,
 ): Promise<Point[]> {
   const column = COLUMNS[measure];
-  const rows = `lift_results WHERE exercise_id = ? AND ${column} > 0`;
+  const rows = `exercise_results WHERE exercise_id = ? AND ${column} > 0`;
   const byPeriod = `
     WITH periods AS MATERIALIZED (SELECT value ->> 0 AS opens, value ->> 1 AS closes FROM json_each(?)),
     bests AS MATERIALIZED (
@@ -92,13 +92,13 @@ export interface ChartedExercise {
 export function readChartedExercises(sql: Sql): Promise<ChartedExercise[]> {
   return sql.all(
     `WITH RECURSIVE lifts (id) AS (
-       SELECT min(exercise_id) FROM lift_results
+       SELECT min(exercise_id) FROM exercise_results
        UNION ALL
-       SELECT (SELECT min(exercise_id) FROM lift_results WHERE exercise_id > id) FROM lifts WHERE id IS NOT NULL
+       SELECT (SELECT min(exercise_id) FROM exercise_results WHERE exercise_id > id) FROM lifts WHERE id IS NOT NULL
      )
      SELECT exercise_id AS exerciseId, started_at AS lastAt
-     FROM lifts CROSS JOIN lift_results ON lift_results.rowid = (
-       SELECT rowid FROM lift_results WHERE exercise_id = id ORDER BY started_at DESC LIMIT 1
+     FROM lifts CROSS JOIN exercise_results ON exercise_results.rowid = (
+       SELECT rowid FROM exercise_results WHERE exercise_id = id ORDER BY started_at DESC LIMIT 1
      )
      ORDER BY started_at DESC, position`,
   );

@@ -3,37 +3,45 @@ import { doneSetsOf } from '@/core/session/slots';
 import { bestsOf, loggedLifts } from '@/core/stats/lifts';
 
 import type { Param, Sql } from './connection';
-import { readSessionLogs } from './sessionLogs';
+import { saveOutings } from './outings';
+import { readSessionLogs, saveOpenSessionIds } from './sessionLogs';
 
 /**
  * Rebuilds the rows that follow from these sessions' sets. History holds every session that has ended with a
  * done set. Says whether History was touched, which a set logged in an open session never does.
+ * `restatedIds` are those of the sessions whose own record or end was written.
  */
-export async function refreshHistoryIndex(sql: Sql, sessionIds: readonly string[]): Promise<boolean> {
+export async function refreshHistoryIndex(
+  sql: Sql,
+  sessionIds: readonly string[],
+  restatedIds: readonly string[] = sessionIds,
+): Promise<boolean> {
   const affected = await sql.all<{ id: string; listedAt: number | null }>(
-    `SELECT records.id, started_at AS listedAt
-     FROM json_each(?) CROSS JOIN records ON entity = 'session' AND records.id = value
-     LEFT JOIN session_totals ON session_totals.session_id = records.id
-     WHERE payload ->> 'status' != 'in_progress' OR started_at IS NOT NULL`,
-    [JSON.stringify(sessionIds)],
+    `SELECT value AS id, started_at AS listedAt
+     FROM json_each(?) LEFT JOIN session_totals ON session_id = value
+     WHERE value NOT IN open_sessions OR value IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(sessionIds), JSON.stringify(restatedIds)],
   );
   if (affected.length === 0) return false;
+
   const ids = affected.map((row) => row.id);
-  const logs = (await readSessionLogs(sql, ids)).filter(
-    (log) => log.session.status !== 'in_progress' && doneSetsOf(log).length > 0,
-  );
-  for (const table of ['session_totals', 'lift_results']) {
+  const all = await readSessionLogs(sql, ids);
+  const logs = all.filter((log) => log.session.status !== 'in_progress' && doneSetsOf(log).length > 0);
+  await saveOpenSessionIds(sql, ids, all);
+  if (logs.length === 0 && affected.every((row) => row.listedAt === null)) return false;
+  await saveOutings(sql, ids, logs);
+  for (const table of ['session_totals', 'exercise_results']) {
     await sql.run(`DELETE FROM ${table} WHERE session_id IN (SELECT value FROM json_each(?))`, [
       JSON.stringify(ids),
     ]);
   }
   await sql.run(
-    `INSERT INTO session_totals (session_id, started_at, set_count, volume_kg)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+    `INSERT INTO session_totals (session_id, started_at, set_count, volume_kg, sequence)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
     [JSON.stringify(logs.map(totalsRow))],
   );
   await sql.run(
-    `INSERT INTO lift_results
+    `INSERT INTO exercise_results
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
      FROM json_each(?)`,
     [JSON.stringify(logs.flatMap(liftRows))],
@@ -48,7 +56,7 @@ export async function refreshHistoryIndex(sql: Sql, sessionIds: readonly string[
 
 function totalsRow(log: SessionLog): Param[] {
   const done = doneSetsOf(log);
-  return [log.session.id, log.session.startedAt, done.length, volumeKg(done)];
+  return [log.session.id, log.session.startedAt, done.length, volumeKg(done), log.session.sequence];
 }
 
 function liftRows(log: SessionLog): Param[][] {

@@ -3,7 +3,7 @@ import { NO_TOTALS, type Totals } from '@/core/stats/week';
 
 import type { Sql } from './connection';
 
-export type ListedSession = Pick<Session, 'id' | 'startedAt' | 'templateIndex' | 'focus' | 'rating'> & {
+export type ListedSession = Pick<Session, 'id' | 'startedAt' | 'name' | 'focus' | 'rating'> & {
   readonly volumeKg: number;
 };
 export type ListCursor = Pick<Session, 'id' | 'startedAt'>;
@@ -15,8 +15,9 @@ export function readListedSessions(
   limit: number,
 ): Promise<ListedSession[]> {
   return sql.all(
-    `SELECT id, started_at AS startedAt, volume_kg AS volumeKg, payload ->> 'templateIndex' AS templateIndex,
-            payload ->> 'focus' AS focus, payload ->> 'rating' AS rating
+    `SELECT id, started_at AS startedAt, volume_kg AS volumeKg, payload ->> 'name' AS name,
+            payload ->> 'focus' AS focus,
+            (SELECT payload ->> 'rating' FROM records WHERE entity = 'sessionEnd' AND id = session_totals.session_id) AS rating
      FROM session_totals CROSS JOIN records ON entity = 'session' AND id = session_totals.session_id
      WHERE (started_at, session_totals.session_id) < (?, ?)
      ORDER BY started_at DESC, session_totals.session_id DESC LIMIT ?`,

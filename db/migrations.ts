@@ -50,6 +50,21 @@ const MIGRATIONS: readonly string[] = [
    );
    CREATE INDEX lift_results_by_exercise
      ON lift_results (exercise_id, started_at, best_weight_kg, best_max_kg, best_reps);`,
+
+  `DROP INDEX open_sessions;
+   CREATE TABLE open_sessions (session_id TEXT PRIMARY KEY);
+   ALTER TABLE lift_results RENAME TO exercise_results;
+   ALTER TABLE session_totals ADD COLUMN sequence INTEGER NOT NULL DEFAULT 0;
+   CREATE INDEX session_totals_by_sequence ON session_totals (sequence);
+
+   CREATE TABLE outings (
+     session_id TEXT NOT NULL,
+     lift_id TEXT NOT NULL,
+     sequence INTEGER NOT NULL,
+     outing TEXT NOT NULL, -- JSON
+     PRIMARY KEY (session_id, lift_id)
+   );
+   CREATE INDEX outings_by_lift ON outings (lift_id, sequence, session_id);`,
 ];
 
 export async function migrate(connection: Connection): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Entity, RecordOf } from '@/core/model/entities';
+import { SESSION_SCHEMAS } from '@/core/model/session';
 import type { RecordVersion, Stamp } from '@/core/sync/merge';
 
 import type { Sql } from './connection';
@@ -18,10 +19,7 @@ export async function readRecord<E extends Entity>(
 }
 
 /** Only for the entities whose number does not grow with the history. */
-export async function readAll<E extends 'progress' | 'note' | 'milestone'>(
-  sql: Sql,
-  entity: E,
-): Promise<RecordOf<E>[]> {
+export async function readAll<E extends 'note' | 'milestone'>(sql: Sql, entity: E): Promise<RecordOf<E>[]> {
   const rows = await sql.all<{ payload: string }>(
     'SELECT payload FROM records WHERE entity = ? AND payload IS NOT NULL',
     [entity],
@@ -33,10 +31,12 @@ export function keyOf(key: RecordKey): string {
   return `${key.entity}/${key.entityId}`;
 }
 
-/** The stamps held for these records, by `keyOf`. */
-export async function readStamps(sql: Sql, keys: readonly RecordKey[]): Promise<Map<string, Stamp>> {
-  const rows = await sql.all<RecordKey & Stamp>(
-    `SELECT entity, records.id AS entityId, updated_at AS updatedAt, write_id AS writeId
+export type Held = Stamp & { readonly payload: string | null };
+
+/** What is held for these records, by `keyOf`. */
+export async function readHeld(sql: Sql, keys: readonly RecordKey[]): Promise<Map<string, Held>> {
+  const rows = await sql.all<RecordKey & Held>(
+    `SELECT entity, records.id AS entityId, updated_at AS updatedAt, write_id AS writeId, payload
      FROM json_each(?) CROSS JOIN records ON entity = value ->> 0 AND records.id = value ->> 1`,
     [JSON.stringify(keys.map((key) => [key.entity, key.entityId]))],
   );
@@ -45,7 +45,7 @@ export async function readStamps(sql: Sql, keys: readonly RecordKey[]): Promise<
 
 export function sessionIdOf({ entity, entityId, payload }: RecordVersion): string | null {
   if (entity === 'session') return entityId;
-  return payload && 'sessionId' in payload ? String(payload.sessionId) : null;
+  return entity in SESSION_SCHEMAS && payload && 'sessionId' in payload ? String(payload.sessionId) : null;
 }
 
 export function writeVersions(sql: Sql, versions: readonly RecordVersion[]): Promise<void> {

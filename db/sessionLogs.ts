@@ -1,32 +1,29 @@
-import type { Entity } from '@/core/model/entities';
-import type { Session, SessionExercise, SessionLog, SetLog } from '@/core/model/session';
+import type { SESSION_SCHEMAS, SessionLog } from '@/core/model/session';
+import type { RecordOf } from '@/core/model/entities';
+import { sessionOf } from '@/core/session/records';
 
 import type { Sql } from './connection';
 
-interface Parts {
-  session?: Session;
-  exercises: SessionExercise[];
-  sets: SetLog[];
-}
+type Parts = { -readonly [E in keyof typeof SESSION_SCHEMAS]?: RecordOf<E>[] };
 
-/** Leaves out a session that is deleted or has not arrived yet. Exercises and sets come in order. */
+/** Leaves out a session that is deleted or has not arrived yet. Sets come in order. */
 export async function readSessionLogs(sql: Sql, sessionIds: readonly string[]): Promise<SessionLog[]> {
-  const rows = await sql.all<{ sessionId: string; entity: Entity; payload: string }>(
+  if (sessionIds.length === 0) return [];
+  const rows = await sql.all<{ sessionId: string; entity: keyof Parts; payload: string }>(
     `SELECT session_id AS sessionId, entity, payload FROM records
      WHERE session_id IN (SELECT value FROM json_each(?)) AND payload IS NOT NULL`,
     [JSON.stringify(sessionIds)],
   );
-  const parts = new Map(sessionIds.map((id): [string, Parts] => [id, { exercises: [], sets: [] }]));
-  for (const { sessionId, entity, payload } of rows) {
-    const part = parts.get(sessionId)!;
-    if (entity === 'session') part.session = JSON.parse(payload);
-    else (entity === 'setLog' ? part.sets : part.exercises).push(JSON.parse(payload));
-  }
-  return [...parts.values()].flatMap(({ session, exercises, sets }) => {
-    exercises.sort((a, b) => a.order - b.order || a.swapNumber - b.swapNumber || (a.id < b.id ? -1 : 1));
-    sets.sort((a, b) => a.setNumber - b.setNumber || a.loggedAt - b.loggedAt);
-    return session ? [{ session, exercises, sets }] : [];
-  });
+  const parts = new Map(sessionIds.map((id): [string, Parts] => [id, {}]));
+  for (const { sessionId, entity, payload } of rows)
+    (parts.get(sessionId)![entity] ??= []).push(JSON.parse(payload));
+  return [...parts.values()].flatMap(
+    ({ session: [record] = [], sessionEnd = [], sessionExercise: exercises = [], setLog: sets = [] }) => {
+      exercises.sort((a, b) => a.order - b.order || a.swapNumber - b.swapNumber || (a.id < b.id ? -1 : 1));
+      sets.sort((a, b) => a.setNumber - b.setNumber || a.loggedAt - b.loggedAt || (a.id < b.id ? -1 : 1));
+      return record ? [{ session: sessionOf(record, sessionEnd), exercises, sets }] : [];
+    },
+  );
 }
 
 export async function readSessionLog(sql: Sql, sessionId: string): Promise<SessionLog | undefined> {
@@ -34,9 +31,19 @@ export async function readSessionLog(sql: Sql, sessionId: string): Promise<Sessi
 }
 
 export async function readOpenSessionIds(sql: Sql): Promise<string[]> {
-  const rows = await sql.all<{ id: string }>(
-    `SELECT id FROM records INDEXED BY open_sessions
-     WHERE entity = 'session' AND payload ->> 'status' = 'in_progress'`,
-  );
-  return rows.map((row) => row.id);
+  return (await sql.all<{ id: string }>('SELECT session_id AS id FROM open_sessions')).map((row) => row.id);
+}
+
+/** Notes which of these sessions are open, given their logs. */
+export async function saveOpenSessionIds(
+  sql: Sql,
+  sessionIds: readonly string[],
+  logs: readonly SessionLog[],
+): Promise<void> {
+  const openIds = logs.flatMap(({ session }) => (session.status === 'in_progress' ? [session.id] : []));
+  await sql.run('DELETE FROM open_sessions WHERE session_id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(sessionIds),
+  ]);
+  if (openIds.length > 0)
+    await sql.run('INSERT INTO open_sessions SELECT value FROM json_each(?)', [JSON.stringify(openIds)]);
 }

@@ -23,18 +23,18 @@ export interface Logger {
 
 /** The rows of one slot, and what typing in them and ticking them does. */
 export function useLogger(slot: Slot): Logger {
-  const { catalogue, preferences } = useTraining();
+  const training = useTraining();
   const typings = useSessionState((state) => state.typings);
   const actions = useSessionActions();
   const [touched, setTouched] = useState<string>();
 
   const tables = [...slot.earlier, slot].map((lift) => {
-    const exercise = catalogue.get(lift.exercise.exerciseId);
+    const exercise = training.catalogue.get(lift.exercise.exerciseId);
     return {
       id: lift.exercise.id,
       exercise,
       place: lift.exercise.place,
-      entries: entriesOf(lift, typings, preferences.units, exercise.load),
+      entries: entriesOf(training, lift, typings),
     };
   });
   const table = tables.pop()!;

@@ -6,10 +6,13 @@ import { useAccount } from '@/contexts/AccountContext';
 import { rowKey, type Typing, type Typings } from '@/core/session/entries';
 import type { RowAddress } from '@/core/session/logging';
 import type { Moment, OpenSession } from '@/core/session/openSession';
-import type { DoneSet } from '@/core/model/session';
+import { refitted } from '@/core/session/refit';
+import type { DoneSet } from '@/core/model/outing';
 import { cancelRestAlert, setRestAlert } from '@/services/rest/alert';
 import { editSession, loadOpenSession, saveSet, saveTypings } from '@/services/session/logging';
 import type { DeviceDb } from '@/db/database';
+
+import { useTraining } from './training';
 
 export interface SessionState {
   /** What is on disk. Undefined until it has been read. */
@@ -95,7 +98,7 @@ function follow(db: DeviceDb): LiveSession {
     const endsAt = now.open?.resume.rest?.endsAt;
     if (endsAt === before.open?.resume.rest?.endsAt) return;
     if (endsAt === undefined) cancelRestAlert();
-    else setRestAlert(endsAt);
+    else setRestAlert(endsAt, db);
   });
   db.onCommit(({ topics }) => {
     if (topics.has('received')) void actions.reload();
@@ -126,5 +129,6 @@ export function useShownSession(): SessionState['open'] {
   const open = useSessionState((state) => (state.loadError ? (state.open ?? null) : state.open));
   const loaded = open !== undefined;
   useEffect(() => void (loaded && markShown()), [loaded, markShown]);
-  return open;
+  const training = useTraining();
+  return open && refitted(training, open);
 }

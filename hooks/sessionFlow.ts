@@ -1,5 +1,5 @@
-import type { Feedback } from '@/core/model/change';
-import type { Place } from '@/core/model/vocabulary';
+import type { Feedback } from '@/core/model/outing';
+import type { UsualPlace } from '@/core/model/vocabulary';
 import type { SwapChoice } from '@/core/session/swap';
 import { completeSession, requestRating, stopSession } from '@/services/session/ending';
 import { reopenSession } from '@/services/session/reopening';
@@ -12,7 +12,7 @@ export interface SessionFlow {
   start(options: StartOptions): Promise<boolean>;
   reopen(sessionId: string): Promise<boolean>;
   swap(choice: SwapChoice): Promise<boolean>;
-  move(place: Place): Promise<boolean>;
+  move(place: UsualPlace): Promise<boolean>;
   finish(): Promise<boolean>;
   complete(sessionId: string, feedback: Feedback): Promise<boolean>;
   stop(sessionId: string): Promise<boolean>;

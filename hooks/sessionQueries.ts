@@ -1,8 +1,9 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import type { Place } from '@/core/model/vocabulary';
+import type { UsualPlace } from '@/core/model/vocabulary';
 import { takeOffer, type OfferChoice } from '@/services/session/reopening';
-import { loadLiftMemory, saveNote, type LiftMemory } from '@/services/session/liftMemory';
+import { TRAINING_TOPICS } from '@/core/model/entities';
+import { saveNote } from '@/services/training/note';
 import {
   loadHomeNews,
   loadRecap,
@@ -17,14 +18,8 @@ export function useHomeNews(): UseQueryResult<HomeNews> {
   return useLocalQuery(['home-news'], ['history', 'place'], loadHomeNews);
 }
 
-export function useRememberPlace(): UseMutationResult<void, Error, Place> {
+export function useRememberPlace(): UseMutationResult<void, Error, UsualPlace> {
   return useLocalMutation(rememberPlace);
-}
-
-export function useLiftMemory(exerciseId: string, place: Place): UseQueryResult<LiftMemory> {
-  return useLocalQuery(['lift-memory', exerciseId, place], ['history', 'note'], (db) =>
-    loadLiftMemory(db, exerciseId, place),
-  );
 }
 
 export function useSaveNote(): UseMutationResult<void, Error, { id: string; text: string }> {
@@ -32,7 +27,9 @@ export function useSaveNote(): UseMutationResult<void, Error, { id: string; text
 }
 
 export function useRecap(sessionId: string): UseQueryResult<Recap | null> {
-  return useLocalQuery(['recap', sessionId], ['history', 'session'], (db) => loadRecap(db, sessionId));
+  return useLocalQuery(['recap', sessionId], [...TRAINING_TOPICS, 'session'], (db) =>
+    loadRecap(db, sessionId),
+  );
 }
 
 export function useTakeOffer(): UseMutationResult<void, Error, OfferChoice> {

@@ -2,10 +2,13 @@ import { createInterface } from 'node:readline';
 
 import { openReplay } from './replay/answer';
 
-const answer = openReplay();
+async function main(): Promise<void> {
+  const answer = openReplay();
+  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    // Trimming also drops a byte order mark.
+    const request = line.trim();
+    if (request) console.log(JSON.stringify(await answer(request)));
+  }
+}
 
-createInterface({ input: process.stdin, crlfDelay: Infinity }).on('line', (line) => {
-  // Trimming also drops a byte order mark.
-  const request = line.trim();
-  if (request) console.log(JSON.stringify(answer(request)));
-});
+void main();

@@ -1,50 +1,57 @@
 import { parseArgs } from 'node:util';
 
-import { rangeText } from '@/core/adapt/phrases';
-import { weightText } from '@/core/weights/units';
+import { rangeText } from '@/core/weights/text';
+import { weightNumber } from '@/core/weights/units';
 
-import { stateWith } from './replay/profile';
-import { PEOPLE } from './simulate/people';
-import { appRules, bareRules } from './simulate/rulebooks';
-import { score, type Score } from './simulate/score';
-import { train, type Outing } from './simulate/train';
-
-const LIFTERS_OF_A_KIND = 40;
+import { APART, ORDINARY, type Kind } from './simulate/people';
+import { isRight, score } from './simulate/score';
+import { train, type Judged } from './simulate/train';
 
 const { values } = parseArgs({
-  options: { seed: { type: 'string', default: 'a' }, trace: { type: 'string' } },
+  options: {
+    seed: { type: 'string', default: 'a' },
+    lifters: { type: 'string', default: '40' },
+    sessions: { type: 'string', default: '36' },
+    trace: { type: 'string' },
+  },
 });
+const KINDS = { ...ORDINARY, ...APART };
 
-function run(kind: string, rules: typeof appRules, lifters: number): Outing[] {
-  const profile = PEOPLE[kind];
-  if (!profile) throw new Error(`--trace takes one of ${Object.keys(PEOPLE).join(', ')}`);
-  const start = stateWith(profile);
-  const seeds = Array.from({ length: lifters }, (_, index) => `${values.seed} ${kind} ${index}`);
-  return seeds.flatMap((seed) => train(start, rules(start), seed));
+async function run(name: string, kind: Kind, lifters: number): Promise<Judged[]> {
+  const outings: Judged[] = [];
+  for (let index = 0; index < lifters; index++)
+    outings.push(...(await train(kind, `${values.seed} ${name} ${index}`, Number(values.sessions))));
+  return outings;
 }
 
-function printTrace(kind: string): void {
-  for (const { day, lift, capacity, rating } of run(kind, appRules, 1)) {
-    const weight = weightText(lift.targetWeightKg, PEOPLE[kind]?.units ?? 'kg');
-    const reps = lift.doneSets.map((set) => set.reps).join(' ');
-    const asked = `${lift.place} ${lift.exerciseId} ${weight} × ${rangeText(lift)}`;
-    console.log(`${day + 1} ${asked}: did ${reps}, could do ${capacity}, ${rating}`);
+async function printTrace(name: string): Promise<void> {
+  const kind = KINDS[name];
+  if (!kind) throw new Error(`--trace takes one of ${Object.keys(KINDS).join(', ')}`);
+  const shown = (kg: number): string => weightNumber(kg, kind.profile.units);
+  for (const outing of await run(name, kind, 1)) {
+    const { day, lift, sets, capacity, rating, said } = outing;
+    const did = sets.map(
+      ({ weightKg, reps, spare }) => `${shown(weightKg)}×${reps}${spare === undefined ? '' : `+${spare}`}`,
+    );
+    const asked = `${lift.place} ${lift.exerciseId} ${shown(lift.targetWeightKg)} × ${rangeText(lift)}`;
+    console.log(
+      `${day} ${asked}: ${did.join(' ')}, had ${capacity}${isRight(outing) ? '' : ' (miss)'}, ${rating}. ${said}`,
+    );
   }
 }
 
-function rounded(figures: Score): object {
-  return Object.fromEntries(Object.entries(figures).map(([name, value]) => [name, Number(value.toFixed(1))]));
+async function printScores(): Promise<void> {
+  const byKind = new Map<string, Judged[]>();
+  for (const [name, kind] of Object.entries(KINDS))
+    byKind.set(name, await run(name, kind, Number(values.lifters)));
+  const rowsFor = (kinds: object): [string, object][] =>
+    Object.keys(kinds).map((name) => [name, score(byKind.get(name)!)]);
+  const all = score(Object.keys(ORDINARY).flatMap((name) => byKind.get(name)!));
+  console.log('% of prescriptions');
+  console.table(Object.fromEntries([...rowsFor(ORDINARY), ['all of these', all], ...rowsFor(APART)]));
 }
 
-function printTable(title: string, rules: typeof appRules): void {
-  const byKind = Object.keys(PEOPLE).map((kind) => [kind, run(kind, rules, LIFTERS_OF_A_KIND)] as const);
-  const rows = [...byKind, ['all', byKind.flatMap(([, outings]) => outings)] as const];
-  console.log(`${title}, % of prescriptions`);
-  console.table(Object.fromEntries(rows.map(([kind, outings]) => [kind, rounded(score(outings))])));
-}
-
-if (values.trace) printTrace(values.trace);
-else {
-  printTable("The app's rules", appRules);
-  printTable('The bare percentages', bareRules);
-}
+(values.trace ? printTrace(values.trace) : printScores()).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

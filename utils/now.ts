@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 
 /** The time, read afresh each time a whole second has passed since `from`, and when the app wakes. */
 export function useNow(from: number): number {
+  // React Compiler would keep the first reading of the clock for ever.
+  'use no memo';
   const [, setBeat] = useState(0);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;

@@ -15,14 +15,14 @@ import { Notice } from '@/components/ui/Notice';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
 import { StatTiles } from '@/components/ui/StatTiles';
-import { planSession } from '@/core/plan/today';
-import { daysSince, WELCOME_BACK_DAYS } from '@/core/session/news';
+import { planSession } from '@/core/session/planned';
+import { daysSince, WELCOME_BACK_DAYS } from '@/core/session/gap';
 import type { HomeNews } from '@/services/session/overview';
 import { useSessionActions, useSessionState } from '@/hooks/session';
 import { useSessionFlow } from '@/hooks/sessionFlow';
 import { useHomeNews, useRememberPlace } from '@/hooks/sessionQueries';
 import { useToday } from '@/hooks/today';
-import { useTraining } from '@/hooks/training';
+import { useTraining, useTrainingEdit } from '@/hooks/training';
 
 function showSession(): void {
   router.navigate('/session');
@@ -39,6 +39,7 @@ function NextSession({
   const { location } = training.profile;
   const { start } = useSessionFlow();
   const saveError = useSessionState((state) => state.saveError);
+  const edit = useTrainingEdit();
   const rememberPlace = useRememberPlace();
   const [today, setToday] = useState<Today>({});
 
@@ -75,9 +76,9 @@ function NextSession({
           label="Start"
           onPress={() => void start({ place, ...today }).then((saved) => saved && showSession())}
         />
-        <ChangeNote training={training} planned={planned} changes={news.changes} />
+        <ChangeNote training={training} planned={planned} />
       </HeroCard>
-      <PlannedLifts training={training} planned={planned} untried={news.untried} />
+      <PlannedLifts training={training} planned={planned} edit={edit} />
       <Button
         small
         kind="quiet"

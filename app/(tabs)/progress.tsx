@@ -49,9 +49,9 @@ function ExerciseCharts(): ReactElement {
       {(shown) => {
         if (!shown)
           return <Notice icon="trending-up" text="Each exercise gets its charts after you log it." />;
-        const { load } = catalogue.get(shown.exerciseId);
+        const exercise = catalogue.get(shown.exerciseId);
         const charts = shown.charts.map(({ measure, points }) => ({
-          quantity: exerciseQuantity(measure, load, preferences.units),
+          quantity: exerciseQuantity(measure, exercise, preferences.units),
           points,
         }));
         return (

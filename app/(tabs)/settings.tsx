@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AccountSection } from '@/components/account/AccountSection';
+import { SoundRow } from '@/components/alerts/SoundRow';
 import { AlertHint } from '@/components/rest/AlertHint';
 import { PlanSection } from '@/components/settings/PlanSection';
 import { PremiumSection } from '@/components/settings/PremiumSection';
@@ -15,8 +16,7 @@ import { Section } from '@/components/ui/Section';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAlertPermission } from '@/hooks/alertPermission';
 import { usePremium, useStoreCall } from '@/hooks/premium';
-import { useChangePreferences } from '@/hooks/settings';
-import { useTraining } from '@/hooks/training';
+import { useChangePreferences, useTraining } from '@/hooks/training';
 
 export default function SettingsTab(): ReactElement {
   const { profile, preferences } = useTraining();
@@ -39,6 +39,7 @@ export default function SettingsTab(): ReactElement {
             restSec={preferences.defaultRestSec}
             onChange={(defaultRestSec) => change.mutate({ defaultRestSec })}
           />
+          <SoundRow />
         </RowGroup>
         <SaveFailure error={change.error} />
       </Section>

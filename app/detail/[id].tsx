@@ -12,7 +12,6 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TopBar } from '@/components/ui/TopBar';
-import { sessionName } from '@/core/model/session';
 import { loggedLifts } from '@/core/stats/lifts';
 import { useDeleteSession, useEndedSession } from '@/hooks/history';
 import { usePremium } from '@/hooks/premium';
@@ -29,7 +28,7 @@ export default function SessionDetail(): ReactElement {
   const reopen = useReopen(id);
   const deletion = useDeleteSession();
   const [asking, setAsking] = useState(false);
-  const title = ended.data ? sessionName(ended.data.session.templateIndex) : 'Session';
+  const title = ended.data?.session.name ?? 'Session';
 
   return (
     <Screen header={<TopBar title={title} onBack={goBack} />}>

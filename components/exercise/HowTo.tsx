@@ -6,7 +6,6 @@ import { ExerciseStill } from '@/components/figure/ExerciseStill';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useReducedMotion } from '@/components/ui/reducedMotion';
-import { steady } from '@/components/ui/steady';
 import { Tap } from '@/components/ui/Tap';
 import { colors, radius, space } from '@/constants/theme';
 import { guideFor } from '@/core/catalogue/guideFor';
@@ -25,7 +24,7 @@ interface HowToProps {
 }
 
 /** The figure and cues on a lift's first outing, and one line after that. A tap opens the exercise's sheet. */
-export const HowTo = steady(function HowTo({ exercise, firstOuting, onOpen }: HowToProps): ReactElement {
+export function HowTo({ exercise, firstOuting, onOpen }: HowToProps): ReactElement {
   const cramped = useCramped();
   const reduced = useReducedMotion();
   const cues = firstOuting && !cramped ? guideFor(exercise).cues : [];
@@ -53,7 +52,7 @@ export const HowTo = steady(function HowTo({ exercise, firstOuting, onOpen }: Ho
       </View>
     </Tap>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: {

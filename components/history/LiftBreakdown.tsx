@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Wrap } from '@/components/ui/Wrap';
 import { space } from '@/constants/theme';
-import { loadText } from '@/core/adapt/phrases';
+import { loadText } from '@/core/weights/text';
 import type { Exercise } from '@/core/model/exercise';
 import { volumeKg, type SetLog } from '@/core/model/session';
 import type { Units } from '@/core/model/vocabulary';
@@ -19,10 +19,10 @@ interface LiftBreakdownProps {
   readonly everySet: boolean;
 }
 
-function setText({ weightKg, reps }: SetLog, { load }: Exercise, units: Units): string {
+function setText({ weightKg, reps }: SetLog, exercise: Exercise, units: Units): string {
   return weightKg === 0
     ? counted(reps, 'rep')
-    : `${counted(reps, 'rep')} × ${loadText(weightKg, load, units)}`;
+    : `${counted(reps, 'rep')} × ${loadText(weightKg, exercise, units)}`;
 }
 
 export function LiftBreakdown({ exercise, sets, units, everySet }: LiftBreakdownProps): ReactElement {

@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { space } from '@/constants/theme';
-import { sessionName } from '@/core/model/session';
 import type { Units } from '@/core/model/vocabulary';
 import type { ListedSession } from '@/services/history/sessions';
 import { useCramped } from '@/utils/cramped';
@@ -27,12 +26,12 @@ export const SessionRow = memo(function SessionRow({
   onOpen,
 }: SessionRowProps): ReactElement {
   const cramped = useCramped();
-  const name = sessionName(session.templateIndex);
+  const { name } = session;
   const day = dayText(session.startedAt);
   const volume = volumeText(session.volumeKg, units);
   const outcome = outcomeOf(session.rating);
   return (
-    <Tap once aria-label={`${name}, ${day}, ${volume}, ${outcome.label}`} onPress={() => onOpen(session.id)}>
+    <Tap aria-label={`${name}, ${day}, ${volume}, ${outcome.label}`} onPress={() => onOpen(session.id)}>
       <Card style={[styles.card, !cramped && styles.across]}>
         <View style={[styles.words, !cramped && styles.lead]}>
           <AppText as="button">{name}</AppText>

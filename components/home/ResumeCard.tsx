@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { StatTiles } from '@/components/ui/StatTiles';
-import { steady } from '@/components/ui/steady';
-import { sessionName } from '@/core/model/session';
 import type { OpenSession } from '@/core/session/openSession';
 import { doneSetsOf, setsLeft, slotsOf } from '@/core/session/slots';
 import { timeText } from '@/utils/dateText';
@@ -15,13 +13,13 @@ interface ResumeCardProps {
   readonly onResume: () => void;
 }
 
-export const ResumeCard = steady(function ResumeCard({ open, onResume }: ResumeCardProps): ReactElement {
+export function ResumeCard({ open, onResume }: ResumeCardProps): ReactElement {
   const { session, resume } = open;
   const done = doneSetsOf(open).length;
   return (
     <HeroCard
       label={resume.finishedAt === null ? 'In progress' : 'Ready to rate'}
-      name={sessionName(session.templateIndex)}
+      name={session.name}
       focus={session.focus}
     >
       <StatTiles
@@ -35,4 +33,4 @@ export const ResumeCard = steady(function ResumeCard({ open, onResume }: ResumeC
       <Button kind="white" icon="play" label="Resume" onPress={onResume} />
     </HeroCard>
   );
-});
+}

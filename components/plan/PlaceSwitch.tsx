@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Segments } from '@/components/ui/Segments';
 import { PLACE_LABELS } from '@/constants/planWording';
-import { PLACES, type Location, type Place } from '@/core/model/vocabulary';
+import { USUAL_PLACES, type Location, type UsualPlace } from '@/core/model/vocabulary';
 
-const OPTIONS = PLACES.map((value) => ({ value, label: PLACE_LABELS[value] }));
+const OPTIONS = USUAL_PLACES.map((value) => ({ value, label: PLACE_LABELS[value] }));
 
 interface PlaceSwitchProps {
   readonly location: Location;
-  readonly place: Place;
-  readonly onChange: (place: Place) => void;
+  readonly place: UsualPlace;
+  readonly onChange: (place: UsualPlace) => void;
 }
 
 /** Shown only to someone who trains at both places. */

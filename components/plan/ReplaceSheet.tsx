@@ -7,7 +7,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { prescribe } from '@/core/adapt/prescribe';
 import type { Exercise } from '@/core/model/exercise';
 import type { PlanSlot } from '@/core/model/plan';
-import { sessionName } from '@/core/model/session';
 import type { TrainingState } from '@/core/model/state';
 import { alternativesFor } from '@/core/plan/alternatives';
 import { templatesReached, type Replacement } from '@/core/plan/replace';
@@ -44,9 +43,9 @@ export function ReplaceSheet({
     slots.map((other) => other.exerciseId),
   );
 
-  function targetText({ id, load }: Exercise): string {
-    const lift = prescribe(state, { ...slot, exerciseId: id, standsInFor: prescribe(state, slot) });
-    return prescriptionText(lift, load, state.preferences.units);
+  function targetText(exercise: Exercise): string {
+    const lift = prescribe(state, { ...slot, exerciseId: exercise.id });
+    return prescriptionText(lift, exercise, state.preferences.units);
   }
 
   return (
@@ -58,7 +57,7 @@ export function ReplaceSheet({
       {holders > 1 && (
         <ChoiceCard
           role="checkbox"
-          label={`Only in ${sessionName(templateIndex)}`}
+          label={`Only in ${state.plan.templates[templateIndex]?.name}`}
           helper={`Otherwise in all ${holders} sessions that have it`}
           checked={isNarrowed}
           onPress={() => setNarrowed(!isNarrowed)}

@@ -10,7 +10,7 @@ import { space } from '@/constants/theme';
 import type { TrainingState } from '@/core/model/state';
 import type { Place } from '@/core/model/vocabulary';
 import { templateSlots } from '@/core/plan/templates';
-import { planSession } from '@/core/plan/today';
+import { planSession } from '@/core/session/planned';
 import { prescriptionText } from '@/utils/liftText';
 
 import type { Replacing } from './ReplaceSheet';
@@ -44,7 +44,7 @@ export function TemplateCard({ state, place, templateIndex, onReplace }: Templat
             <Row
               key={lift.exerciseId}
               label={exercise.name}
-              helper={prescriptionText(lift, exercise.load, state.preferences.units)}
+              helper={prescriptionText(lift, exercise, state.preferences.units)}
               onPress={slot && (() => onReplace({ slot, shownId: lift.exerciseId }))}
             />
           );

@@ -9,7 +9,7 @@ import {
   type Experience,
   type Goal,
 } from '@/core/model/vocabulary';
-import { SETS_BY_EXPERIENCE } from '@/core/plan/setup';
+import { SETS_BY_EXPERIENCE } from '@/core/plan/dose';
 import { exerciseCount } from '@/core/plan/time';
 import { counted } from '@/utils/format';
 

@@ -1,5 +1,6 @@
-import { loadText } from '@/core/adapt/phrases';
-import { needsWeight, type Load, type Units } from '@/core/model/vocabulary';
+import { loadText } from '@/core/weights/text';
+import { needsWeight, type Units } from '@/core/model/vocabulary';
+import type { Exercise } from '@/core/model/exercise';
 import type { Measure } from '@/core/stats/lifts';
 import { fromKg, toKg, weightText } from '@/core/weights/units';
 import { counted, volumeText } from '@/utils/format';
@@ -23,7 +24,7 @@ export function volumeQuantity(units: Units): Quantity {
   };
 }
 
-export function exerciseQuantity(measure: Measure, load: Load, units: Units): Quantity {
+export function exerciseQuantity(measure: Measure, exercise: Exercise, units: Units): Quantity {
   if (measure === 'reps') {
     return {
       title: 'Most reps in a set',
@@ -33,9 +34,10 @@ export function exerciseQuantity(measure: Measure, load: Load, units: Units): Qu
     };
   }
   const weight = { summary: 'best', plot: (kg: number) => fromKg(kg, units) } as const;
-  if (!needsWeight(load)) return { ...weight, title: 'Added weight', text: (kg) => weightText(kg, units) };
+  if (!needsWeight(exercise.load))
+    return { ...weight, title: 'Added weight', text: (kg) => weightText(kg, units) };
   if (measure === 'weightKg')
-    return { ...weight, title: 'Best weight', text: (kg) => loadText(kg, load, units) };
+    return { ...weight, title: 'Best weight', text: (kg) => loadText(kg, exercise, units) };
   const toTenth = (kg: number): number => toKg(Math.round(fromKg(kg, units) * 10) / 10, units);
-  return { ...weight, title: 'Estimated 1RM', text: (kg) => loadText(toTenth(kg), load, units) };
+  return { ...weight, title: 'Estimated 1RM', text: (kg) => loadText(toTenth(kg), exercise, units) };
 }

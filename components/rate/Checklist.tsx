@@ -1,78 +1,98 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { OfferButtons } from '@/components/changes/OfferButtons';
+import { OtherOptions } from '@/components/changes/OtherOptions';
+import { useExerciseSheet } from '@/components/exercise/useExerciseSheet';
+import { StillButton } from '@/components/figure/StillButton';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Section } from '@/components/ui/Section';
-import { describeChange } from '@/core/adapt/describe';
+import { space } from '@/constants/theme';
+import { changeFrom } from '@/core/adapt/changes';
 import { finishSession } from '@/core/adapt/finish';
-import type { TickRow } from '@/core/adapt/suggest';
-import type { Feedback } from '@/core/model/change';
-import type { PerformedSession } from '@/core/model/session';
+import { tickRows, type TickRow } from '@/core/adapt/suggest';
+import { describeChange } from '@/core/adapt/wording';
+import type { Feedback, Outing } from '@/core/model/outing';
 import type { TrainingState } from '@/core/model/state';
-import { performedText, placeSuffix, targetText } from '@/utils/liftText';
+import { counted } from '@/utils/format';
+import { placeSuffix, setsText } from '@/utils/liftText';
 
 interface ChecklistProps {
   readonly training: TrainingState;
-  readonly performed: PerformedSession;
-  readonly rows: readonly TickRow[];
+  readonly outings: readonly Outing[];
   readonly feedback: Feedback;
   readonly onChange: (feedback: Feedback) => void;
 }
 
+function doneText({ outing, skipped }: TickRow, { catalogue, preferences }: TrainingState): string {
+  const done =
+    outing.sets.length > 0 && setsText(outing.sets, catalogue.get(outing.exerciseId), preferences.units);
+  return [done, skipped > 0 && `${counted(skipped, 'set')} skipped`].filter(Boolean).join(' · ');
+}
+
 /** Each row previews its change with the very rules that Done applies. */
-export function Checklist({ training, performed, rows, feedback, onChange }: ChecklistProps): ReactElement {
-  const { catalogue, preferences } = training;
-  const { changes } = finishSession(training, performed, feedback);
+export function Checklist({ training, outings, feedback, onChange }: ChecklistProps): ReactElement {
+  const { show, sheet } = useExerciseSheet();
+  const after = finishSession(training, outings, feedback);
 
   function toggle(id: string): void {
-    const { [id]: _dropped, ...routes } = feedback.routes;
-    const ticked = feedback.ticked.includes(id)
-      ? feedback.ticked.filter((other) => other !== id)
-      : [...feedback.ticked, id];
-    onChange({ ...feedback, ticked, routes });
+    const { [id]: _dropped, ...options } = feedback.options;
+    const others = feedback.ticked.filter((other) => other !== id);
+    onChange({
+      ...feedback,
+      options,
+      ticked: others.length < feedback.ticked.length ? others : [...others, id],
+    });
   }
 
   return (
     <Section title={feedback.rating === 'easy' ? 'Make these harder' : 'Make these easier'}>
-      {rows.map(({ id, reason }) => {
-        const lift = performed.exercises.find((exercise) => exercise.id === id)!;
-        const { name, load } = catalogue.get(lift.exerciseId);
-        const change = changes.find(({ sessionExerciseId }) => sessionExerciseId === id);
-        const text = change && describeChange(change, catalogue, preferences.units);
-        const ticked = feedback.ticked.includes(id);
+      {tickRows(outings, feedback.rating).map((row) => {
+        const { id, exerciseId, place } = row.outing;
+        const change = changeFrom(after.state, row.outing);
+        const text = change && describeChange(change, after.state);
         return (
           <ChoiceCard
             key={id}
             role="checkbox"
-            label={name + placeSuffix(lift.place, performed.exercises)}
-            helper={performedText(lift, load, preferences.units, reason)}
-            checked={ticked}
+            label={training.catalogue.get(exerciseId).name + placeSuffix(place, outings)}
+            helper={doneText(row, training)}
+            checked={feedback.ticked.includes(id)}
             onPress={() => toggle(id)}
           >
-            <AppText as={text ? 'row' : 'caption'} tone={text ? 'plain' : 'muted'}>
-              {text?.headline ?? 'Stays as it is'}
-            </AppText>
-            {change?.route === 'variation' && (
-              <AppText as="caption" tone="muted">
-                {`Starts at ${targetText(change.to, catalogue.get(change.to.exerciseId).load, preferences.units)}`}
-              </AppText>
-            )}
-            {text && !ticked && (
-              <AppText as="caption" tone="muted">
-                {text.reason}
-              </AppText>
-            )}
+            <View style={styles.next}>
+              <StillButton
+                exercise={training.catalogue.get(change?.next.exerciseId ?? exerciseId)}
+                onPress={show}
+              />
+              <View style={styles.words}>
+                <AppText as={change?.cause ? 'row' : 'caption'} tone={change?.cause ? 'plain' : 'muted'}>
+                  {text?.line ?? 'Stays as it is'}
+                </AppText>
+                {text?.note !== undefined && (
+                  <AppText as="caption" tone="muted">
+                    {text.note}
+                  </AppText>
+                )}
+              </View>
+            </View>
             {change && (
-              <OfferButtons
-                training={training}
+              <OtherOptions
+                training={after.state}
                 change={change}
-                onTake={(route) => onChange({ ...feedback, routes: { ...feedback.routes, [id]: route } })}
+                session={outings}
+                onTake={(option) => onChange({ ...feedback, options: { ...feedback.options, [id]: option } })}
               />
             )}
           </ChoiceCard>
         );
       })}
+      {sheet}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  next: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: 2 },
+});

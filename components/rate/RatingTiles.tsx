@@ -24,7 +24,6 @@ export function RatingTiles({ chosen, onChoose }: RatingTilesProps): ReactElemen
         return (
           <Tap
             key={rating}
-            once
             onPress={() => {
               feelChoice();
               onChoose(rating);

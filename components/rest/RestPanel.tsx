@@ -31,10 +31,10 @@ export function RestPanel({ rest, upNext, onAdjust, onSkip }: RestPanelProps): R
   if (leftSec < -OVER_SHOWN_SEC) return null;
   if (leftSec <= 0) {
     return (
-      <View role="alert" style={styles.panel}>
+      <View style={styles.panel}>
         <Disc icon="bell" tone="inverse" size={44} />
         <View style={styles.over}>
-          <AppText as="button" tone="accent">
+          <AppText as="button" tone="accent" role="alert">
             Rest is over
           </AppText>
           {!large && (
@@ -58,9 +58,19 @@ export function RestPanel({ rest, upNext, onAdjust, onSkip }: RestPanelProps): R
     </AppText>
   );
   const controls = [
-    { label: `−${STEP_SEC} s`, name: `${STEP_SEC} seconds less`, onPress: () => onAdjust(-STEP_SEC) },
-    { label: 'Skip', name: 'Skip rest', onPress: onSkip, once: true },
-    { label: `+${STEP_SEC} s`, name: `${STEP_SEC} seconds more`, onPress: () => onAdjust(STEP_SEC) },
+    {
+      label: `−${STEP_SEC} s`,
+      name: `${STEP_SEC} seconds less`,
+      onPress: () => onAdjust(-STEP_SEC),
+      repeats: true,
+    },
+    { label: 'Skip', name: 'Skip rest', onPress: onSkip },
+    {
+      label: `+${STEP_SEC} s`,
+      name: `${STEP_SEC} seconds more`,
+      onPress: () => onAdjust(STEP_SEC),
+      repeats: true,
+    },
   ];
   return (
     <View style={styles.panel}>

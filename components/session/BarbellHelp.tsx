@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { steady } from '@/components/ui/steady';
-import type { Preferences } from '@/core/model/profile';
+import type { Preferences } from '@/core/model/preferences';
 import type { Place } from '@/core/model/vocabulary';
 import { platesPerSide, warmUpSets } from '@/core/weights/barbell';
 import { weightText } from '@/core/weights/units';
@@ -25,7 +24,7 @@ function platesText({ preferences, place, weightKg }: BarbellHelpProps): string 
     : `${loading.plates.join(' + ')} ${loading.units}, on the ${bar}`;
 }
 
-export const BarbellHelp = steady(function BarbellHelp(props: BarbellHelpProps): ReactElement {
+export function BarbellHelp(props: BarbellHelpProps): ReactElement {
   const { preferences, place, weightKg, warmingUp } = props;
   const warmUps = warmingUp ? warmUpSets(preferences, place, weightKg) : [];
   return (
@@ -46,4 +45,4 @@ export const BarbellHelp = steady(function BarbellHelp(props: BarbellHelpProps):
       )}
     </RowGroup>
   );
-});
+}

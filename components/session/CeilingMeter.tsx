@@ -3,48 +3,45 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
-import { steady } from '@/components/ui/steady';
 import { colors, radius, space } from '@/constants/theme';
-import type { CeilingProgress } from '@/core/adapt/ceiling';
+import { aimOf } from '@/core/adapt/aim';
+import type { Outing } from '@/core/model/outing';
+import type { TrainingState } from '@/core/model/state';
 
-interface CeilingMeterProps extends CeilingProgress {
-  readonly repMax: number;
+interface CeilingMeterProps {
+  readonly training: TrainingState;
+  readonly outing: Outing;
 }
 
-/** How near the lift is to the top of its rep range. */
-export const CeilingMeter = steady(function CeilingMeter({
-  atTop,
-  needed,
-  reached,
-  repMax,
-}: CeilingMeterProps): ReactElement {
-  if (reached) {
-    return (
-      <Notice
-        tone="notice"
-        icon="trending-up"
-        title="Top of the range"
-        text={`Every set reached ${repMax} reps. This lift steps up next time.`}
-      />
-    );
-  }
+/** What to aim for, and how near the lift is to the top of its range. */
+export function CeilingMeter({ training, outing }: CeilingMeterProps): ReactElement | null {
+  const aim = aimOf(training, outing);
+  if (!aim) return null;
+  if (aim.reached)
+    return <Notice tone="notice" icon="trending-up" title="Top of the range" text={aim.text} />;
   return (
     <View style={styles.meter}>
-      <View style={styles.pips}>
-        {Array.from({ length: needed }, (_, index) => (
-          <View key={index} style={[styles.pip, index < atTop && styles.earned]} />
+      <View
+        accessible
+        role="img"
+        aria-label={`${aim.atTop} of ${aim.needed} sets at the top`}
+        style={styles.pips}
+      >
+        {Array.from({ length: aim.needed }, (_, index) => (
+          <View key={index} style={[styles.pip, index < aim.atTop && styles.earned]} />
         ))}
       </View>
-      <AppText as="caption" tone="muted">
-        {`${repMax} reps on every set steps it up: ${atTop} of ${needed}`}
+      <AppText as="caption" tone="muted" style={styles.words}>
+        {aim.text}
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   meter: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs },
-  pips: { flexDirection: 'row', gap: 3 },
+  pips: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: 52, gap: 3 },
   pip: { width: 10, height: 10, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.outline },
   earned: { borderColor: colors.notice, backgroundColor: colors.notice },
+  words: { flex: 1 },
 });

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { steady } from '@/components/ui/steady';
 
 interface LiftActionsProps {
   readonly finished: boolean;
@@ -14,7 +13,7 @@ interface LiftActionsProps {
   readonly onDropRow: () => void;
 }
 
-export const LiftActions = steady(function LiftActions({
+export function LiftActions({
   finished,
   canAdd,
   canDrop,
@@ -42,4 +41,4 @@ export const LiftActions = steady(function LiftActions({
       </ButtonRow>
     </>
   );
-});
+}

@@ -5,14 +5,13 @@ import { ChangeMarker } from '@/components/changes/ChangeMarker';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Wrap } from '@/components/ui/Wrap';
-import { steady } from '@/components/ui/steady';
 import { PLACE_LABELS } from '@/constants/planWording';
 import { space } from '@/constants/theme';
-import type { Change } from '@/core/model/change';
+import { lastOuting } from '@/core/adapt/recall';
+import type { TrainingState } from '@/core/model/state';
 import type { Exercise } from '@/core/model/exercise';
 import type { SessionExercise } from '@/core/model/session';
-import { needsWeight, type Units } from '@/core/model/vocabulary';
-import type { LiftMemory } from '@/services/session/liftMemory';
+import { needsWeight } from '@/core/model/vocabulary';
 import { useCramped } from '@/utils/cramped';
 import { prescriptionText, setsText } from '@/utils/liftText';
 
@@ -20,26 +19,21 @@ interface LiftHeadingProps {
   readonly position: string;
   readonly exercise: Exercise;
   readonly lift: SessionExercise;
-  readonly units: Units;
-  readonly memory: LiftMemory | undefined;
-  /** How the last rating changed this lift. */
-  readonly untried: Change | undefined;
+  readonly training: TrainingState;
 }
 
-function historyLine({ exercise, lift, units, memory }: LiftHeadingProps): string {
-  // The line keeps its height while it loads, so that the rows never move under a thumb.
-  if (!memory) return '\u00A0';
-  const { lastTime } = memory;
+function historyLine({ exercise, lift, training }: LiftHeadingProps): string {
+  const lastTime = lastOuting(training, lift);
   if (!lastTime)
     return lift.isGuess && needsWeight(exercise.load)
       ? 'First time: the weight is a starting guess'
       : 'First time';
   const where = lastTime.place === lift.place ? '' : ` (${PLACE_LABELS[lastTime.place]})`;
-  return `Last time${where}: ${setsText(lastTime.sets, exercise.load, units)}`;
+  return `Last time${where}: ${setsText(lastTime.sets, exercise, training.preferences.units)}`;
 }
 
-export const LiftHeading = steady(function LiftHeading(props: LiftHeadingProps): ReactElement {
-  const { position, exercise, lift, units, untried } = props;
+export function LiftHeading(props: LiftHeadingProps): ReactElement {
+  const { position, exercise, lift, training } = props;
   const cramped = useCramped();
   return (
     <View style={styles.heading}>
@@ -52,15 +46,19 @@ export const LiftHeading = steady(function LiftHeading(props: LiftHeadingProps):
         </AppText>
       </View>
       <Wrap>
-        <Chip icon="target" tone="plain" label={prescriptionText(lift, exercise.load, units)} />
-        {untried && <ChangeMarker change={untried} />}
+        <Chip
+          icon="target"
+          tone="plain"
+          label={prescriptionText(lift, exercise, training.preferences.units)}
+        />
+        <ChangeMarker training={training} lift={lift} />
       </Wrap>
       <AppText as="caption" tone="accent">
         {historyLine(props)}
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: { gap: space.sm },

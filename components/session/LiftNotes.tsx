@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Sheet } from '@/components/ui/Sheet';
-import { steady } from '@/components/ui/steady';
+import { guideFor } from '@/core/catalogue/guideFor';
 import type { Exercise } from '@/core/model/exercise';
 import { MAX_NOTE_LENGTH } from '@/core/model/extras';
 
@@ -18,13 +18,9 @@ interface LiftNotesProps {
 }
 
 /** The user's own note and the form cues. The note is saved as it is typed. */
-export const LiftNotes = steady(function LiftNotes({
-  exercise,
-  note,
-  error,
-  onSave,
-}: LiftNotesProps): ReactElement {
+export function LiftNotes({ exercise, note, error, onSave }: LiftNotesProps): ReactElement {
   const [text, setText] = useState<string>();
+  const { cues } = guideFor(exercise);
   const close = (): void => setText(undefined);
 
   function write(typed: string): void {
@@ -41,7 +37,7 @@ export const LiftNotes = steady(function LiftNotes({
           helper={note || 'Seat height, grip. It comes back next time.'}
           onPress={() => setText(note)}
         />
-        {exercise.cues.length > 0 && <Row icon="info" label="Form" helper={exercise.cues.join('\n')} />}
+        {cues.length > 0 && <Row icon="info" label="Form" helper={cues.join('\n')} />}
       </RowGroup>
       {text !== undefined && (
         <Sheet title={exercise.name} onClose={close}>
@@ -60,4 +56,4 @@ export const LiftNotes = steady(function LiftNotes({
       )}
     </>
   );
-});
+}

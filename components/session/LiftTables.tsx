@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Section } from '@/components/ui/Section';
-import type { Preferences } from '@/core/model/profile';
-import type { DoneSet } from '@/core/model/session';
+import type { Preferences } from '@/core/model/preferences';
+import type { DoneSet } from '@/core/model/outing';
 import type { Entry, Table } from '@/core/session/entries';
 import { loadableFor } from '@/core/weights/loadable';
 import { placeSuffix } from '@/utils/liftText';

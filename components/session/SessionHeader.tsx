@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Track } from '@/components/ui/Track';
 import { space } from '@/constants/theme';
-import { sessionName, type Session } from '@/core/model/session';
+import type { Session } from '@/core/model/session';
 import { useCramped } from '@/utils/cramped';
 import { clockText } from '@/utils/format';
 import { useNow } from '@/utils/now';
@@ -42,7 +42,7 @@ export function SessionHeader({
       <View style={styles.bar}>
         <RoundButton icon="chevron-left" name="Back" onPress={onBack} />
         <View style={styles.middle}>
-          {!cramped && <AppText as="row">{sessionName(session.templateIndex)}</AppText>}
+          {!cramped && <AppText as="row">{session.name}</AppText>}
           {!cramped && <Elapsed session={session} />}
         </View>
         <Button small kind="tinted" label="Finish" onPress={onFinish} />

@@ -4,7 +4,6 @@ import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
-import { steady } from '@/components/ui/steady';
 import { colors, radius, space, tones, TOUCH, type } from '@/constants/theme';
 import type { Units } from '@/core/model/vocabulary';
 import { faultsOf, type Entry, type Typing } from '@/core/session/entries';
@@ -38,7 +37,7 @@ const INPUT: TextInputProps = {
   maxLength: 12,
 };
 
-export const SetEntry = steady(function SetEntry({
+export function SetEntry({
   entry,
   name,
   units,
@@ -104,7 +103,6 @@ export const SetEntry = steady(function SetEntry({
           ]}
         />
         <Tap
-          once
           role="checkbox"
           aria-label={`${name} done`}
           aria-checked={done}
@@ -126,7 +124,7 @@ export const SetEntry = steady(function SetEntry({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { DoneSet } from '@/core/model/session';
+import type { DoneSet } from '@/core/model/outing';
 import type { Units } from '@/core/model/vocabulary';
 import { rowKey, suspiciousMultiple, type Entry, type Table, type Typing } from '@/core/session/entries';
 import { useCramped } from '@/utils/cramped';
@@ -45,7 +45,7 @@ export function SetTable({
           {cramped ? '' : 'Set'}
         </AppText>
         <AppText {...heading} style={columns.weight}>
-          {weightHeading(exercise.load, units)}
+          {weightHeading(exercise, units)}
         </AppText>
         <AppText {...heading} style={columns.reps}>
           reps

@@ -34,7 +34,8 @@ export function SlotSheet({
       {children}
       <RowGroup>
         {slots.map(({ exercise: lift, left }) => {
-          const { name, load } = training.catalogue.get(lift.exerciseId);
+          const exercise = training.catalogue.get(lift.exerciseId);
+          const { name } = exercise;
           const here = lift.order === order;
           return (
             <Row
@@ -42,7 +43,7 @@ export function SlotSheet({
               icon={lift.skipped ? 'skip-forward' : left === 0 ? 'check' : here ? 'play' : 'circle'}
               tone={here ? 'inverse' : left === 0 && !lift.skipped ? 'accent' : 'muted'}
               label={name}
-              helper={prescriptionText(lift, load, training.preferences.units)}
+              helper={prescriptionText(lift, exercise, training.preferences.units)}
               value={lift.skipped ? 'Skipped' : left === 0 ? 'Done' : `${left} left`}
               onPress={() => onPick(lift.order)}
             />

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { steady } from '@/components/ui/steady';
 import { Tap } from '@/components/ui/Tap';
 import { colors, radius } from '@/constants/theme';
 import { feelChoice } from '@/utils/haptics';
@@ -24,19 +23,13 @@ function stepButton(icon: 'minus' | 'plus', name: string, step: (() => void) | u
   }
 
   return (
-    <Tap aria-label={name} disabled={!step} onPress={press} style={styles.button}>
+    <Tap repeats aria-label={name} disabled={!step} onPress={press} style={styles.button}>
       <Icon name={icon} />
     </Tap>
   );
 }
 
-export const Stepper = steady(function Stepper({
-  label,
-  lessName,
-  moreName,
-  onLess,
-  onMore,
-}: StepperProps): ReactElement {
+export function Stepper({ label, lessName, moreName, onLess, onMore }: StepperProps): ReactElement {
   return (
     <View style={styles.stepper}>
       {stepButton('minus', lessName, onLess)}
@@ -46,7 +39,7 @@ export const Stepper = steady(function Stepper({
       {stepButton('plus', moreName, onMore)}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   stepper: {

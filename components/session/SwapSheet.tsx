@@ -39,7 +39,7 @@ export function SwapSheet({ training, open, slot, onSwap, onClose }: SwapSheetPr
       )}
       <AlternativeList
         alternatives={[...listed.keys()].map(catalogue.get)}
-        helperFor={({ id, load }) => prescriptionText(listed.get(id)!, load, preferences.units)}
+        helperFor={(exercise) => prescriptionText(listed.get(exercise.id)!, exercise, preferences.units)}
         onPick={({ id }) => onSwap({ sessionExerciseId: slot.exercise.id, exerciseId: id, keepInPlan })}
       />
     </Sheet>

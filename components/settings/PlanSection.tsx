@@ -14,7 +14,7 @@ interface PlanSectionProps {
   readonly onEditWeights: () => void;
 }
 
-function inputsText(inputs: PlanInputs): string {
+export function inputsText(inputs: PlanInputs): string {
   const [goal, experience, days, minutes] = QUICK_QUESTIONS.map(
     ({ field, options }) => options.find(({ value }) => value === inputs[field])?.label,
   );

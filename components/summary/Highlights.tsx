@@ -3,26 +3,15 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { describeChange } from '@/core/adapt/describe';
-import type { Change } from '@/core/model/change';
-import type { TrainingState } from '@/core/model/state';
-import { placeSuffix } from '@/utils/liftText';
+import type { Recap } from '@/services/session/overview';
 import { milestoneText } from '@/utils/milestoneText';
 
 interface HighlightsProps {
-  readonly training: TrainingState;
-  readonly changes: readonly Change[];
-  readonly milestonesKg: readonly number[];
+  readonly recap: Recap;
 }
 
-/** Milestones reached and lifts that are due more weight. */
-export function Highlights({
-  training: { catalogue, preferences },
-  changes,
-  milestonesKg,
-}: HighlightsProps): ReactElement | null {
-  const due = changes.filter((change) => change.addWeight);
-  if (due.length + milestonesKg.length === 0) return null;
+export function Highlights({ recap: { training, milestonesKg } }: HighlightsProps): ReactElement | null {
+  if (milestonesKg.length === 0) return null;
   return (
     <Section title="Highlights">
       <RowGroup>
@@ -31,22 +20,10 @@ export function Highlights({
             key={kg}
             icon="award"
             tone="notice"
-            label={milestoneText(kg, preferences.units)}
+            label={milestoneText(kg, training.preferences.units)}
             helper="A milestone, counting every session so far"
           />
         ))}
-        {due.map((change) => {
-          const { name, notice } = describeChange(change, catalogue, preferences.units);
-          return (
-            <Row
-              key={change.sessionExerciseId}
-              icon="trending-up"
-              tone="notice"
-              label={name + placeSuffix(change.place, changes)}
-              helper={notice}
-            />
-          );
-        })}
       </RowGroup>
     </Section>
   );

@@ -2,66 +2,94 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CAUSE_LOOK } from '@/components/changes/ChangeMarker';
-import { OfferButtons } from '@/components/changes/OfferButtons';
+import { OtherOptions } from '@/components/changes/OtherOptions';
+import { useExerciseSheet } from '@/components/exercise/useExerciseSheet';
+import { StillButton } from '@/components/figure/StillButton';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
-import { describeChange } from '@/core/adapt/describe';
-import type { Change, Route } from '@/core/model/change';
+import { changeFrom } from '@/core/adapt/changes';
+import { ceilingText, describeChange, REASONS } from '@/core/adapt/wording';
+import type { Option, Outing } from '@/core/model/outing';
 import type { TrainingState } from '@/core/model/state';
-import { changeLine, placeSuffix } from '@/utils/liftText';
+import { placeSuffix } from '@/utils/liftText';
 
 interface NextTimeProps {
   readonly training: TrainingState;
-  readonly changes: readonly Change[];
+  readonly outings: readonly Outing[];
   /** Left out once the changes can no longer be taken back. */
-  readonly onTake?: (change: Change, route: Route) => void;
+  readonly onTake?: (outing: Outing, option: Option) => void;
 }
 
-export function NextTime({ training, changes, onTake }: NextTimeProps): ReactElement {
+/** Each change once, as the next session would ask it now. */
+export function NextTime({ training, outings, onTake }: NextTimeProps): ReactElement {
+  const { show, sheet } = useExerciseSheet();
+  const changes = outings
+    .flatMap((outing) => changeFrom(training, outing) ?? [])
+    .filter(({ cause, doubtedKg, stalled }) => cause || stalled || doubtedKg !== undefined);
+  const isLighter = outings.some(({ lighter }) => lighter);
   return (
     <Section title="Next time">
-      <RowGroup>
-        {changes.length === 0 && (
+      <RowGroup testID="next-time">
+        {changes.map((change) => {
+          const { outing, cause, addWeight, next } = change;
+          const { name, line, note } = describeChange(change, training);
+          return (
+            <View key={outing.id} style={styles.change}>
+              <StillButton exercise={training.catalogue.get(next.exerciseId)} onPress={show} />
+              <View style={styles.words}>
+                <AppText as="row">{name + placeSuffix(outing.place, outings)}</AppText>
+                <AppText>{line}</AppText>
+                {cause && (
+                  <AppText as="caption" tone={addWeight ? 'notice' : CAUSE_LOOK[cause].tone}>
+                    {addWeight ? ceilingText(change, training) : REASONS[cause]}
+                  </AppText>
+                )}
+                {note !== undefined && (
+                  <AppText as="caption" tone="muted">
+                    {note}
+                  </AppText>
+                )}
+                {onTake && (
+                  <View style={styles.options}>
+                    <OtherOptions
+                      training={training}
+                      change={change}
+                      session={outings}
+                      onTake={(option) => onTake(outing, option)}
+                    />
+                  </View>
+                )}
+              </View>
+            </View>
+          );
+        })}
+        {isLighter && (
+          <Row icon="moon" label="Your usual weights return" helper="Lighter was for this session alone." />
+        )}
+        {changes.length === 0 && !isLighter && (
           <Row
             icon="repeat"
             label="The same lifts and weights"
-            helper="A lift steps up once every set reaches the top of its range."
+            helper="Aim for a rep more. A lift steps up once every set reaches the top of its range."
           />
         )}
-        {changes.map((change) => {
-          const text = describeChange(change, training.catalogue, training.preferences.units);
-          const { icon, tone } = CAUSE_LOOK[change.cause];
-          return (
-            <Row
-              key={change.sessionExerciseId}
-              icon={icon}
-              tone={tone}
-              label={changeLine(change, text) + placeSuffix(change.place, changes)}
-              helper={text.reason}
-            >
-              {!change.addWeight && text.notice !== undefined && (
-                <AppText as="caption">{text.notice}</AppText>
-              )}
-              {onTake && change.offers.length > 0 && (
-                <View style={styles.offers}>
-                  <OfferButtons
-                    training={training}
-                    change={change}
-                    onTake={(route) => onTake(change, route)}
-                  />
-                </View>
-              )}
-            </Row>
-          );
-        })}
       </RowGroup>
+      {sheet}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  offers: { gap: space.sm, marginTop: space.sm },
+  change: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1, gap: 2 },
+  options: { marginTop: space.xs },
 });

@@ -23,12 +23,13 @@ export function PairCounter({ plate, pairs, onAdd, onRemove }: PairCounterProps)
         </AppText>
       </View>
       <RoundButton
+        repeats
         icon="minus"
         name={`Remove a pair of ${plate}`}
         disabled={pairs === 0}
         onPress={onRemove}
       />
-      <RoundButton icon="plus" name={`Add a pair of ${plate}`} onPress={onAdd} />
+      <RoundButton repeats icon="plus" name={`Add a pair of ${plate}`} onPress={onAdd} />
     </View>
   );
 }

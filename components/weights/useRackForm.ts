@@ -1,34 +1,35 @@
 import { useState } from 'react';
 
-import type { PlanInputs, Preferences } from '@/core/model/profile';
-import { PLACES, placesOf, type Place } from '@/core/model/vocabulary';
+import type { Preferences } from '@/core/model/preferences';
+import type { PlanInputs } from '@/core/model/profile';
+import { USUAL_PLACES, placesOf, type UsualPlace } from '@/core/model/vocabulary';
 import { addTyped, partsFor, type RackDraft, type RackPart } from '@/core/plan/rackDraft';
 
 export type Kits = Pick<PlanInputs, 'location' | 'equipment'>;
 
 export interface RackForm {
   /** The place on show to someone who trains at both. */
-  readonly place: Place;
+  readonly place: UsualPlace;
   readonly isChanged: boolean;
   /** The part whose text stopped the last submit, until the next edit. */
   readonly unread: RackPart | undefined;
-  readonly showPlace: (place: Place) => void;
-  readonly draftAt: (place: Place) => RackDraft;
-  readonly change: (place: Place, draft: RackDraft) => void;
+  readonly showPlace: (place: UsualPlace) => void;
+  readonly draftAt: (place: UsualPlace) => RackDraft;
+  readonly change: (place: UsualPlace, draft: RackDraft) => void;
   /** Adds what is still typed and gives the racks, or turns to the text that can't be read. */
   readonly submit: (kits: Kits) => Preferences['racks'] | undefined;
 }
 
-export function useRackForm(saved: Pick<Preferences, 'units' | 'racks'>, firstPlace: Place): RackForm {
-  const [drafts, setDrafts] = useState<Partial<Record<Place, RackDraft>>>({});
-  const [place = firstPlace, showPlace] = useState<Place>();
+export function useRackForm(saved: Pick<Preferences, 'units' | 'racks'>, firstPlace: UsualPlace): RackForm {
+  const [drafts, setDrafts] = useState<Partial<Record<UsualPlace, RackDraft>>>({});
+  const [place = firstPlace, showPlace] = useState<UsualPlace>();
 
   const [unread, setUnread] = useState<RackPart>();
 
-  const draftAt = (at: Place): RackDraft =>
+  const draftAt = (at: UsualPlace): RackDraft =>
     drafts[at] ?? { rack: saved.racks[at] ?? { units: saved.units }, typed: {} };
 
-  function change(at: Place, draft: RackDraft): void {
+  function change(at: UsualPlace, draft: RackDraft): void {
     setDrafts((all) => ({ ...all, [at]: draft }));
     setUnread(undefined);
   }
@@ -52,5 +53,13 @@ export function useRackForm(saved: Pick<Preferences, 'units' | 'racks'>, firstPl
     return racks;
   }
 
-  return { place, isChanged: PLACES.some((at) => drafts[at]), unread, showPlace, draftAt, change, submit };
+  return {
+    place,
+    isChanged: USUAL_PLACES.some((at) => drafts[at]),
+    unread,
+    showPlace,
+    draftAt,
+    change,
+    submit,
+  };
 }

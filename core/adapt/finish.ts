@@ -1,52 +1,68 @@
-import type { Change, Feedback } from '../model/change';
-import type { PerformedSession } from '../model/session';
+import type { Edit } from '../model/edits';
+import { isEvidence, type Decision, type Feedback, type Outing } from '../model/outing';
+import { liftId } from '../model/prescription';
 import type { TrainingState } from '../model/state';
-import { replaceInPlan } from '../plan/replace';
+import { replacing } from '../plan/replace';
+import { withEdits } from '../plan/state';
 
-import { decide } from './decide';
-import { recordsAfter } from './remember';
-import { distinctLifts } from './sets';
-import { situationOf, type Situation } from './situation';
-import { undoBetween, type Undo } from './undo';
+import { recallAll, withOutings } from './recall';
+import { prefersVariation, variationFor } from './variation';
 
 export interface Finished {
-  /** A plan or progress record that did not change is the same object as before. */
+  /** By the lift's id in the session. */
+  readonly decisions: Readonly<Record<string, Decision>>;
+  /** The variations that enter the plan. Weights and reps are not stored: they follow from the sets. */
+  readonly edits: readonly Edit[];
+  readonly outings: readonly Outing[];
   readonly state: TrainingState;
-  readonly changes: Change[];
-  readonly undo: Undo;
 }
 
-function applied(at: Situation, change: Change | undefined): TrainingState {
-  const { state, lift } = at;
-  const records = recordsAfter(at, change).map((record) => [record.id, record]);
-  const progress =
-    records.length > 0 ? { ...state.progress, ...Object.fromEntries(records) } : state.progress;
-  if (change?.route !== 'variation') return { ...state, progress };
-  const plan = replaceInPlan(state, {
-    place: lift.place,
-    fromId: lift.exerciseId,
-    toId: change.to.exerciseId,
-  });
-  return { ...state, progress, plan };
+/** The session's other exercises at this lift's place. */
+export function othersBeside(outing: Outing, outings: readonly Outing[]): string[] {
+  return outings.filter(({ place }) => place === outing.place).map(({ exerciseId }) => exerciseId);
 }
 
-/** Applies a rated session: one change for each lift, in slot order, and one step in the rotation. */
+function movedToId(state: TrainingState, outing: Outing, session: readonly Outing[]): string | undefined {
+  const lift = recallAll(state).get(liftId(outing));
+  // An outing that a later one has overtaken, or that showed nothing new, leaves the plan alone.
+  if (lift?.latest !== outing || lift.evidence.sequence !== outing.sequence) return undefined;
+  const option = outing.decision?.option;
+  const wanted =
+    option === 'variation' ||
+    ((option === undefined || option === 'lifted') && prefersVariation(state, lift));
+  return wanted ? variationFor(state, lift, othersBeside(outing, session)) : undefined;
+}
+
+/** Decides what becomes of each lift of a rated session, in the session's order. */
 export function finishSession(
   before: TrainingState,
-  performed: PerformedSession,
+  session: readonly Outing[],
   feedback: Feedback,
 ): Finished {
-  let state = before;
-  const changes: Change[] = [];
-  for (const lift of distinctLifts(performed.exercises)) {
-    const at = situationOf(state, performed, lift);
-    const { change, stores } = decide(at, feedback, performed.lighter);
-    if (stores) state = applied(at, change);
-    if (change) changes.push(change);
+  const outings = session.map((outing): Outing & { decision: Decision } => {
+    const decision = {
+      ratingApplied: feedback.ticked.includes(outing.id),
+      option: feedback.options[outing.id],
+    };
+    return { ...outing, rating: feedback.rating, decision };
+  });
+  const edits: Edit[] = [];
+  let state = withOutings(before, outings.filter(isEvidence));
+  for (const [index, outing] of outings.entries()) {
+    const toId = movedToId(state, outing, session);
+    if (toId === undefined) continue;
+    const made = replacing(state, { place: outing.place, fromId: outing.exerciseId, toId });
+    outings[index] = { ...outing, decision: { ...outing.decision, movedToId: toId } };
+    edits.push(...made);
+    state = withOutings(withEdits(state, made), [outings[index]]);
   }
-  const nextTemplateIndex = (performed.templateIndex + 1) % state.plan.templateCount;
-  if (nextTemplateIndex !== state.plan.nextTemplateIndex) {
-    state = { ...state, plan: { ...state.plan, nextTemplateIndex } };
-  }
-  return { state, changes, undo: undoBetween(before, state) };
+  const decided = outings.filter(
+    ({ decision }) => decision.ratingApplied || decision.option || decision.movedToId,
+  );
+  return {
+    decisions: Object.fromEntries(decided.map(({ id, decision }) => [id, decision])),
+    edits,
+    outings,
+    state,
+  };
 }

@@ -1,34 +1,63 @@
-import type { LiftTarget } from '../model/change';
-import type { Prescription } from '../model/session';
+import type { Prescription } from '../model/prescription';
 import type { TrainingState } from '../model/state';
-import { loadableFor, loweredKg, type Loadable } from '../weights/loadable';
+import type { RepRange } from '../model/vocabulary';
 
-import { recall, targetOf } from './recall';
-import { withFewerReps } from './reps';
+import type { Today } from './steps';
+import { targetFor, todayFor, type Target } from './target';
 
-interface Request extends Pick<Prescription, 'exerciseId' | 'place' | 'sets' | 'restSec'> {
-  /** About 10% off, for this session alone. */
+/** On a lighter day, a drop of more than this is too much, and reps come off in its place. */
+const DEEPEST_DROP = 0.8;
+
+export interface Request extends Pick<Prescription, 'exerciseId' | 'place' | 'sets' | 'restSec'> {
+  /** The slot's range. Without it the lift has its range in the plan, or else the goal's. */
+  readonly range?: RepRange;
   readonly lighter?: boolean;
-  /** The lift that a swap replaces, to scale an estimate from when nothing is remembered. */
-  readonly standsInFor?: Prescription;
 }
 
-function lightened(target: LiftTarget, loadable: Loadable): LiftTarget {
-  const weightKg = loweredKg(loadable, target.weightKg);
-  return weightKg === undefined ? (withFewerReps(target) ?? target) : { ...target, weightKg };
+function lightened(target: Target, { scale }: Today): Target {
+  const { weightKg, targetReps, repMin, repMax } = target;
+  const [easedKg] = [scale.eased(weightKg), scale.easier(weightKg)].filter(
+    (kg) => kg !== undefined && scale.ratio(weightKg, kg) >= DEEPEST_DROP - 1e-9,
+  );
+  if (easedKg !== undefined)
+    return {
+      ...target,
+      weightKg: easedKg,
+      rampKg: target.rampKg?.filter((kg) => scale.isHarder(easedKg, kg)),
+    };
+  const less = (reps: number): number => Math.max(scale.rep, reps - 2 * scale.rep);
+  return { ...target, targetReps: less(targetReps), repMin: less(repMin), repMax: less(repMax) };
 }
 
-/** What to ask of the user for one exercise. The weight can always be loaded with today's units and rack. */
+/** What to ask of the user for one lift, with today's weights, units and range. */
 export function prescribe(state: TrainingState, request: Request): Prescription {
-  const { exerciseId, place, sets, restSec, lighter, standsInFor } = request;
-  const replaces = standsInFor && fullWeight(state, standsInFor, lighter);
-  const { target, isGuess } = recall(state, place, exerciseId, replaces);
-  const loadable = loadableFor(state.preferences, place, state.catalogue.get(exerciseId).load);
-  const { weightKg, repMin, repMax, targetReps } = lighter ? lightened(target, loadable) : target;
-  return { exerciseId, place, sets, repMin, repMax, targetReps, targetWeightKg: weightKg, restSec, isGuess };
-}
-
-/** On a lighter day the replaced lift is already 10% off, and a swap must not take that off twice. */
-function fullWeight(state: TrainingState, lift: Prescription, lighter?: boolean): LiftTarget {
-  return lighter ? recall(state, lift.place, lift.exerciseId).target : targetOf(lift);
+  const { exerciseId, place, sets, restSec, range, lighter } = request;
+  const today = todayFor(state, request, range);
+  const usual = targetFor(state, request, today);
+  const {
+    weightKg,
+    repMin,
+    repMax,
+    targetReps,
+    isGuess,
+    tooHardKg,
+    rampKg = [],
+  } = lighter ? lightened(usual, today) : usual;
+  // The last set is always at the top weight, however few sets there are today.
+  const ramp = rampKg.slice(Math.max(0, rampKg.length - (sets - 1)));
+  return {
+    exerciseId,
+    place,
+    sets,
+    repMin,
+    repMax,
+    targetReps,
+    targetWeightKg: weightKg,
+    rampKg: ramp.length > 0 ? ramp : undefined,
+    restSec,
+    isGuess,
+    usual: { ...today.range, weightKg: usual.weightKg },
+    weightsKey: today.scale.key,
+    tooHardKg,
+  };
 }

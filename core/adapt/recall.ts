@@ -1,66 +1,84 @@
-import type { LiftTarget } from '../model/change';
-import type { Exercise } from '../model/exercise';
-import { progressId, type LiftProgress } from '../model/progress';
-import type { TrainingState } from '../model/state';
-import { GOAL_RANGE, needsWeight, type Place } from '../model/vocabulary';
-import { equivalentKg } from '../weights/epley';
-import { loadableFor } from '../weights/loadable';
+import { liftId, type Prescription } from '../model/prescription';
+import type { KnownWeight, Outing } from '../model/outing';
+import { OUTINGS_READ, type TrainingState } from '../model/state';
+import { PLACES, type Place } from '../model/vocabulary';
 
-import { startOfRange } from './reps';
+import { afterOuting, type Evidence } from './evidence';
 
-export function targetOf(
-  lift: Omit<LiftTarget, 'weightKg'> & Pick<LiftProgress, 'targetWeightKg'>,
-): LiftTarget {
-  const { exerciseId, targetWeightKg, repMin, repMax, targetReps } = lift;
-  return { exerciseId, weightKg: targetWeightKg, repMin, repMax, targetReps };
+export type LiftName = Pick<Prescription, 'place' | 'exerciseId'>;
+
+/** What is known of one lift. */
+export interface Recalled extends LiftName {
+  readonly evidence: Evidence;
+  /** Its latest outing, unless the user has given a weight since. */
+  readonly latest?: Outing;
 }
 
-/** Starting weights for the experienced are in truest proportion: the empty bar props up a beginner's. */
-export function typicalKg(exercise: Exercise): number {
-  return exercise.startWeightKg.experienced;
+function fromKnownWeight({ sequence, weightKg, reps, weightsKey, carried }: KnownWeight): Evidence {
+  const given = { sequence, weightKg, reps, weightsKey, decided: 'hold' } as const;
+  if (!carried) return { ...given, kind: 'best' };
+  return {
+    ...given,
+    kind: 'carried',
+    isGuess: carried.isGuess,
+    asked: { ...carried.asked, reps, usual: carried.usual },
+  };
 }
 
-/** A first weight for `reps`: in proportion to the lift that it replaces where the two compare. */
-function guessKg(state: TrainingState, exercise: Exercise, reps: number, replaces?: LiftTarget): number {
-  if (replaces) {
-    const known = state.catalogue.get(replaces.exerciseId);
-    if (needsWeight(known.load) && typicalKg(known) > 0 && known.isCompound === exercise.isCompound) {
-      return equivalentKg(
-        (replaces.weightKg * typicalKg(exercise)) / typicalKg(known),
-        replaces.repMin,
-        reps,
-      );
-    }
+function recall(
+  { catalogue, outings }: TrainingState,
+  id: string,
+  known: KnownWeight | undefined,
+): Recalled[] {
+  const since = (outings[id] ?? []).filter(({ sequence }) => sequence > (known?.sequence ?? -1));
+  const [latest] = since;
+  const { place, exerciseId } = (latest ?? known)!;
+  const evidence = since.reduceRight(
+    (before, outing) => afterOuting(before, outing, catalogue.get(exerciseId)),
+    known && since.length < OUTINGS_READ ? fromKnownWeight(known) : undefined,
+  );
+  return evidence ? [{ place, exerciseId, evidence, latest }] : [];
+}
+
+const recalled = new WeakMap<TrainingState, ReadonlyMap<string, Recalled>>();
+
+/** Every lift that the user has done or given a weight for, by `liftId`. */
+export function recallAll(state: TrainingState): ReadonlyMap<string, Recalled> {
+  let lifts = recalled.get(state);
+  if (!lifts) {
+    const known = new Map(state.records.knownWeight.map((weight) => [weight.id, weight]));
+    const ids = new Set([...Object.keys(state.outings), ...known.keys()]);
+    lifts = new Map(
+      [...ids].flatMap((id) => recall(state, id, known.get(id))).map((lift) => [liftId(lift), lift]),
+    );
+    recalled.set(state, lifts);
   }
-  return equivalentKg(exercise.startWeightKg[state.profile.experience], GOAL_RANGE.muscle.repMin, reps);
+  return lifts;
 }
 
-/**
- * An exercise's target at a place, under today's goal, units and rack: what is remembered there, else what is
- * known at the other place, else a guess. Whatever has not been lifted as it stands is rounded down.
- */
-export function recall(
-  state: TrainingState,
-  place: Place,
-  exerciseId: string,
-  replaces?: LiftTarget,
-): { readonly target: LiftTarget; readonly isGuess: boolean } {
-  const exercise = state.catalogue.get(exerciseId);
-  const loadable = loadableFor(state.preferences, place, exercise.load);
-  const range = GOAL_RANGE[state.profile.goal];
-  const here = state.progress[progressId(place, exerciseId)];
-  const known = here ?? state.progress[progressId(place === 'gym' ? 'home' : 'gym', exerciseId)];
-  const isGuess = !here || here.isGuess === true;
-  // Reps that stood in for weight turn back into weight under another goal, or with another place's weights.
-  const addedReps =
-    known && needsWeight(exercise.load) ? Math.max(0, known.targetReps - GOAL_RANGE[known.goal].repMax) : 0;
+export function newest(lifts: readonly Recalled[]): Recalled | undefined {
+  return lifts.reduce<Recalled | undefined>(
+    (best, lift) => (best && best.evidence.sequence >= lift.evidence.sequence ? best : lift),
+    undefined,
+  );
+}
 
-  if (known?.goal === state.profile.goal && (here || addedReps === 0)) {
-    const weightKg = (here ? loadable.nearest : loadable.atMost)(known.targetWeightKg);
-    return { target: { ...targetOf(known), weightKg }, isGuess };
+/** The state with these outings in it. Each takes the place of the same lift's in the same session. */
+export function withOutings(state: TrainingState, added: readonly Outing[]): TrainingState {
+  if (added.length === 0) return state;
+  const outings = { ...state.outings };
+  for (const outing of added) {
+    const others = (outings[liftId(outing)] ?? []).filter(({ sessionId }) => sessionId !== outing.sessionId);
+    outings[liftId(outing)] = [outing, ...others]
+      .sort((a, b) => b.sequence - a.sequence)
+      .slice(0, OUTINGS_READ);
   }
-  const weightKg = known
-    ? equivalentKg(known.targetWeightKg, known.repMin + addedReps, range.repMin)
-    : guessKg(state, exercise, range.repMin, replaces);
-  return { target: startOfRange(exerciseId, loadable.atMost(weightKg), range), isGuess };
+  return { ...state, outings };
+}
+
+/** The last time that the exercise was done at this place, or else anywhere. */
+export function lastOuting({ outings }: TrainingState, { place, exerciseId }: LiftName): Outing | undefined {
+  const done = (at: Place): Outing[] =>
+    (outings[liftId({ place: at, exerciseId })] ?? []).filter(({ sets }) => sets.length > 0);
+  return done(place)[0] ?? PLACES.flatMap(done).sort((a, b) => b.sequence - a.sequence)[0];
 }

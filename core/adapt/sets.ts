@@ -1,51 +1,55 @@
-import { progressId } from '../model/progress';
-import type { DoneSet, PerformedExercise } from '../model/session';
+import type { DoneSet, Outing } from '../model/outing';
+import type { RepRange } from '../model/vocabulary';
 
-/**
- * The median of the done sets, the lower of two middles. With no done set the target stands in, and so it does for
- * a heavier weight that was not lifted even once.
- */
-export function workingWeightKg({ doneSets, targetWeightKg }: PerformedExercise): number {
-  const weights = doneSets
-    .map(({ weightKg, reps }) => (reps > 0 ? weightKg : Math.min(weightKg, targetWeightKg)))
-    .sort((a, b) => a - b);
-  return weights[Math.floor((weights.length - 1) / 2)] ?? targetWeightKg;
+import type { Effort } from './scale';
+
+/** The prescribed sets. Light sets logged ahead of them were warm-ups, and sets after them were added. */
+export function workSets({ sets, asked }: Outing, { isHarder }: Effort): readonly DoneSet[] {
+  if (!asked) return sets;
+  const isWarmUp = (set: DoneSet, index: number): boolean =>
+    index < sets.length - asked.sets &&
+    isHarder(asked.targetWeightKg, set.weightKg) &&
+    sets.some((other) => isHarder(other.weightKg, set.weightKg));
+  const first = Math.max(
+    0,
+    sets.findIndex((set, index) => !isWarmUp(set, index)),
+  );
+  return sets.slice(first, first + asked.sets);
 }
 
-/** Where the prescribed number were done at the working weight or more, lighter sets were warm-ups or drop sets. */
-export function workSets(lift: PerformedExercise): readonly DoneSet[] {
-  const workingKg = workingWeightKg(lift);
-  const heavy = lift.doneSets.filter((set) => set.weightKg >= workingKg);
-  return heavy.length >= lift.sets ? heavy : lift.doneSets;
+/** One set, as when a lift is swapped in for the last, does not show that a weight is mastered. */
+export function setsForCeiling({ asked, tookOver }: Outing): number {
+  return asked ? Math.max(asked.sets, tookOver ? 2 : 1) : Infinity;
 }
 
-/** The fewest reps in a work set. With no done set the target stands in. */
-export function lowestReps(lift: PerformedExercise): number {
-  return lift.doneSets.length > 0 ? Math.min(...workSets(lift).map((set) => set.reps)) : lift.targetReps;
+export function heaviestKg(sets: readonly DoneSet[], { isHarder }: Effort): number | undefined {
+  return sets.reduce<number | undefined>(
+    (most, { weightKg }) => (most === undefined || isHarder(weightKg, most) ? weightKg : most),
+    undefined,
+  );
 }
 
-/** The prescribed sets that did not pass to a swap or to the other place. */
-export function setsDue({ sets, swappedOutSets }: PerformedExercise): number {
-  return sets - swappedOutSets;
+export function fewestReps(sets: readonly DoneSet[]): number {
+  return Math.min(...sets.map((set) => set.reps));
 }
 
-/** The later entry wins back sets that the first handed over. */
-function resumed(first: PerformedExercise, later: PerformedExercise): PerformedExercise {
-  const due = setsDue(first) + setsDue(later);
-  const sets = Math.max(first.sets, due);
-  return { ...first, sets, swappedOutSets: sets - due, doneSets: [...first.doneSets, ...later.doneSets] };
+/** The weights of the sets that led up to `topKg`, if every set from there on stayed at it. */
+export function rampTo(topKg: number, sets: readonly DoneSet[], { isHarder }: Effort): number[] {
+  const weights = sets.map((set) => set.weightKg);
+  const rises = weights.every((kg, index) => index === 0 || !isHarder(weights[index - 1]!, kg));
+  return rises ? weights.filter((kg) => isHarder(topKg, kg)) : [];
 }
 
-/**
- * One entry for each exercise at a place, under the id of its first. A lift that was swapped out and back in
- * is still one lift, and takes one change.
- */
-export function distinctLifts(exercises: readonly PerformedExercise[]): PerformedExercise[] {
-  const lifts = new Map<string, PerformedExercise>();
-  for (const entry of exercises) {
-    const key = progressId(entry.place, entry.exerciseId);
-    const first = lifts.get(key);
-    lifts.set(key, first ? resumed(first, entry) : entry);
-  }
-  return [...lifts.values()];
+/** The reps that a set had in it. */
+export function capacityOf({ reps, spare = 0 }: DoneSet): number {
+  return reps + spare;
+}
+
+/** A set fits its range unless it had under the bottom in it, or 3 or more over the top. */
+export function fits(set: DoneSet, { repMin, repMax }: RepRange, { rep }: Effort): boolean {
+  return capacityOf(set) >= repMin && capacityOf(set) < repMax + 3 * rep;
+}
+
+export function withinRange(reps: number, { repMin, repMax }: RepRange): number {
+  return Math.min(repMax, Math.max(repMin, reps));
 }

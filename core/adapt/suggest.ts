@@ -1,36 +1,32 @@
-import type { PerformedExercise, PerformedSession } from '../model/session';
-
-import { distinctLifts, setsDue } from './sets';
+import type { Feedback, Outing } from '../model/outing';
+import type { Rating } from '../model/vocabulary';
 
 /** A row of the checklist on Rate Session. */
 export interface TickRow {
-  /** The exercise's id in the session. */
-  readonly id: string;
+  readonly outing: Outing;
   readonly suggested: boolean;
-  readonly reason: string;
+  readonly skipped: number;
 }
 
-function rowFor(lift: PerformedExercise, rating: 'easy' | 'hard'): TickRow {
-  const { id, doneSets } = lift;
-  const skipped = Math.max(0, setsDue(lift) - doneSets.length);
-  const skippedText = `${skipped} ${skipped === 1 ? 'set' : 'sets'} skipped`;
-  if (doneSets.length === 0) return { id, suggested: true, reason: skippedText };
-
-  const atTop = doneSets.every((set) => set.reps >= lift.repMax);
-  const under = doneSets.some((set) => set.reps < lift.repMin);
-  const standing = atTop ? 'top of the range' : under ? `under ${lift.repMin} reps` : 'within the range';
-  const logged = `${doneSets.map((set) => set.reps).join(', ')}: ${standing}`;
-  return {
-    id,
-    suggested: rating === 'easy' ? atTop : under || skipped > 0,
-    reason: skipped > 0 ? `${logged}, ${skippedText}` : logged,
-  };
+function rowFor(outing: Outing, rating: 'easy' | 'hard'): TickRow {
+  const { sets, setsDue, asked } = outing;
+  const skipped = Math.max(0, setsDue - sets.length);
+  const atTop = sets.every((set) => set.reps >= (asked?.repMax ?? Infinity));
+  const under = sets.some((set) => set.reps < (asked?.repMin ?? 0));
+  return { outing, skipped, suggested: rating === 'easy' ? atTop : under || skipped > 0 };
 }
 
-/** The exercises to list for a rating. If none stands out, all are ticked. */
-export function suggestTicks(performed: PerformedSession, rating: 'easy' | 'hard'): TickRow[] {
-  const rows = distinctLifts(performed.exercises)
-    .filter((lift) => rating === 'hard' || lift.doneSets.length > 0)
-    .map((lift) => rowFor(lift, rating));
+/** The lifts to list for a rating. If none stands out, all are ticked. */
+export function tickRows(outings: readonly Outing[], rating: Rating): TickRow[] {
+  if (rating === 'right') return [];
+  const rows = outings
+    .filter(({ sets, setsDue }) => sets.length > 0 || (rating === 'hard' && setsDue > 0))
+    .map((outing) => rowFor(outing, rating));
   return rows.some((row) => row.suggested) ? rows : rows.map((row) => ({ ...row, suggested: true }));
+}
+
+/** A rating with the ticks that the app suggests for it. */
+export function suggestedFeedback(outings: readonly Outing[], rating: Rating): Feedback {
+  const ticked = tickRows(outings, rating).flatMap(({ outing, suggested }) => (suggested ? [outing.id] : []));
+  return { rating, ticked, options: {} };
 }

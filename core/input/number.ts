@@ -6,7 +6,7 @@ export function refused(message: string): Parsed {
 }
 
 /** Full-width, Arabic and Persian keypads have digits and decimal marks of their own. */
-function inPlainDigits(text: string): string {
+export function inPlainDigits(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))

@@ -14,3 +14,6 @@ export const kilograms = z.number().check(z.gte(0), z.lte(MAX_WEIGHT_KG));
 export const repCount = wholeNumber(0, MAX_REPS);
 export const smallCount = wholeNumber(0, 1000);
 export const seconds = wholeNumber(0, 3600);
+/** Reps, or the seconds of a hold. */
+export const effortCount = seconds;
+export const repRange = z.object({ repMin: effortCount, repMax: effortCount });

@@ -1,49 +1,63 @@
 import * as z from 'zod/mini';
 
-import { changeSchema } from './change';
-import { identifier, instant, kilograms, repCount, seconds, smallCount } from './fields';
+import type { Exercise } from './exercise';
+import { identifier, instant, kilograms, repCount, smallCount, wholeNumber } from './fields';
+import { decisionSchema, type DoneSet } from './outing';
+import { prescriptionSchema } from './prescription';
 import { PLACES, RATINGS } from './vocabulary';
 
-export const sessionSchema = z.object({
+const label = z.string().check(z.maxLength(100));
+
+/** It needs no plan. How it ended is a record of its own, so that no later write here can unfinish it. */
+const sessionSchema = z.object({
   id: identifier,
-  planId: identifier,
-  templateIndex: smallCount,
-  /** Such as "Full body", as it was when the session started. */
-  focus: z.string().check(z.maxLength(100)),
+  name: label,
+  /** Such as "Full body". It may be empty. */
+  focus: label,
+  /** `logged` was written down afterwards. Only `plan` has prescriptions that mean anything. */
+  source: z.enum(['plan', 'logged', 'import']),
+  /** The same for every session that one import brought. */
+  importedAt: z.optional(instant),
+  templateIndex: z.nullable(smallCount),
+  templateKey: z.optional(identifier),
   /** Where the sets that remain are done. */
   place: z.enum(PLACES),
   lighter: z.boolean(),
   startedAt: instant,
-  endedAt: z.nullable(instant),
-  status: z.enum(['in_progress', 'completed', 'abandoned']),
-  rating: z.nullable(z.enum(RATINGS)),
-  /** A copy made when the session ended. Screens show the total of the sets. */
-  totalVolumeKg: z.number().check(z.gte(0)),
-  changes: z.array(changeSchema),
+  /**
+   * Puts sessions in the order that they were done in, even when a clock was wrong. It is the start time, or
+   * just after the latest sequence that this phone had seen if that is later.
+   */
+  sequence: instant,
 });
-export type Session = Readonly<z.infer<typeof sessionSchema>>;
+export type SessionRecord = Readonly<z.infer<typeof sessionSchema>>;
 
-const prescriptionSchema = z.object({
-  exerciseId: identifier,
-  place: z.enum(PLACES),
-  sets: smallCount,
-  repMin: repCount,
-  repMax: repCount,
-  targetReps: repCount,
-  targetWeightKg: kilograms,
-  restSec: seconds,
-  /** The weight is a starting guess: this exercise has not been logged here yet. */
-  isGuess: z.boolean(),
+/**
+ * Finishing and reopening write the record whose id is the session's. Stop writes another, which counts only
+ * while the first does not exist, so a phone that never saw the finish cannot undo it.
+ */
+const sessionEndSchema = z.object({
+  id: identifier,
+  sessionId: identifier,
+  status: z.enum(['in_progress', 'completed', 'abandoned']),
+  /** A session that is reopened keeps its first end. */
+  endedAt: instant,
+  reopened: z.boolean(),
+  rating: z.nullable(z.enum(RATINGS)),
+  /** By the lift's id in the session. */
+  decisions: z.record(identifier, decisionSchema),
 });
-/** What the user is asked to do for one exercise. */
-export type Prescription = Readonly<z.infer<typeof prescriptionSchema>>;
+export type SessionEnd = Readonly<z.infer<typeof sessionEndSchema>>;
+
+export type Session = SessionRecord &
+  Pick<SessionEnd, 'status' | 'reopened' | 'rating' | 'decisions'> & { readonly endedAt: number | null };
 
 /** Its exercise never changes: a swap or a change of place adds a record with the same `order`. */
-export const sessionExerciseSchema = z.extend(prescriptionSchema, {
+const sessionExerciseSchema = z.extend(prescriptionSchema, {
   id: identifier,
   sessionId: identifier,
   order: smallCount,
-  /** Rises with each swap or change of place within one `order`: the highest is the exercise now being done. */
+  /** Rises with each swap or change of place within one `order`. The highest is the lift now being done. */
   swapNumber: smallCount,
   /** The plan's exercise that this one stands in for, for this session alone. */
   swappedFromId: z.nullable(identifier),
@@ -52,23 +66,33 @@ export const sessionExerciseSchema = z.extend(prescriptionSchema, {
   /** Rows on the screen, after the user added or removed some. */
   rowCount: smallCount,
   skipped: z.boolean(),
-  ratingApplied: z.boolean(),
 });
 export type SessionExercise = Readonly<z.infer<typeof sessionExerciseSchema>>;
 
-export const setLogSchema = z.object({
+/** A hold has no reps and an assisted set no weight, so weight times reps is the volume of every kind of set. */
+const setLogSchema = z.object({
   id: identifier,
   sessionId: identifier,
   sessionExerciseId: identifier,
   setNumber: smallCount,
   weightKg: kilograms,
   reps: repCount,
+  seconds: z.optional(wholeNumber(0, 86_400)),
+  assistKg: z.optional(kilograms),
+  warmUp: z.optional(z.boolean()),
+  spare: z.optional(repCount),
   done: z.boolean(),
   loggedAt: instant,
 });
 export type SetLog = Readonly<z.infer<typeof setLogSchema>>;
+export type SetValues = Pick<SetLog, 'weightKg' | 'reps' | 'seconds' | 'assistKg'>;
 
-export type DoneSet = Pick<SetLog, 'weightKg' | 'reps'>;
+export const SESSION_SCHEMAS = {
+  session: sessionSchema,
+  sessionEnd: sessionEndSchema,
+  sessionExercise: sessionExerciseSchema,
+  setLog: setLogSchema,
+} as const;
 
 /** A session with all of its records. */
 export interface SessionLog {
@@ -77,20 +101,18 @@ export interface SessionLog {
   readonly sets: readonly SetLog[];
 }
 
-export type PerformedExercise = Prescription &
-  Pick<SessionExercise, 'id' | 'swappedFromId' | 'swappedOutSets'> & {
-    readonly doneSets: readonly DoneSet[];
-  };
-
-/** What the training rules read of a session. Exercises are in slot order. */
-export type PerformedSession = Pick<Session, 'planId' | 'templateIndex' | 'lighter'> & {
-  readonly exercises: readonly PerformedExercise[];
-};
-
-export function volumeKg(sets: readonly DoneSet[]): number {
-  return sets.reduce((sum, set) => sum + set.weightKg * set.reps, 0);
+export function asShown({ weightKg, reps, seconds, assistKg, spare }: SetLog): DoneSet {
+  return { weightKg: assistKg ?? weightKg, reps: seconds ?? reps, ...(spare !== undefined && { spare }) };
 }
 
-export function sessionName(templateIndex: number): string {
-  return `Session ${String.fromCharCode(65 + templateIndex)}`;
+export function asStored({ load, countedIn }: Exercise, { weightKg, reps }: DoneSet): SetValues {
+  return {
+    ...(load === 'assisted' ? { weightKg: 0, assistKg: weightKg } : { weightKg }),
+    ...(countedIn === 'seconds' ? { reps: 0, seconds: reps } : { reps }),
+  };
+}
+
+/** Takes sets as they are stored. */
+export function volumeKg(sets: readonly SetValues[]): number {
+  return sets.reduce((sum, set) => sum + set.weightKg * set.reps, 0);
 }

@@ -1,8 +1,10 @@
 export const GOALS = ['strength', 'muscle', 'general'] as const;
 export const EXPERIENCES = ['new', 'some', 'experienced'] as const;
 export const SESSION_MINUTES = [20, 30, 45, 60, 75, 90] as const;
-export const PLACES = ['gym', 'home'] as const;
-export const LOCATIONS = [...PLACES, 'both'] as const;
+/** The places that have a plan. */
+export const USUAL_PLACES = ['gym', 'home'] as const;
+export const PLACES = [...USUAL_PLACES, 'elsewhere'] as const;
+export const LOCATIONS = [...USUAL_PLACES, 'both'] as const;
 export const EQUIPMENT = [
   'barbell',
   'dumbbells',
@@ -49,6 +51,7 @@ export const RATINGS = ['easy', 'right', 'hard'] as const;
 export type Goal = (typeof GOALS)[number];
 export type Experience = (typeof EXPERIENCES)[number];
 export type Place = (typeof PLACES)[number];
+export type UsualPlace = (typeof USUAL_PLACES)[number];
 export type Location = (typeof LOCATIONS)[number];
 export type Equipment = (typeof EQUIPMENT)[number];
 export type Pattern = (typeof PATTERNS)[number];
@@ -73,8 +76,8 @@ export const GOAL_RANGE: Readonly<Record<Goal, RepRange>> = {
   general: { repMin: 10, repMax: 15 },
 };
 
-export function placesOf(location: Location): readonly Place[] {
-  return location === 'both' ? PLACES : [location];
+export function placesOf(location: Location): readonly UsualPlace[] {
+  return location === 'both' ? USUAL_PLACES : [location];
 }
 
 /** Bodyweight, band and assisted exercises may be logged at 0; the others need a weight. */

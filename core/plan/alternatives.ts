@@ -1,5 +1,5 @@
 import { fitsKit, type Exercise } from '../model/exercise';
-import type { TrainingState } from '../model/state';
+import { kitAt, type TrainingState } from '../model/state';
 import { needsWeight, type Place } from '../model/vocabulary';
 import { rankBy } from './ranking';
 
@@ -11,16 +11,17 @@ interface Wanted {
 
 /** Exercises of the same pattern that fit the kit at a place, the closest first. */
 export function alternativesFor(
-  { catalogue, profile }: Pick<TrainingState, 'catalogue' | 'profile'>,
+  state: Pick<TrainingState, 'catalogue' | 'profile' | 'preferences'>,
   { exerciseId, place, exclude }: Wanted,
 ): Exercise[] {
+  const { catalogue } = state;
   const current = catalogue.get(exerciseId);
   const fitting = catalogue.exercises.filter(
     (other) =>
       other.pattern === current.pattern &&
       other.id !== exerciseId &&
       !exclude.includes(other.id) &&
-      fitsKit(other, profile.equipment[place]),
+      fitsKit(other, kitAt(state, place)),
   );
   return rankBy(fitting, (other) => [
     other.isCompound !== current.isCompound,

@@ -1,15 +1,15 @@
 import type { Family } from '../catalogue/families';
 import { fitsKit, type Catalogue, type Exercise } from '../model/exercise';
 import type { PlanInputs } from '../model/profile';
-import { placesOf, type Place } from '../model/vocabulary';
+import { placesOf, type UsualPlace } from '../model/vocabulary';
 import { choose, type Pool } from './choose';
 import { fullBody, SPLITS, type Outline } from './splits';
 import { exerciseCount } from './time';
 
-function poolAt(catalogue: Catalogue, { equipment, experience }: PlanInputs, place: Place): Pool {
+function poolAt(catalogue: Catalogue, { equipment, experience }: PlanInputs, place: UsualPlace): Pool {
   return {
     experience,
-    exercises: catalogue.exercises.filter((exercise) => fitsKit(exercise, equipment[place])),
+    exercises: catalogue.exercises.filter((exercise) => !exercise.own && fitsKit(exercise, equipment[place])),
   };
 }
 
@@ -52,7 +52,7 @@ function splitTemplates(pool: Pool, inputs: PlanInputs, outlines: readonly Outli
 }
 
 /** The exercises of each template at one place. The same inputs always give the same answer. */
-export function generateTemplates(catalogue: Catalogue, inputs: PlanInputs, place: Place): Exercise[][] {
+export function generateTemplates(catalogue: Catalogue, inputs: PlanInputs, place: UsualPlace): Exercise[][] {
   const pool = poolAt(catalogue, inputs, place);
   const outlines = SPLITS[inputs.daysPerWeek]?.map((day) => day.outline);
   if (outlines) return splitTemplates(pool, inputs, outlines);

@@ -1,4 +1,4 @@
-import type { Rack } from '../model/profile';
+import type { Rack } from '../model/preferences';
 import type { Equipment } from '../model/vocabulary';
 import { parseWeights } from './weightList';
 

@@ -1,8 +1,9 @@
-import type { Plan, PlanSlot } from '../model/plan';
+import { removing, saving, type Edit } from '../model/edits';
+import { choiceId, type Plan, type PlanSlot } from '../model/plan';
 import type { TrainingState } from '../model/state';
 import type { Place } from '../model/vocabulary';
+
 import { templateSlots } from './templates';
-import { withFittedRests } from './time';
 
 export interface Replacement {
   readonly place: Place;
@@ -32,20 +33,20 @@ export function canReplace(plan: Plan, replacement: Replacement): boolean {
   return templates.length > 0 && templates.every((template) => lacks(template, replacement.toId));
 }
 
-/** A template that already holds the new exercise is left as it is. */
-export function replaceInPlan(
-  { catalogue, profile, plan }: Pick<TrainingState, 'catalogue' | 'profile' | 'plan'>,
-  replacement: Replacement,
-): Plan {
-  const { fromId, toId } = replacement;
-  const rewritten = new Map<PlanSlot | undefined, PlanSlot>();
-  for (const template of templatesReached(plan, replacement).filter((slots) => lacks(slots, toId))) {
-    const swapped = template.map((slot) =>
-      slot.exerciseId === fromId ? { ...slot, exerciseId: toId } : slot,
-    );
-    withFittedRests(catalogue, swapped, profile.sessionMinutes).forEach((slot, index) => {
-      rewritten.set(template[index], slot);
-    });
-  }
-  return { ...plan, slots: plan.slots.map((slot) => rewritten.get(slot) ?? slot) };
+/** The choices that make a replacement. A template that already holds the new exercise is left as it is. */
+export function replacing({ plan }: TrainingState, replacement: Replacement): Edit[] {
+  const reached = templatesReached(plan, replacement)
+    .filter((template) => lacks(template, replacement.toId))
+    .flatMap((template) => template.filter((slot) => slot.exerciseId === replacement.fromId));
+  return reached.flatMap(({ place, generatedId, templateIndex }) => {
+    const alike = plan.slots.filter((slot) => slot.place === place && slot.generatedId === generatedId);
+    const everywhere =
+      replacement.templateIndex === undefined && alike.every((slot) => reached.includes(slot));
+    const own = { place, generatedId, templateKey: plan.templates[templateIndex]!.key };
+    const choice = everywhere ? { ...own, templateKey: null } : own;
+    return [
+      ...removing('exerciseChoice', everywhere ? [choiceId(own)] : []),
+      ...saving('exerciseChoice', [{ ...choice, id: choiceId(choice), exerciseId: replacement.toId }]),
+    ];
+  });
 }

@@ -5,6 +5,8 @@ import type { Goal } from '../model/vocabulary';
 export type Outline = readonly Family[];
 
 interface SplitDay {
+  /** Stored in the user's choices, so it never changes. */
+  readonly key: string;
   readonly focus: string;
   /** For eight exercises. A shorter session takes the first ones. */
   readonly outline: Outline;
@@ -20,25 +22,29 @@ const PULL_A: Outline = ['row', 'pulldown', 'row', 'rear_delt', 'curl', 'straigh
 const PULL_B: Outline = ['pulldown', 'row', 'straight_arm', 'rear_delt', 'curl', 'shrug', 'curl', 'crunch'];
 
 const PUSH_PULL_LEGS: readonly SplitDay[] = [
-  { focus: 'Push', outline: PUSH_A },
-  { focus: 'Pull', outline: PULL_A },
-  { focus: 'Legs', outline: LEGS_A },
+  { key: 'push-a', focus: 'Push', outline: PUSH_A },
+  { key: 'pull-a', focus: 'Pull', outline: PULL_A },
+  { key: 'legs-a', focus: 'Legs', outline: LEGS_A },
 ];
 
 /** By days a week. Fewer days than these train the full body. */
 export const SPLITS: Readonly<Partial<Record<number, readonly SplitDay[]>>> = {
   4: [
-    { focus: 'Upper body', outline: UPPER_A },
-    { focus: 'Lower body', outline: LEGS_A },
-    { focus: 'Upper body', outline: UPPER_B },
-    { focus: 'Lower body', outline: LEGS_B },
+    { key: 'upper-a', focus: 'Upper body', outline: UPPER_A },
+    { key: 'legs-a', focus: 'Lower body', outline: LEGS_A },
+    { key: 'upper-b', focus: 'Upper body', outline: UPPER_B },
+    { key: 'legs-b', focus: 'Lower body', outline: LEGS_B },
   ],
-  5: [...PUSH_PULL_LEGS, { focus: 'Push + pull', outline: UPPER_B }, { focus: 'Legs', outline: LEGS_B }],
+  5: [
+    ...PUSH_PULL_LEGS,
+    { key: 'upper-b', focus: 'Push + pull', outline: UPPER_B },
+    { key: 'legs-b', focus: 'Legs', outline: LEGS_B },
+  ],
   6: [
     ...PUSH_PULL_LEGS,
-    { focus: 'Push', outline: PUSH_B },
-    { focus: 'Pull', outline: PULL_B },
-    { focus: 'Legs', outline: LEGS_B },
+    { key: 'push-b', focus: 'Push', outline: PUSH_B },
+    { key: 'pull-b', focus: 'Pull', outline: PULL_B },
+    { key: 'legs-b', focus: 'Legs', outline: LEGS_B },
   ],
 };
 

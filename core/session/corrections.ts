@@ -1,3 +1,4 @@
+import { asStored } from '../model/session';
 import type { TrainingState } from '../model/state';
 import { entriesOf, faultsOf, type Typings } from './entries';
 import { tickSet } from './logging';
@@ -11,17 +12,18 @@ import { liftsOf, slotsOf } from './slots';
 export function withCorrections(
   open: OpenSession,
   typings: Typings,
-  { catalogue, preferences }: Pick<TrainingState, 'catalogue' | 'preferences'>,
+  state: TrainingState,
   moment: Moment,
 ): { open: OpenSession; unreadableOrder?: number } {
   let corrected = open;
   let unreadableOrder: number | undefined;
   for (const lift of liftsOf(slotsOf(open))) {
     const { exerciseId, order } = lift.exercise;
-    const entries = entriesOf(lift, typings, preferences.units, catalogue.get(exerciseId).load);
+    const entries = entriesOf(state, lift, typings);
     for (const entry of entries.filter(({ status }) => status === 'edited')) {
       if (faultsOf(entry).length > 0) unreadableOrder ??= order;
-      else corrected = tickSet(corrected, entry, entry.set, moment);
+      else
+        corrected = tickSet(corrected, entry, asStored(state.catalogue.get(exerciseId), entry.set), moment);
     }
   }
   return { open: corrected, unreadableOrder };

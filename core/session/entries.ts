@@ -1,11 +1,15 @@
+import { nextRow } from '../adapt/rows';
 import type { Parsed } from '../input/number';
 import { parseReps, parseWeightKg } from '../input/set';
 import type { Exercise } from '../model/exercise';
-import type { DoneSet } from '../model/session';
+import type { DoneSet } from '../model/outing';
+import { asShown } from '../model/session';
+import type { TrainingState } from '../model/state';
 import { MAX_REPS, type Load, type Place, type Units } from '../model/vocabulary';
 import type { Loadable } from '../weights/loadable';
 import { sameWeight, weightNumber } from '../weights/units';
 import type { RowAddress } from './logging';
+import { shownSets } from './outings';
 import { isDone, type Lift } from './slots';
 
 /** What the user has typed or stepped in a row and not yet ticked. A stepped weight is exact, so it is in kg. */
@@ -54,13 +58,16 @@ function weightOf(
   return weightOf(weight.ok ? { kg: weight.value } : { text: typed.text, units }, units, load);
 }
 
-/** Fills each row: what was typed, else what was logged, else the weight of the row above and the target reps. */
-export function entriesOf({ exercise, rows }: Lift, typings: Typings, units: Units, load: Load): Entry[] {
-  let carriedKg = exercise.targetWeightKg;
-  return rows.map((row) => {
+/** Fills each row: what was typed, else what was logged, else a weight typed above it, else what the rules suggest. */
+export function entriesOf(state: TrainingState, { exercise, rows }: Lift, typings: Typings): Entry[] {
+  const { units } = state.preferences;
+  const { load } = state.catalogue.get(exercise.exerciseId);
+  let typedKg: number | undefined;
+  return rows.map((row, index) => {
     const address = { sessionExerciseId: exercise.id, number: row.number };
     const typed = typings[rowKey(address)];
-    const filled = row.log ?? { weightKg: carriedKg, reps: exercise.targetReps };
+    const suggested = nextRow(state, exercise, shownSets(rows.slice(0, index)), index);
+    const filled = row.log ? asShown(row.log) : { ...suggested, weightKg: typedKg ?? suggested.weightKg };
     const { weight, weightText } = weightOf(typed?.weight ?? { kg: filled.weightKg }, units, load);
     const repsText = typed?.reps ?? String(filled.reps);
     const reps = parseReps(repsText);
@@ -70,7 +77,8 @@ export function entriesOf({ exercise, rows }: Lift, typings: Typings, units: Uni
     };
     const saved =
       weight.ok && reps.ok && sameWeight(set.weightKg, filled.weightKg) && set.reps === filled.reps;
-    carriedKg = set.weightKg;
+    if (typed?.weight) typedKg = set.weightKg;
+    else if (isDone(row)) typedKg = undefined;
     return {
       ...address,
       weightText,

@@ -1,12 +1,8 @@
-import {
-  volumeKg,
-  type Prescription,
-  type Session,
-  type SessionExercise,
-  type SessionLog,
-} from '../model/session';
-import type { PlannedSession } from '../plan/today';
+import type { Prescription } from '../model/prescription';
+import type { Session, SessionExercise, SessionLog } from '../model/session';
 import { firstResumePoint, type Moment, type OpenSession } from './openSession';
+import type { PlannedSession } from './planned';
+import { UNDER_WAY } from './records';
 import { doneSetsOf } from './slots';
 
 const HOUR_MS = 3_600_000;
@@ -25,27 +21,33 @@ export function sessionExerciseFor(
     swappedOutSets: 0,
     rowCount: prescription.sets,
     skipped: false,
-    ratingApplied: false,
   };
 }
 
-export function beginSession(planned: PlannedSession, planId: string, { now, newId }: Moment): OpenSession {
-  const { templateIndex, focus, place, lighter } = planned;
+/** A lift in a session that was imported or logged afterwards, of which nothing was asked. */
+export function unplannedLift(
+  lift: Pick<SessionExercise, 'id' | 'sessionId' | 'order' | 'exerciseId' | 'place' | 'sets'>,
+): SessionExercise {
+  const nothing = { repMin: 0, repMax: 0, targetReps: 0, targetWeightKg: 0, restSec: 0, isGuess: false };
+  return sessionExerciseFor({ ...lift, ...nothing }, { ...lift, swapNumber: 0, swappedFromId: null });
+}
+
+export function beginSession(planned: PlannedSession, sequence: number, { now, newId }: Moment): OpenSession {
+  const { templateIndex, templateKey, name, focus, place, lighter } = planned;
   const id = newId();
   return {
     session: {
       id,
-      planId,
+      name,
+      source: 'plan',
       templateIndex,
+      templateKey,
       focus,
       place,
       lighter,
       startedAt: now,
-      endedAt: null,
-      status: 'in_progress',
-      rating: null,
-      totalVolumeKg: 0,
-      changes: [],
+      sequence,
+      ...UNDER_WAY,
     },
     exercises: planned.exercises.map((prescription, order) =>
       sessionExerciseFor(prescription, {
@@ -73,5 +75,5 @@ export function wasLeftOpen(open: OpenSession, now: number): boolean {
 export function endedSession(log: SessionLog, status: 'completed' | 'abandoned', at: number): Session {
   const last = lastSetAt(log);
   const endedAt = log.session.endedAt ?? (at - last > WIND_DOWN_MS ? last : Math.max(at, last));
-  return { ...log.session, status, endedAt, totalVolumeKg: volumeKg(doneSetsOf(log)) };
+  return { ...log.session, status, endedAt };
 }

@@ -1,4 +1,4 @@
-import type { DoneSet, SessionExercise } from '../model/session';
+import type { SessionExercise, SetValues } from '../model/session';
 import { withResumePoint, withRecord, type Moment, type OpenSession } from './openSession';
 import { isDone, liftsOf, setsLeft, slotAfter, slotsOf, type Lift } from './slots';
 
@@ -22,12 +22,7 @@ function amended(
 }
 
 /** Logs a row, or corrects one that is logged. A repeat changes nothing. A new set starts the rest. */
-export function tickSet(
-  open: OpenSession,
-  at: RowAddress,
-  { weightKg, reps }: DoneSet,
-  moment: Moment,
-): OpenSession {
+export function tickSet(open: OpenSession, at: RowAddress, values: SetValues, moment: Moment): OpenSession {
   const lift = findLift(open, at.sessionExerciseId);
   const row = lift?.rows.find(({ number }) => number === at.number);
   if (!lift || !row) throw new Error('That set is no longer in the session.');
@@ -38,7 +33,7 @@ export function tickSet(
     setNumber: at.number,
     loggedAt: moment.now,
   };
-  const logged = { ...open, sets: withRecord(open.sets, { ...held, weightKg, reps, done: true }) };
+  const logged = { ...open, sets: withRecord(open.sets, { ...held, ...values, done: true }) };
   // Mending a set, in this session or a reopened one, is not training.
   if (isDone(row) || open.session.endedAt !== null) return logged;
   const { restSec } = lift.exercise;
@@ -52,6 +47,12 @@ export function untickSet(open: OpenSession, at: RowAddress): OpenSession {
   const log = findLift(open, at.sessionExerciseId)?.rows.find(({ number }) => number === at.number)?.log;
   if (!log?.done) return open;
   return withResumePoint({ ...open, sets: withRecord(open.sets, { ...log, done: false }) }, { rest: null });
+}
+
+/** Notes how many more reps a logged set had in it. */
+export function answerSpare(open: OpenSession, setId: string, spare: number): OpenSession {
+  const log = open.sets.find(({ id }) => id === setId);
+  return log ? { ...open, sets: withRecord(open.sets, { ...log, spare }) } : open;
 }
 
 export function addRow(open: OpenSession, sessionExerciseId: string): OpenSession {

@@ -1,4 +1,4 @@
-import type { Feedback } from '../model/change';
+import type { Feedback } from '../model/outing';
 import type { SessionLog } from '../model/session';
 
 export interface Rest {

@@ -1,10 +1,4 @@
-import type {
-  PerformedExercise,
-  PerformedSession,
-  SessionExercise,
-  SessionLog,
-  SetLog,
-} from '../model/session';
+import type { SessionExercise, SessionLog, SetLog } from '../model/session';
 
 export interface SetRow {
   readonly number: number;
@@ -70,20 +64,6 @@ export function liftsOf(slots: readonly Slot[]): Lift[] {
 export function slotAfter(slots: readonly Slot[], order: number): Slot | undefined {
   const waiting = slots.filter((slot) => slot.left > 0 && slot.exercise.order !== order);
   return waiting.find((slot) => slot.exercise.order > order) ?? waiting[0];
-}
-
-export function performedOf({ exercise, rows }: Lift): PerformedExercise {
-  return { ...exercise, doneSets: rows.flatMap(({ log }) => (log?.done ? [log] : [])) };
-}
-
-/** What the training rules are given. An exercise that was swapped out before any set plays no part. */
-export function performedSession(log: SessionLog): PerformedSession {
-  const exercises = slotsOf(log).flatMap((slot) => [
-    ...slot.earlier.map(performedOf).filter(({ doneSets }) => doneSets.length > 0),
-    performedOf(slot),
-  ]);
-  const { planId, templateIndex, lighter } = log.session;
-  return { planId, templateIndex, lighter, exercises };
 }
 
 export function doneSetsOf(log: SessionLog): SetLog[] {

@@ -1,19 +1,19 @@
 import { prescribe } from '../adapt/prescribe';
-import { setsDue } from '../adapt/sets';
-import type { Prescription } from '../model/session';
+import type { Edit } from '../model/edits';
+import type { Prescription } from '../model/prescription';
 import type { TrainingState } from '../model/state';
-import type { Place } from '../model/vocabulary';
+import type { UsualPlace } from '../model/vocabulary';
 import { alternativesFor } from '../plan/alternatives';
-import { canReplace, type Replacement } from '../plan/replace';
-import { replaceForGood } from '../plan/replaceForGood';
-import { planSession } from '../plan/today';
+import { canReplace, replacing, type Replacement } from '../plan/replace';
 import { sessionExerciseFor } from './lifecycle';
 import { withRecord, type OpenSession } from './openSession';
-import { isDone, liftsOf, performedOf, slotsOf, type Slot } from './slots';
+import { planSession } from './planned';
+import { withSetsSoFar } from './refit';
+import { isDone, liftsOf, slotsOf, type Slot } from './slots';
 
 function setsRemaining(slot: Slot): number {
-  const performed = performedOf(slot);
-  return Math.max(0, setsDue(performed) - performed.doneSets.length);
+  const { sets, swappedOutSets } = slot.exercise;
+  return Math.max(0, sets - swappedOutSets - slot.rows.filter(isDone).length);
 }
 
 /** Passes the sets that remain to another exercise. Sets already done stay with the one they were done on. */
@@ -56,24 +56,24 @@ function planChange(
   toId: string,
 ): Replacement | undefined {
   const everywhere = { place: slot.exercise.place, fromId: plannedId(slot), toId };
-  return [everywhere, { ...everywhere, templateIndex: open.session.templateIndex }].find((change) =>
-    canReplace(state.plan, change),
+  return [everywhere, { ...everywhere, templateIndex: open.session.templateIndex ?? undefined }].find(
+    (change) => canReplace(state.plan, change),
   );
 }
 
 export function swapOptions(state: TrainingState, open: OpenSession, slot: Slot): SwapOption[] {
   const from = slot.exercise;
+  const known = withSetsSoFar(state, open);
   const others = liftsOf(slotsOf(open)).filter(({ exercise }) => exercise.order !== from.order);
   const exclude = others.map(({ exercise }) => exercise.exerciseId);
   return alternativesFor(state, { exerciseId: from.exerciseId, place: from.place, exclude }).map(
     ({ id }) => ({
-      prescription: prescribe(state, {
+      prescription: prescribe(known, {
         exerciseId: id,
         place: from.place,
         sets: Math.max(1, setsRemaining(slot)),
         restSec: from.restSec,
         lighter: open.session.lighter,
-        standsInFor: from,
       }),
       keepable: id === plannedId(slot) || planChange(state, open, slot, id) !== undefined,
     }),
@@ -91,33 +91,37 @@ export function swapExercise(
   open: OpenSession,
   choice: SwapChoice,
   id: string,
-): { state: TrainingState; open: OpenSession } {
+): { edits: Edit[]; open: OpenSession } {
   const slot = slotsOf(open).find(({ exercise }) => exercise.id === choice.sessionExerciseId);
   const option =
     slot &&
     swapOptions(state, open, slot).find(({ prescription }) => prescription.exerciseId === choice.exerciseId);
-  if (!slot || !option) return { state, open };
+  if (!slot || !option) return { edits: [], open };
   const change = choice.keepInPlan ? planChange(state, open, slot, choice.exerciseId) : undefined;
   const inPlan = change !== undefined || choice.exerciseId === plannedId(slot);
   return {
-    state: change ? replaceForGood(state, change) : state,
+    edits: change ? replacing(state, change) : [],
     open: passSetsTo(open, slot, option.prescription, inPlan ? null : plannedId(slot), id),
   };
 }
 
 /** The two forms of a session match only within the plan that it started from. */
 export function canChangePlace(state: TrainingState, open: OpenSession): boolean {
-  return state.profile.location === 'both' && state.plan.id === open.session.planId;
+  return (
+    state.profile.location === 'both' &&
+    state.plan.templates[open.session.templateIndex ?? -1]?.key === open.session.templateKey
+  );
 }
 
 export function changePlace(
   state: TrainingState,
   open: OpenSession,
-  place: Place,
+  place: UsualPlace,
   newId: () => string,
 ): OpenSession {
   if (place === open.session.place || !canChangePlace(state, open)) return open;
-  const { templateIndex, lighter } = open.session;
+  const { lighter } = open.session;
+  const templateIndex = open.session.templateIndex ?? undefined;
   const there = planSession(state, { place, templateIndex, lighter }).exercises;
   return slotsOf(open).reduce<OpenSession>(
     (moved, slot) => {

@@ -1,4 +1,5 @@
-import type { DoneSet, SessionLog, SetLog } from '@/core/model/session';
+import type { DoneSet } from '@/core/model/outing';
+import type { SessionLog, SetLog } from '@/core/model/session';
 import { needsWeight, type Load } from '@/core/model/vocabulary';
 import { estimatedMaxKg } from '@/core/weights/epley';
 

@@ -1,5 +1,5 @@
-import type { Preferences } from '../model/profile';
-import type { DoneSet } from '../model/session';
+import type { Preferences } from '../model/preferences';
+import type { DoneSet } from '../model/outing';
 import type { Place, Units } from '../model/vocabulary';
 
 import { loadableFor } from './loadable';

@@ -1,4 +1,4 @@
-import type { Preferences } from '../model/profile';
+import type { Preferences } from '../model/preferences';
 import { MAX_WEIGHT_KG, type Load, type Place, type Units } from '../model/vocabulary';
 
 import { barSetAt, loadings } from './plates';
@@ -11,6 +11,8 @@ const DUMBBELL_STEP: Readonly<Record<Units, number>> = { kg: 1, lb: 5 };
 export interface Loadable {
   /** Whether these are the user's own weights and not the default steps. */
   readonly listed: boolean;
+  /** Changes whenever these weights do. */
+  readonly key: string;
   /** A tie goes to the lighter. */
   readonly nearest: (kg: number) => number;
   /** Rounds down, but not under the lightest weight. */
@@ -31,7 +33,8 @@ function loadableOf(weights: readonly number[], units: Units, listed: boolean): 
     const heavier = above(kg) ?? lighter;
     return heavier - kg < kg - lighter - TOLERANCE_KG ? heavier : lighter;
   };
-  return { listed, nearest, atMost, above, below };
+  const digest = steps.reduce((sum, kg) => (sum * 31 + Math.round(kg * 1000)) % 2 ** 31, 0);
+  return { listed, key: digest.toString(36), nearest, atMost, above, below };
 }
 
 function evenSteps(first: number, step: number, units: Units, listed = false): Loadable {
@@ -46,13 +49,20 @@ function build(preferences: Preferences, place: Place, load: Load): Loadable {
   switch (load) {
     case 'band':
       return loadableOf([0], units, false);
-    case 'bodyweight':
-      return evenSteps(0, PLATE_STEP[units], units);
+    case 'bodyweight': {
+      const owned = new Set([...(rack?.dumbbells ?? []), ...(rack?.plates ?? [])]);
+      return rack && owned.size > 0
+        ? loadableOf([0, ...owned], rack.units, true)
+        : evenSteps(0, PLATE_STEP[units], units);
+    }
     case 'dumbbell':
       return rack?.dumbbells?.length
         ? loadableOf(rack.dumbbells, rack.units, true)
         : evenSteps(DUMBBELL_STEP[units], DUMBBELL_STEP[units], units);
     case 'assisted':
+      return rack?.machineStep
+        ? evenSteps(0, rack.machineStep, rack.units, true)
+        : evenSteps(0, PLATE_STEP[units], units);
     case 'machine':
       return rack?.machineStep
         ? evenSteps(rack.machineStep, rack.machineStep, rack.units, true)
@@ -73,16 +83,4 @@ export function loadableFor(preferences: Preferences, place: Place, load: Load):
   const known = built.get(preferences) ?? {};
   built.set(preferences, known);
   return (known[`${place}:${load}`] ??= build(preferences, place, load));
-}
-
-/** 5% more, and at least one weight up. Undefined at the heaviest. */
-export function raisedKg(loadable: Loadable, kg: number): number | undefined {
-  const next = loadable.above(kg);
-  return next === undefined ? undefined : Math.max(next, loadable.nearest(kg * 1.05));
-}
-
-/** 10% less, and at least one weight down. Undefined at the lightest. */
-export function loweredKg(loadable: Loadable, kg: number): number | undefined {
-  const next = loadable.below(kg);
-  return next === undefined ? undefined : Math.min(next, loadable.nearest(kg * 0.9));
 }

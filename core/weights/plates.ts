@@ -1,4 +1,4 @@
-import type { Preferences } from '../model/profile';
+import type { Preferences } from '../model/preferences';
 import { MAX_WEIGHT_KG, type Place, type Units } from '../model/vocabulary';
 
 import { fromKg } from './units';

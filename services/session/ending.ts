@@ -1,13 +1,15 @@
-import type { Feedback } from '@/core/model/change';
+import type { Feedback } from '@/core/model/outing';
 import type { SessionLog } from '@/core/model/session';
 import { withCorrections } from '@/core/session/corrections';
 import { endedSession, lastSetAt } from '@/core/session/lifecycle';
 import { withResumePoint, type Moment, type OpenSession } from '@/core/session/openSession';
+import { logEdits } from '@/core/session/records';
+import { refitted } from '@/core/session/refit';
 import type { Sql } from '@/db/connection';
-import { readOpenSession, savedResumePoint, savedTypings, saveSessionLog } from '@/db/openSession';
-import { LOOK_BACK_SESSIONS, readRecentSessions } from '@/db/recentSessions';
+import { readOpenSession, savedResumePoint, savedTypings } from '@/db/openSession';
+import { readRecentSessions } from '@/db/recentSessions';
 import type { DeviceDb } from '@/db/database';
-import { readTrainingBase } from '@/db/trainingState';
+import { requireTrainingState } from '@/db/trainingState';
 import type { Transaction } from '@/db/transaction';
 import { saveMilestones } from '@/services/history/milestones';
 
@@ -23,7 +25,7 @@ function end(
   return db.write(async (tx) => {
     const open = await readOpenSession(tx);
     if (open?.session.id !== sessionId) return open ?? null;
-    await write(tx, open);
+    await write(tx, refitted(await requireTrainingState(tx), open));
     await saveMilestones(tx);
     await savedResumePoint.clear(tx);
     await savedTypings.clear(tx);
@@ -37,16 +39,16 @@ async function corrections(
   open: OpenSession,
   moment: Moment,
 ): Promise<ReturnType<typeof withCorrections>> {
-  return withCorrections(open, (await savedTypings.read(tx)) ?? {}, await readTrainingBase(tx), moment);
+  return withCorrections(open, (await savedTypings.read(tx)) ?? {}, await requireTrainingState(tx), moment);
 }
 
 /** Whether a later session was completed, on another phone, while this one lay open. */
 async function isOvertaken(sql: Sql, log: SessionLog, now: number): Promise<boolean> {
-  const recent = await readRecentSessions(sql, LOOK_BACK_SESSIONS);
+  const recent = await readRecentSessions(sql);
   // One dated in the future came from a wrong clock, and must not stop the plan from adapting.
   return recent.some(
-    ({ session: { status, startedAt } }) =>
-      status === 'completed' && startedAt > lastSetAt(log) && startedAt <= now,
+    ({ rating, sequence, startedAt }) =>
+      rating !== null && sequence > log.session.sequence && startedAt > lastSetAt(log) && startedAt <= now,
   );
 }
 
@@ -70,7 +72,9 @@ export function completeSession(
   return end(db, sessionId, async (tx, open) => {
     const at = open.resume.finishedAt ?? db.now();
     if (!(await isOvertaken(tx, open, db.now()))) return applyFeedback(tx, open, feedback, at);
-    await tx.save('session', [{ ...endedSession(open, 'completed', at), rating: feedback.rating }]);
+    await tx.apply(
+      logEdits({ ...open, session: { ...endedSession(open, 'completed', at), rating: feedback.rating } }),
+    );
   });
 }
 
@@ -82,6 +86,6 @@ export function stopSession(db: DeviceDb, sessionId: string): Promise<OpenSessio
   return end(db, sessionId, async (tx, held) => {
     const now = db.now();
     const { open } = await corrections(tx, held, { now, newId: db.newId });
-    await saveSessionLog(tx, held, { ...open, session: endedSession(open, 'abandoned', now) });
+    await tx.apply(logEdits({ ...open, session: endedSession(open, 'abandoned', now) }));
   });
 }

@@ -1,11 +1,14 @@
-import type { Place } from '@/core/model/vocabulary';
-import { planSession, type SessionOptions } from '@/core/plan/today';
+import { nextSequence } from '@/core/adapt/known';
+import type { DoneSet } from '@/core/model/outing';
+import { asStored } from '@/core/model/session';
+import type { UsualPlace } from '@/core/model/vocabulary';
+import { planSession, type SessionOptions } from '@/core/session/planned';
+import { refitted } from '@/core/session/refit';
 import type { Typings } from '@/core/session/entries';
 import { changePlace, swapExercise, type SwapChoice } from '@/core/session/swap';
 import { beginSession } from '@/core/session/lifecycle';
 import { tickSet, type RowAddress } from '@/core/session/logging';
 import type { Moment, OpenSession } from '@/core/session/openSession';
-import type { DoneSet } from '@/core/model/session';
 import {
   readOpenSession,
   savedResumePoint,
@@ -14,7 +17,7 @@ import {
   saveOpenSession,
 } from '@/db/openSession';
 import type { DeviceDb } from '@/db/database';
-import { requireTrainingState, saveTrainingState } from '@/db/trainingState';
+import { requireTrainingState } from '@/db/trainingState';
 import type { Transaction } from '@/db/transaction';
 
 export interface Resumable {
@@ -42,7 +45,10 @@ export function startSession(db: DeviceDb, options: StartOptions): Promise<OpenS
     if (open) return open;
     const state = await requireTrainingState(tx);
     const moment = { now: db.now(), newId: db.newId };
-    return saveOpenSession(tx, undefined, beginSession(planSession(state, options), state.plan.id, moment));
+    return saveOpenSession(
+      tx,
+      beginSession(planSession(state, options), nextSequence(state, moment.now), moment),
+    );
   });
 }
 
@@ -53,13 +59,19 @@ export function editSession(
 ): Promise<OpenSession | null> {
   return db.write(async (tx) => {
     const open = await readOpenSession(tx);
-    return open ? saveOpenSession(tx, open, await edit(open, { now: db.now(), newId: db.newId }, tx)) : null;
+    if (!open) return null;
+    const shown = refitted(await requireTrainingState(tx), open);
+    return saveOpenSession(tx, await edit(shown, { now: db.now(), newId: db.newId }, tx));
   });
 }
 
 /** The set, its queue item and the rest deadline commit together. */
 export function saveSet(db: DeviceDb, at: RowAddress, set: DoneSet): Promise<OpenSession | null> {
-  return editSession(db, (open, moment) => tickSet(open, at, set, moment));
+  return editSession(db, async (open, moment, tx) => {
+    const { catalogue } = await requireTrainingState(tx);
+    const { exerciseId = '' } = open.exercises.find(({ id }) => id === at.sessionExerciseId) ?? {};
+    return tickSet(open, at, asStored(catalogue.get(exerciseId), set), moment);
+  });
 }
 
 export function saveTypings(db: DeviceDb, typings: Typings): Promise<void> {
@@ -70,12 +82,12 @@ export function swapInSession(db: DeviceDb, choice: SwapChoice): Promise<OpenSes
   return editSession(db, async (open, { newId }, tx) => {
     const state = await requireTrainingState(tx);
     const swapped = swapExercise(state, open, choice, newId());
-    await saveTrainingState(tx, state, swapped.state);
+    await tx.apply(swapped.edits);
     return swapped.open;
   });
 }
 
-export function moveSession(db: DeviceDb, place: Place): Promise<OpenSession | null> {
+export function moveSession(db: DeviceDb, place: UsualPlace): Promise<OpenSession | null> {
   return editSession(db, async (open, { newId }, tx) => {
     await savePlace(tx, place);
     return changePlace(await requireTrainingState(tx), open, place, newId);

@@ -1,41 +1,41 @@
-import type { Change } from '@/core/model/change';
 import type { SessionLog } from '@/core/model/session';
-import type { Place } from '@/core/model/vocabulary';
-import { untriedChanges } from '@/core/session/news';
+import type { TrainingState } from '@/core/model/state';
+import type { UsualPlace } from '@/core/model/vocabulary';
 import { savedPlace, savePlace } from '@/db/openSession';
-import { LOOK_BACK_SESSIONS, readRecentSessions } from '@/db/recentSessions';
+import { readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
 import type { DeviceDb } from '@/db/database';
+import { requireTrainingState } from '@/db/trainingState';
 import { milestonesReachedBy } from '@/services/history/milestones';
 
 import { readRevocable } from './reopening';
 
 export interface HomeNews {
   readonly lastStartedAt: number | null;
-  /** From the last session that was rated. */
-  readonly changes: readonly Change[];
-  readonly untried: Readonly<Record<string, Change>>;
-  readonly lastPlace: Place | null;
+  readonly lastPlace: UsualPlace | null;
 }
 
 export function loadHomeNews(db: DeviceDb): Promise<HomeNews> {
   return db.read(async (sql) => {
-    const recent = await readRecentSessions(sql, LOOK_BACK_SESSIONS);
+    // A session dated in the future came from a wrong clock, and says nothing about the time since.
+    const past = (await readRecentSessions(sql))
+      .map(({ startedAt }) => startedAt)
+      .filter((at) => at <= db.now());
     return {
-      lastStartedAt: recent[0]?.session.startedAt ?? null,
-      changes: recent.find(({ session }) => session.status === 'completed')?.session.changes ?? [],
-      untried: untriedChanges(recent),
+      lastStartedAt: past.length > 0 ? Math.max(...past) : null,
       lastPlace: (await savedPlace.read(sql)) ?? null,
     };
   });
 }
 
-export function rememberPlace(db: DeviceDb, place: Place): Promise<void> {
+export function rememberPlace(db: DeviceDb, place: UsualPlace): Promise<void> {
   return db.write((tx) => savePlace(tx, place));
 }
 
 export interface Recap {
   readonly log: SessionLog;
+  /** Read together with the session, so that the changes shown are never those of the state before it. */
+  readonly training: TrainingState;
   readonly milestonesKg: readonly number[];
   readonly revocable: boolean;
 }
@@ -45,6 +45,11 @@ export function loadRecap(db: DeviceDb, sessionId: string): Promise<Recap | null
     const log = await readSessionLog(sql, sessionId);
     if (!log) return null;
     const revocable = (await readRevocable(sql, sessionId)) !== undefined;
-    return { log, milestonesKg: await milestonesReachedBy(sql, sessionId), revocable };
+    return {
+      log,
+      training: await requireTrainingState(sql),
+      milestonesKg: await milestonesReachedBy(sql, sessionId),
+      revocable,
+    };
   });
 }

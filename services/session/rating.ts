@@ -1,41 +1,50 @@
 import { finishSession } from '@/core/adapt/finish';
-import type { Undo } from '@/core/adapt/undo';
-import type { Feedback } from '@/core/model/change';
+import { sameValue, type Edit } from '@/core/model/edits';
+import type { Feedback } from '@/core/model/outing';
 import type { SessionLog } from '@/core/model/session';
+import type { TrainingState } from '@/core/model/state';
+import { makeNext } from '@/core/plan/templates';
 import { endedSession } from '@/core/session/lifecycle';
-import { performedSession } from '@/core/session/slots';
+import { outingsOf } from '@/core/session/outings';
+import { logEdits } from '@/core/session/records';
 import { deviceValue } from '@/db/deviceValues';
-import { saveSessionLog } from '@/db/openSession';
-import { requireTrainingState, saveTrainingState } from '@/db/trainingState';
+import { requireTrainingState } from '@/db/trainingState';
 import type { Transaction } from '@/db/transaction';
 
 export interface LastFinish {
   readonly sessionId: string;
   readonly feedback: Feedback;
-  readonly undo: Undo;
+  /** What finishing wrote to the plan, each with the record that it replaced. */
+  readonly written: readonly (Edit & { readonly replaced: object | null })[];
 }
 
-export const lastFinish = deviceValue<LastFinish>('last-finish');
+export const lastFinish = deviceValue<LastFinish>('lastFinish');
 
-export function withRatingApplied(log: SessionLog, ticked: readonly string[]): SessionLog['exercises'] {
-  return log.exercises.map((exercise) =>
-    exercise.ratingApplied === ticked.includes(exercise.id)
-      ? exercise
-      : { ...exercise, ratingApplied: !exercise.ratingApplied },
-  );
+function heldFor({ records }: TrainingState, { entity, id }: Edit): object | null {
+  const held: Partial<Record<string, readonly { id: string }[]>> = records;
+  return held[entity]?.find((record) => record.id === id) ?? null;
 }
 
-/** Completes the session, adapts the plan, and keeps what is needed to take that back. */
+/** Takes back what a finish wrote to the plan. What the user has changed again since stays as it is. */
+export function undoing(state: TrainingState, { written }: LastFinish): Edit[] {
+  return written
+    .filter((edit) => sameValue(heldFor(state, edit), edit.record))
+    .map((edit) => ({ ...edit, record: edit.replaced }));
+}
+
+/** Completes the session, moves the rotation on, makes its variations, and keeps what is needed to take that back. */
 export async function applyFeedback(
   tx: Transaction,
   log: SessionLog,
   feedback: Feedback,
   at: number,
 ): Promise<void> {
-  const before = await requireTrainingState(tx);
-  const { state, changes, undo } = finishSession(before, performedSession(log), feedback);
-  await saveTrainingState(tx, before, state);
-  const session = { ...endedSession(log, 'completed', at), rating: feedback.rating, changes };
-  await saveSessionLog(tx, log, { ...log, session, exercises: withRatingApplied(log, feedback.ticked) });
-  await lastFinish.write(tx, { sessionId: session.id, feedback, undo });
+  const state = await requireTrainingState(tx);
+  const { decisions, edits } = finishSession(state, outingsOf(log), feedback);
+  const { id, templateIndex } = log.session;
+  const planEdits = [...edits, ...(templateIndex === null ? [] : makeNext(state.plan, templateIndex + 1))];
+  const session = { ...endedSession(log, 'completed', at), rating: feedback.rating, decisions };
+  await tx.apply([...planEdits, ...logEdits({ ...log, session })]);
+  const written = planEdits.map((edit) => ({ ...edit, replaced: heldFor(state, edit) }));
+  await lastFinish.write(tx, { sessionId: id, feedback, written });
 }

@@ -1,32 +1,30 @@
-import { undoFinish } from '@/core/adapt/undo';
-import type { Route, Feedback } from '@/core/model/change';
+import type { Feedback, Option } from '@/core/model/outing';
 import type { SessionLog } from '@/core/model/session';
 import { firstResumePoint, type OpenSession } from '@/core/session/openSession';
 import type { Sql } from '@/db/connection';
+import type { DeviceDb } from '@/db/database';
 import { readOpenSession, saveOpenSession } from '@/db/openSession';
 import { readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
-import type { DeviceDb } from '@/db/database';
-import { requireTrainingState, saveTrainingState } from '@/db/trainingState';
+import { requireTrainingState } from '@/db/trainingState';
 import type { Transaction } from '@/db/transaction';
 import { saveMilestones } from '@/services/history/milestones';
 
-import { applyFeedback, lastFinish, withRatingApplied, type LastFinish } from './rating';
+import { applyFeedback, lastFinish, undoing, type LastFinish } from './rating';
 
 /** The finish that can still be taken back: made on this device, of the latest session, with none open. */
 export async function readRevocable(sql: Sql, sessionId: string): Promise<LastFinish | undefined> {
   const finish = await lastFinish.read(sql);
   if (finish?.sessionId !== sessionId || (await readOpenSession(sql))) return undefined;
-  const [latest] = await readRecentSessions(sql, 1);
-  return latest?.session.id === sessionId && latest.session.status === 'completed' ? finish : undefined;
+  const [latest] = await readRecentSessions(sql);
+  return latest?.id === sessionId && latest.rating !== null ? finish : undefined;
 }
 
 async function revoke(tx: Transaction, sessionId: string): Promise<{ log: SessionLog; feedback: Feedback }> {
   const finish = await readRevocable(tx, sessionId);
   const log = await readSessionLog(tx, sessionId);
   if (!finish || !log) throw new Error('Only the latest session can be changed.');
-  const state = await requireTrainingState(tx);
-  await saveTrainingState(tx, state, undoFinish(state, finish.undo));
+  await tx.apply(undoing(await requireTrainingState(tx), finish));
   return { log, feedback: finish.feedback };
 }
 
@@ -37,10 +35,9 @@ export function reopenSession(db: DeviceDb, sessionId: string): Promise<OpenSess
     if (already?.session.id === sessionId) return already;
     const { log } = await revoke(tx, sessionId);
     await lastFinish.clear(tx);
-    const open = await saveOpenSession(tx, log, {
+    const open = await saveOpenSession(tx, {
       ...log,
-      session: { ...log.session, status: 'in_progress', rating: null, changes: [] },
-      exercises: withRatingApplied(log, []),
+      session: { ...log.session, status: 'in_progress', reopened: true, rating: null, decisions: {} },
       resume: firstResumePoint(sessionId, db.now()),
     });
     await saveMilestones(tx);
@@ -51,17 +48,20 @@ export function reopenSession(db: DeviceDb, sessionId: string): Promise<OpenSess
 export interface OfferChoice {
   readonly sessionId: string;
   readonly sessionExerciseId: string;
-  readonly route: Route;
+  readonly option: Option;
 }
 
-/** Takes another route for one lift, by rating the session again from the state before it. */
-export function takeOffer(db: DeviceDb, { sessionId, sessionExerciseId, route }: OfferChoice): Promise<void> {
+/** Takes another option for one lift, by rating the session again from the state before it. */
+export function takeOffer(
+  db: DeviceDb,
+  { sessionId, sessionExerciseId, option }: OfferChoice,
+): Promise<void> {
   return db.write(async (tx) => {
     const { log, feedback } = await revoke(tx, sessionId);
     await applyFeedback(
       tx,
       log,
-      { ...feedback, routes: { ...feedback.routes, [sessionExerciseId]: route } },
+      { ...feedback, options: { ...feedback.options, [sessionExerciseId]: option } },
       db.now(),
     );
   });

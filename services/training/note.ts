@@ -6,3 +6,7 @@ export async function loadNote(db: DeviceDb, exerciseId: string): Promise<string
   const note = await db.read((sql) => readRecord(sql, 'note', exerciseId));
   return note?.text ?? '';
 }
+
+export function saveNote(db: DeviceDb, { id, text }: { id: string; text: string }): Promise<void> {
+  return db.write((tx) => tx.save('note', [{ id, text: text.trim() }]));
+}

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { ENTITY_SCHEMAS } from '@/core/model/entities';
-import { planSession } from '@/core/plan/today';
+import { planSession } from '@/core/session/planned';
 import { slotsOf } from '@/core/session/slots';
 import { readQueued } from '@/db/syncQueue';
 import { loadHistoryPage } from '@/services/history/sessions';

@@ -110,7 +110,7 @@ test('check 8: with dumbbells only, Swap on the bench press lists dumbbell and b
 }) => {
   await newUser(page);
   await start(page);
-  await goToLift(page, 'Dumbbell bench press');
+  await goToLift(page, 'Dumbbell floor press');
   await tick(page, 1);
   await button(page, 'Swap').click();
   await page.getByRole('button', { name: /^Show all/ }).click();
@@ -130,7 +130,7 @@ test('check 8: with dumbbells only, Swap on the bench press lists dumbbell and b
     .getByRole('button', { name: /^Push-up/ })
     .click();
   await expect(heading(page, 'Push-up')).toBeVisible();
-  await expect(page.getByRole('checkbox', { name: 'Dumbbell bench press set 1 done' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Dumbbell floor press set 1 done' })).toBeChecked();
   await button(page, 'Finish').click();
   await rate(page);
   await leaveSummary(page);
@@ -176,7 +176,7 @@ test('sets can be added and removed, and a skipped exercise taken back', async (
   await expect(tickBox(page, 4)).toBeHidden();
 
   await button(page, 'Skip exercise').click();
-  await expect(heading(page, 'Dumbbell bench press')).toBeVisible();
+  await expect(heading(page, 'Dumbbell floor press')).toBeVisible();
   await goToLift(page, 'Goblet squat');
   await button(page, 'Do it after all').click();
   await expect(button(page, 'Tick set 1')).toBeVisible();
@@ -190,7 +190,7 @@ test('Finish saves a change to a ticked set, and goes back to one that it cannot
   for (const set of [1, 2]) await tick(page, set, { reps: 12 });
   await repsField(page, 1).fill('9');
   await repsField(page, 2).fill('900');
-  await goToLift(page, 'Dumbbell bench press');
+  await goToLift(page, 'Dumbbell floor press');
   await button(page, 'Finish').click();
   await expect(page.getByRole('alert')).toHaveText(/between 0 and 100/);
   await repsField(page, 2).fill('10');

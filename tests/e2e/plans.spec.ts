@@ -44,7 +44,7 @@ test('check 1: 3 days, 45 min, home and dumbbells give Session A with 5 exercise
   await expect(heading(page, 'Session A')).toBeVisible();
   await expect(lifts(page).getByText(/^[A-Z]/)).toHaveText([
     'Goblet squat',
-    'Dumbbell bench press',
+    'Dumbbell floor press',
     'One-arm dumbbell row',
     'Dumbbell Romanian deadlift',
     'Dumbbell shoulder press',
@@ -81,7 +81,7 @@ test('a change of place mid-session moves the sets that remain and keeps the one
   await button(page, 'All exercises').click();
   const sheet = page.getByRole('dialog');
   await radio(sheet, 'Home').click();
-  await expect(sheet.getByText('Dumbbell bench press')).toBeVisible();
+  await expect(sheet.getByText('Dumbbell floor press')).toBeVisible();
   await button(sheet, 'Close').click();
   await expect(heading(page, 'Goblet squat')).toBeVisible();
   await expect(page.getByLabel('Back squat set 1 done')).toBeChecked();
@@ -128,7 +128,7 @@ test('an edit from 4 days to 2 keeps the position and the weights', async ({ pag
   await expect(page.getByText('Next up: Session B · Full body')).toBeVisible();
   await saveAndGoHome(page);
   await expect(heading(page, 'Session B')).toBeVisible();
-  await expect(lifts(page)).toContainText('Dumbbell bench press3 × 8–12 · 16 kg each');
+  await expect(lifts(page)).toContainText('Dumbbell floor press3 × 8–12 · 16 kg each');
   await button(page, 'Whole rotation').click();
   await expect(page.getByRole('group', { name: /^Session / })).toHaveCount(2);
 });

@@ -30,5 +30,5 @@ test('five steps make a plan, with a step back and a failed save on the way', as
   phone.storage.full = false;
   fireEvent.press(screen.getByRole('button', { name: 'Finish' }));
   await waitFor(() => expect(screen.queryByText('5 of 5')).toBeNull());
-  expect(await screen.findByText('Dumbbell bench press')).toBeOnTheScreen();
+  expect(await screen.findByText('Dumbbell floor press')).toBeOnTheScreen();
 });

@@ -1,9 +1,8 @@
 import { uploadAccount } from '@/tools/demo/seed';
 
-import { logOf } from '../support/history';
+import { logOf, phoneWith } from '../support/history';
 import { EMAIL, PASSWORD } from '../support/native/account';
 import { act, fireEvent, launchApp, phone, screen, server } from '../support/native/app';
-import { stateFor } from '../support/plans';
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
@@ -11,7 +10,7 @@ test('a trial unlocks the charts and every set, holds offline, and a deleted ses
   const logs = [50, 60].map((kg, index) =>
     logOf(new Date(2026, 0, 5 + index, 12), { back_squat: [[kg, 10]] }),
   );
-  await uploadAccount(server.url, { email: EMAIL, password: PASSWORD }, { state: stateFor(), logs });
+  await uploadAccount(server.url, { email: EMAIL, password: PASSWORD }, await phoneWith(logs));
   await launchApp();
   fireEvent.changeText(await screen.findByLabelText('E-mail'), EMAIL);
   fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);

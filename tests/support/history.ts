@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { volumeKg } from '@/core/model/session';
+import { logEdits } from '@/core/session/records';
 import { sessionExerciseFor } from '@/core/session/lifecycle';
+import { finishSetup } from '@/services/plan/setup';
+
+import { nodeDatabase } from './nodeDatabase';
+import { inputsFor } from './plans';
 
 const DOSE = {
   place: 'home',
@@ -38,7 +42,8 @@ export function logOf(start, lifts, overrides = {}) {
   );
   const session = {
     id: sessionId,
-    planId: 'plan-1',
+    name: 'Session A',
+    source: 'plan',
     templateIndex: 0,
     focus: 'Full body',
     place: 'home',
@@ -47,26 +52,22 @@ export function logOf(start, lifts, overrides = {}) {
     endedAt: startedAt + 45 * 60_000,
     status: 'completed',
     rating: 'right',
-    totalVolumeKg: volumeKg(sets),
-    changes: [],
+    sequence: startedAt,
+    reopened: false,
+    decisions: {},
     ...overrides,
   };
   return { session, exercises, sets };
 }
 
 export function saveLogs(db, logs) {
-  return db.write(async (tx) => {
-    await tx.save(
-      'sessionExercise',
-      logs.flatMap((log) => log.exercises),
-    );
-    await tx.save(
-      'setLog',
-      logs.flatMap((log) => log.sets),
-    );
-    await tx.save(
-      'session',
-      logs.map((log) => log.session),
-    );
-  });
+  return db.write((tx) => tx.apply(logs.flatMap(logEdits)));
+}
+
+/** A phone with the default plan and these sessions. */
+export async function phoneWith(logs) {
+  const db = await nodeDatabase();
+  await finishSetup(db, { inputs: inputsFor(), units: 'kg', racks: {} });
+  await saveLogs(db, logs);
+  return db;
 }

@@ -1,8 +1,9 @@
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 import { openCatalogue } from '@/core/catalogue/lookup';
-import { DEFAULT_PREFERENCES } from '@/core/model/profile';
+import { NO_RECORDS } from '@/core/model/entities';
+import { answersOf } from '@/core/model/profile';
 import { STARTING_EQUIPMENT } from '@/core/plan/equipment';
-import { applyPlanInputs } from '@/core/plan/setup';
+import { trainingStateOf } from '@/core/plan/state';
 import { templateSlots } from '@/core/plan/templates';
 
 export const catalogue = openCatalogue(BUNDLED_CATALOGUE);
@@ -20,13 +21,10 @@ export function inputsFor({ gym = STARTING_EQUIPMENT.gym, home = ['dumbbells'], 
 }
 
 export function stateFor(answers = {}) {
-  const blank = { catalogue, preferences: DEFAULT_PREFERENCES, progress: {} };
-  return applyPlanInputs(blank, inputsFor(answers), { planId: 'plan-1', now: 0 });
+  return trainingStateOf(BUNDLED_CATALOGUE, { ...NO_RECORDS, planAnswer: answersOf(inputsFor(answers)) }, {});
 }
 
 /** The exercise ids of each template at a place. */
 export function rotationIds({ plan }, place = 'home') {
-  return Array.from({ length: plan.templateCount }, (_, index) =>
-    templateSlots(plan, place, index).map((slot) => slot.exerciseId),
-  );
+  return plan.templates.map((_, index) => templateSlots(plan, place, index).map((slot) => slot.exerciseId));
 }

@@ -1,4 +1,4 @@
-import { planSession } from '@/core/plan/today';
+import { planSession } from '@/core/session/planned';
 import { beginSession } from '@/core/session/lifecycle';
 import { tickSet } from '@/core/session/logging';
 import { slotsOf } from '@/core/session/slots';
@@ -7,7 +7,7 @@ let count = 0;
 export const newId = () => `id-${++count}`;
 
 export function opened(state, options = {}) {
-  return beginSession(planSession(state, { place: 'home', ...options }), state.plan.id, { now: 0, newId });
+  return beginSession(planSession(state, { place: 'home', ...options }), 1, { now: 0, newId });
 }
 
 export function address(open, order, number) {

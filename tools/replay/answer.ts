@@ -1,19 +1,17 @@
+import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 import type { Exercise } from '@/core/model/exercise';
-import type { PerformedSession } from '@/core/model/session';
 import type { TrainingState } from '@/core/model/state';
 import { placesOf, type Place } from '@/core/model/vocabulary';
-import { planSession, type PlannedSession } from '@/core/plan/today';
+import { planSession } from '@/core/session/planned';
 import { fromKg } from '@/core/weights/units';
+import { startSession } from '@/services/session/logging';
 
-import { replayFinish } from './finish';
-import { CATALOGUE, stateWith } from './profile';
+import { newTrainee, type Trainee } from '../trainee/trainee';
+
 import { parseRequest, type NextRequest } from './requests';
+import { discard, replayFinish, replaySet } from './sets';
 
-interface Replay {
-  readonly state?: TrainingState;
-  /** The last `next`, until it is finished. */
-  readonly open?: PerformedSession;
-}
+const BETWEEN_SESSIONS_MS = 2 * 86_400_000;
 
 function exerciseReply({
   cues,
@@ -34,56 +32,48 @@ function placeFor({ profile }: TrainingState, { place }: NextRequest): Place {
   return chosen;
 }
 
-function sessionReply({ preferences }: TrainingState, { exercises, ...session }: PlannedSession): object {
-  return {
-    ...session,
-    exercises: exercises.map(({ exerciseId, place, targetWeightKg, ...dose }) => ({
-      ...exerciseReply(CATALOGUE.get(exerciseId)),
-      ...dose,
-      weight: fromKg(targetWeightKg, preferences.units),
-    })),
-  };
-}
-
-/** A planned session with nothing logged yet. Its exercises go by their catalogue ids. */
-export function begun(
-  { plan }: TrainingState,
-  { templateIndex, lighter, exercises }: PlannedSession,
-): PerformedSession {
-  const untouched = { swappedFromId: null, swappedOutSets: 0, doneSets: [] };
-  return {
-    planId: plan.id,
-    templateIndex,
-    lighter,
-    exercises: exercises.map((lift) => ({ ...lift, ...untouched, id: lift.exerciseId })),
-  };
-}
-
-function step({ state, open }: Replay, line: string): Replay & { readonly reply: object } {
-  const { setup, edit, next, finish, catalogue } = parseRequest(line);
-  if (catalogue) return { state, open, reply: { exercises: CATALOGUE.exercises.map(exerciseReply) } };
-  if (setup) return { state: stateWith(setup), reply: { ok: true } };
-  if (!state) throw new Error('There is no user yet: send "setup" first');
-  if (edit) return { state: stateWith(edit, state), open, reply: { ok: true } };
-  if (next) {
-    const planned = planSession(state, { ...next, place: placeFor(state, next) });
-    return { state, open: begun(state, planned), reply: sessionReply(state, planned) };
-  }
-  if (!open || !finish) throw new Error('There is no session to finish: send "next" first');
-  return replayFinish(state, open, finish);
+async function replayNext(trainee: Trainee, request: NextRequest): Promise<object> {
+  const options = { ...request, place: placeFor(await trainee.state(), request) };
+  await discard(trainee);
+  trainee.clock.now += BETWEEN_SESSIONS_MS;
+  const state = await trainee.state();
+  const { templateIndex, name, focus, place, lighter, estimatedMinutes, exercises } = planSession(
+    state,
+    options,
+  );
+  await startSession(trainee.db, options);
+  const shown = (kg: number): number => fromKg(kg, state.preferences.units);
+  const lifts = exercises.map(
+    ({ exerciseId, sets, repMin, repMax, targetReps, restSec, isGuess, targetWeightKg, rampKg }) => ({
+      ...exerciseReply(state.catalogue.get(exerciseId)),
+      ...{ sets, repMin, repMax, targetReps, restSec, isGuess },
+      weight: shown(targetWeightKg),
+      weights: Array.from({ length: sets }, (_, row) => shown(rampKg?.[row] ?? targetWeightKg)),
+    }),
+  );
+  return { templateIndex, name, focus, place, lighter, estimatedMinutes, exercises: lifts };
 }
 
 /** Returns the function that answers each line. A bad line changes nothing. */
-export function openReplay(): (line: string) => object {
-  let replay: Replay = {};
-  return (line) => {
-    try {
-      const { reply, ...after } = step(replay, line);
-      replay = after;
-      return reply;
-    } catch (error) {
-      const { message } = error as Error;
-      return { error: error instanceof SyntaxError ? `The line is not JSON: ${message}` : message };
-    }
-  };
+export function openReplay(): (line: string) => Promise<object> {
+  let trainee: Trainee | undefined;
+
+  async function answer(line: string): Promise<object> {
+    const { setup, edit, next, set, finish, catalogue } = parseRequest(line);
+    if (catalogue) return { exercises: BUNDLED_CATALOGUE.exercises.map(exerciseReply) };
+    if (setup) {
+      await trainee?.db.close();
+      trainee = await newTrainee(setup);
+    } else if (!trainee) throw new Error('There is no user yet: send "setup" first');
+    if (next) return replayNext(trainee, next);
+    if (set) return replaySet(trainee, set);
+    if (finish) return replayFinish(trainee, finish);
+    if (edit) await trainee.edit(edit);
+    return { ok: true };
+  }
+
+  return (line) =>
+    answer(line).catch((error: Error) => ({
+      error: error instanceof SyntaxError ? `The line is not JSON: ${error.message}` : error.message,
+    }));
 }

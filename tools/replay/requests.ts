@@ -1,33 +1,25 @@
 import { en } from 'zod/locales';
 import * as z from 'zod/mini';
 
-import { repCount } from '@/core/model/fields';
-import { planInputsSchema, rackSchema } from '@/core/model/profile';
-import { EQUIPMENT, PLACES, RATINGS, UNITS } from '@/core/model/vocabulary';
+import { effortCount, repCount } from '@/core/model/fields';
+import { RATINGS, USUAL_PLACES } from '@/core/model/vocabulary';
 
-const placeSchema = z.strictObject({
-  equipment: z.array(z.enum(EQUIPMENT)),
-  dumbbells: rackSchema.shape.dumbbells,
-});
+import { profileSchema } from '../trainee/profile';
 
-const profileSchema = z.strictObject({
-  ...z.omit(planInputsSchema, { location: true, equipment: true }).shape,
-  units: z.enum(UNITS),
-  places: z
-    .partialRecord(z.enum(PLACES), placeSchema)
-    .check(z.refine((places) => Object.keys(places).length > 0, 'name "home", "gym" or both')),
-});
-export type ProfileRequest = z.infer<typeof profileSchema>;
+const weight = z.number().check(z.gte(0));
 
 const nextSchema = z.strictObject({
-  place: z.optional(z.enum(PLACES)),
+  place: z.optional(z.enum(USUAL_PLACES)),
   minutes: z.optional(z.int().check(z.positive())),
   lighter: z.optional(z.boolean()),
 });
 export type NextRequest = z.infer<typeof nextSchema>;
 
+const setSchema = z.strictObject({ id: z.string(), weight, reps: effortCount, spare: z.optional(repCount) });
+export type SetRequest = z.infer<typeof setSchema>;
+
 const finishSchema = z.strictObject({
-  sets: z.record(z.string(), z.array(z.tuple([z.number().check(z.gte(0)), repCount]))),
+  sets: z.record(z.string(), z.array(z.tuple([weight, effortCount]))),
   rating: z.enum(RATINGS),
   ticked: z.optional(z.array(z.string())),
 });
@@ -39,6 +31,7 @@ const requestSchema = z
       setup: profileSchema,
       edit: profileSchema,
       next: nextSchema,
+      set: setSchema,
       finish: finishSchema,
       catalogue: z.literal(true),
     }),
@@ -46,7 +39,7 @@ const requestSchema = z
   .check(
     z.refine(
       (request) => Object.keys(request).length === 1,
-      'A line holds exactly one of "setup", "edit", "next", "finish" and "catalogue"',
+      'A line holds exactly one of "setup", "edit", "next", "set", "finish" and "catalogue"',
     ),
   );
 

@@ -1,27 +1,35 @@
-import type { Outing } from './train';
+import type { Judged } from './train';
 
-/** Percentages of the prescriptions from a lift's third outing on. `unloadable` counts every outing. */
+/** Percentages of prescriptions, each judged against the goal's range and never the prescribed one. */
 export interface Score {
-  readonly within: number;
-  readonly heavy: number;
-  readonly light: number;
+  readonly rightSecond: number;
+  readonly rightFromSeventh: number;
+  readonly otherRange: number;
   readonly farTooHeavy: number;
-  readonly unloadable: number;
 }
 
-function percent(outings: readonly Outing[], holds: (outing: Outing) => boolean): number {
-  return (100 * outings.filter(holds).length) / outings.length;
+function percent(outings: readonly Judged[], holds: (outing: Judged) => boolean): number {
+  return Number(((100 * outings.filter(holds).length) / outings.length).toFixed(2));
 }
 
-export function score(outings: readonly Outing[]): Score {
-  const settled = outings.filter(({ nth }) => nth >= 3);
-  const heavy = percent(settled, ({ capacity, lift }) => capacity < lift.repMin);
-  const light = percent(settled, ({ capacity, lift }) => capacity > lift.repMax + 4);
+export function isRight({ capacity, goal }: Judged): boolean {
+  return capacity >= goal.repMin && capacity <= goal.repMax + 4;
+}
+
+export function score(outings: readonly Judged[]): Score {
   return {
-    within: 100 - heavy - light,
-    heavy,
-    light,
-    farTooHeavy: percent(settled, ({ capacity, lift }) => capacity < lift.repMin / 2),
-    unloadable: percent(outings, ({ loadable }) => !loadable),
+    rightSecond: percent(
+      outings.filter(({ nth }) => nth === 2),
+      isRight,
+    ),
+    rightFromSeventh: percent(
+      outings.filter(({ nth }) => nth >= 7),
+      isRight,
+    ),
+    otherRange: percent(
+      outings.filter(({ lift }) => !lift.isGuess),
+      ({ lift, goal }) => lift.repMin !== goal.repMin || lift.repMax !== goal.repMax,
+    ),
+    farTooHeavy: percent(outings, ({ capacity, goal }) => capacity < goal.repMin / 2),
   };
 }

@@ -1,56 +1,58 @@
-import { suggestTicks } from '@/core/adapt/suggest';
-import { progressId } from '@/core/model/progress';
-import type { PerformedExercise } from '@/core/model/session';
-import type { TrainingState } from '@/core/model/state';
-import { placesOf, type Rating } from '@/core/model/vocabulary';
-import { loadableFor } from '@/core/weights/loadable';
-import { sameWeight } from '@/core/weights/units';
+import { changeSentence, describeChange } from '@/core/adapt/wording';
+import { liftId } from '@/core/model/prescription';
+import { GOAL_RANGE, placesOf, type Rating, type RepRange } from '@/core/model/vocabulary';
+import { startSession } from '@/services/session/logging';
+
+import { newTrainee } from '../trainee/trainee';
 
 import { inventLifter } from './lifter';
-import type { Rulebook } from './rulebooks';
+import type { Kind } from './people';
+import { ratingFor, workLift, type Worked } from './workout';
 
-const SESSIONS = 120;
-
-/** One exercise in one session, with at least one done set. */
-export interface Outing {
+export interface Judged extends Worked {
   readonly day: number;
-  readonly lift: PerformedExercise;
   /** 1 the first time that this exercise is done at this place. */
   readonly nth: number;
-  readonly capacity: number;
-  readonly loadable: boolean;
-  /** `right` when the lift was not ticked. */
+  readonly goal: RepRange;
   readonly rating: Rating;
+  /** What the summary said of it. */
+  readonly said: string;
 }
 
-/** Trains one lifter, who takes their places in turn and accepts every suggestion. */
-export function train(start: TrainingState, rules: Rulebook, seed: string): Outing[] {
+/** Trains one lifter, who takes their places in turn, accepts every suggestion and takes no offer. */
+export async function train({ profile, answers }: Kind, seed: string, sessions: number): Promise<Judged[]> {
+  const trainee = await newTrainee(profile);
+  const start = await trainee.state();
   const lifter = inventLifter(start, seed);
   const places = placesOf(start.profile.location);
   const counts = new Map<string, number>();
-  const outings: Outing[] = [];
-  for (let day = 0; day < SESSIONS; day += 1) {
-    const { performed, rating, capacities } = lifter(rules.next(places[day % places.length] ?? 'home'));
-    const rows = rating === 'right' ? [] : suggestTicks(performed, rating);
-    const ticked = rows.filter((row) => row.suggested).map((row) => row.id);
-    rules.finish(performed, { rating, ticked, routes: {} });
-    performed.exercises.forEach((lift, index) => {
-      if (lift.doneSets.length === 0) return;
-      const key = progressId(lift.place, lift.exerciseId);
-      const nth = (counts.get(key) ?? 0) + 1;
-      counts.set(key, nth);
-      const weights = loadableFor(start.preferences, lift.place, start.catalogue.get(lift.exerciseId).load);
-      const loadable = sameWeight(weights.nearest(lift.targetWeightKg), lift.targetWeightKg);
-      const capacity = capacities[index] ?? 0;
-      outings.push({
+  const judged: Judged[] = [];
+  for (let day = 1; day <= sessions; day++) {
+    lifter.newDay();
+    const open = await startSession(trainee.db, { place: places[day % places.length]! });
+    const lifts: Worked[] = [];
+    for (const { exerciseId } of open.exercises)
+      lifts.push(await workLift(trainee, lifter, exerciseId, answers));
+    const rating = ratingFor(lifts);
+    const { suggested, changes } = await trainee.finish({ rating });
+    const state = await trainee.state();
+    for (const worked of lifts) {
+      const { exerciseId } = worked.lift;
+      const nth = (counts.get(liftId(worked.lift)) ?? 0) + 1;
+      counts.set(liftId(worked.lift), nth);
+      const change = changes.find(({ outing }) => outing.exerciseId === exerciseId);
+      const text = change && describeChange(change, state);
+      const said = text ? `${changeSentence(text)}. ${text.note ?? ''}`.trim() : '';
+      judged.push({
+        ...worked,
         day,
-        lift,
         nth,
-        capacity,
-        loadable,
-        rating: ticked.includes(lift.id) ? rating : 'right',
+        said,
+        goal: GOAL_RANGE[profile.goal],
+        rating: suggested.includes(exerciseId) ? rating : 'right',
       });
-    });
+    }
   }
-  return outings;
+  await trainee.db.close();
+  return judged;
 }

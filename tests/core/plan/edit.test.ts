@@ -2,7 +2,7 @@ import { canReplace, replaceInPlan } from '@/core/plan/replace';
 import { replaceForGood } from '@/core/plan/replaceForGood';
 import { applyPlanInputs } from '@/core/plan/setup';
 import { templateSlots } from '@/core/plan/templates';
-import { planSession } from '@/core/plan/today';
+import { planSession } from '@/core/session/planned';
 
 import { inputsFor, rotationIds, stateFor } from '../../support/plans';
 

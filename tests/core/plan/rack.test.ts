@@ -1,4 +1,4 @@
-import { rackSchema } from '@/core/model/profile';
+import { rackSchema } from '@/core/model/preferences';
 import { addTyped, partsFor, removeWeight, withTyped } from '@/core/plan/rackDraft';
 import { parseWeights } from '@/core/plan/weightList';
 

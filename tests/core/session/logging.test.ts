@@ -1,4 +1,4 @@
-import { DEFAULT_PREFERENCES } from '@/core/model/profile';
+import { DEFAULT_PREFERENCES } from '@/core/model/preferences';
 import { entriesOf, rowKey, steppedWeight, suspiciousMultiple } from '@/core/session/entries';
 import { endedSession, wasLeftOpen } from '@/core/session/lifecycle';
 import { addRow, adjustRest, dropRow, setSkipped, untickSet } from '@/core/session/logging';

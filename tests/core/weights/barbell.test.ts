@@ -1,4 +1,4 @@
-import { DEFAULT_PREFERENCES } from '@/core/model/profile';
+import { DEFAULT_PREFERENCES } from '@/core/model/preferences';
 import { platesPerSide, warmUpSets } from '@/core/weights/barbell';
 import { toKg } from '@/core/weights/units';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { DEFAULT_PREFERENCES } from '@/core/model/profile';
+import { DEFAULT_PREFERENCES } from '@/core/model/preferences';
 import { loadableFor, loweredKg, raisedKg } from '@/core/weights/loadable';
 import { fromKg, toKg } from '@/core/weights/units';
 

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { uploadAccount } from '@/tools/demo/seed';
 
-import { stateFor } from '../../support/plans';
+import { phoneWith } from '../../support/history';
 import { button, EMAIL, PASSWORD, signIn } from './account';
 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
@@ -17,7 +17,7 @@ export const tile = (page, label) =>
 
 /** Signs in to a new account that already holds these sessions. */
 export async function userWith(page, server, logs) {
-  await uploadAccount(server.url, { email: EMAIL, password: PASSWORD }, { state: stateFor(), logs });
+  await uploadAccount(server.url, { email: EMAIL, password: PASSWORD }, await phoneWith(logs));
   await signIn(page);
   await expect(button(page, 'Start')).toBeVisible();
 }

@@ -15,7 +15,7 @@ import {
   swapInSession,
 } from '@/services/session/logging';
 import { loadRecap } from '@/services/session/overview';
-import { changePreferences } from '@/services/training/preferences';
+import { changePreferences } from '@/services/training/state';
 import { loadTrainingState } from '@/services/training/state';
 
 import type { Chance } from './chance';

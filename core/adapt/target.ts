@@ -1,0 +1,111 @@
+import { liftId } from '../model/prescription';
+import { kitAt, type TrainingState } from '../model/state';
+import type { RepRange } from '../model/vocabulary';
+import { defaultRange } from '../plan/dose';
+import { nextSlotOf } from '../plan/templates';
+import { sameWeight } from '../weights/units';
+
+import type { Evidence } from './evidence';
+import { convertedKg, guessKg } from './guess';
+import { newest, recallAll, type LiftName, type Recalled } from './recall';
+import { scaleOf } from './scale';
+import { inRange, nextStep, type Step, type Today } from './steps';
+
+export interface Target extends Step {
+  readonly isGuess: boolean;
+  readonly rampKg?: readonly number[];
+}
+
+/** Without a range, the lift has the one that it will next have in the plan. */
+export function todayFor(state: TrainingState, lift: LiftName, range?: RepRange): Today {
+  const exercise = state.catalogue.get(lift.exerciseId);
+  const { repMin, repMax } = range ?? nextSlotOf(state.plan, lift) ?? defaultRange(state.profile, exercise);
+  return {
+    exercise,
+    scale: scaleOf(state.preferences, lift.place, exercise),
+    range: { repMin, repMax },
+    hasWeights: kitAt(state, lift.place).some((item) =>
+      ['barbell', 'dumbbells', 'cable', 'machines'].includes(item),
+    ),
+  };
+}
+
+/** On a variation, the weight that is as hard as what was shown. Undefined where the two do not compare. */
+export function equalKg(
+  state: TrainingState,
+  { exerciseId, evidence }: Recalled,
+  to: Today,
+): number | undefined {
+  const from = todayFor(state, { place: 'elsewhere', exerciseId }, to.range);
+  const { weightKg, reps } = inRange(evidence, from, (kg) => kg);
+  const managedKg =
+    evidence.decided === 'easier'
+      ? from.scale.weightFor(weightKg, Math.min(reps, to.range.repMin), to.range.repMin)
+      : weightKg;
+  return convertedKg(managedKg, from.exercise, to.exercise);
+}
+
+/** A harder variation starts from what was just lifted, rounded up, and an easier one from 10% under it. */
+export function arrivalKg(state: TrainingState, from: Recalled, to: Today): number {
+  const { scale, exercise, range } = to;
+  const kg = equalKg(state, from, to);
+  if (kg === undefined) return scale.roundDown(guessKg(state, from.place, exercise, range));
+  if (from.evidence.decided === 'easier') return scale.roundDown(kg * 0.9);
+  return scale.canLoad(kg) ? scale.nearest(kg) : (scale.harder(kg) ?? scale.roundDown(kg));
+}
+
+/** The lift that was left for this one, if that is newer than anything shown on this one. */
+export function leftFor(state: TrainingState, lift: LiftName): Recalled | undefined {
+  const all = recallAll(state);
+  const left = newest(
+    [...all.values()].filter(
+      ({ place, latest }) => place === lift.place && latest?.decision?.movedToId === lift.exerciseId,
+    ),
+  );
+  return left && left.latest!.sequence > (all.get(liftId(lift))?.evidence.sequence ?? -1) ? left : undefined;
+}
+
+/** The first rows keep their distance from the top weight. */
+function shiftedRamp({ rampKg = [], weightKg: fromKg }: Evidence, toKg: number, { scale }: Today): number[] {
+  const shifted = rampKg.map((kg) =>
+    sameWeight(fromKg, toKg) && scale.canLoad(kg) ? kg : scale.roundDown(kg + toKg - fromKg),
+  );
+  return shifted.filter((kg) => scale.isHarder(toKg, kg));
+}
+
+/** What a lift should be today: from its own evidence, the lift left for it, another place's, or else a guess. */
+export function targetFor(
+  state: TrainingState,
+  lift: LiftName,
+  today: Today = todayFor(state, lift),
+): Target {
+  const { scale, exercise, range } = today;
+  const all = recallAll(state);
+  const own = all.get(liftId(lift));
+  const left = leftFor(state, lift);
+  const fresh = { ...range, targetReps: range.repMin };
+  if (left)
+    return {
+      ...fresh,
+      weightKg: arrivalKg(state, left, today),
+      isGuess: !own || own.evidence.isGuess === true,
+    };
+
+  const anywhere = newest([...all.values()].filter(({ exerciseId }) => exerciseId === lift.exerciseId));
+  const known = lift.place === 'elsewhere' ? anywhere : (own ?? anywhere);
+  const evidence = known?.evidence;
+  if (!evidence)
+    return {
+      ...fresh,
+      weightKg: scale.roundDown(guessKg(state, lift.place, exercise, range)),
+      isGuess: true,
+    };
+
+  const step = nextStep(
+    known === own ? evidence : { ...evidence, kind: evidence.kind === 'sets' ? 'aim' : evidence.kind },
+    today,
+  );
+  const isGuess =
+    known !== own || evidence.isGuess === true || evidence.sequence < state.preferences.findAgainFrom;
+  return { ...step, isGuess, rampKg: isGuess ? [] : shiftedRamp(evidence, step.weightKg, today) };
+}
