@@ -3,7 +3,11 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { useExerciseNote } from '@/hooks/exerciseNote';
 import { useTraining } from '@/hooks/training';
 
-import { ExerciseSheet } from './ExerciseSheet';
+import type * as SheetModule from './ExerciseSheet';
+
+// A phone evaluates every import at launch, so the sheet and all its cues are required only when it is opened.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const sheetModule = (): typeof SheetModule => require('./ExerciseSheet');
 
 interface ConnectedSheetProps {
   readonly exerciseId: string;
@@ -12,6 +16,7 @@ interface ConnectedSheetProps {
 }
 
 function ConnectedSheet(props: ConnectedSheetProps): ReactElement {
+  const { ExerciseSheet } = sheetModule();
   const note = useExerciseNote(props.exerciseId).data;
   return <ExerciseSheet catalogue={useTraining().catalogue} note={note} {...props} />;
 }

@@ -18,7 +18,7 @@ export const CORNER: View = { roundDeg: 58, upDeg: 8 };
 export const FRONT: View = { roundDeg: 84, upDeg: 6 };
 export const BEHIND: View = { roundDeg: -56, upDeg: 7 };
 /** For arms that open to the sides of someone on the floor or a bench. */
-export const ABOVE: View = { roundDeg: 52, upDeg: 32 };
+export const ABOVE: View = { roundDeg: -54, upDeg: 22 };
 
 export interface Tempo {
   /** From the first pose to the last. */

@@ -35,9 +35,8 @@ const ON_TRUNK: Partial<Record<Muscle, TrunkPatch>> = {
   upper_back: ['collar', [-4, 2, 5], [-6.5, -12, 6], 5, [-1, 0.3, 0.3]],
   lats: ['collar', [-5.5, -12, 10], [-4, -25, 6], 5.2, [-1, 0, 0.8]],
   lower_back: ['hips', [-5.6, 10, 3.5], [-5.4, 23, 3.5], 3.9, [-1, 0, 0.3]],
-  abs: ['hips', [5.4, 8, 2.5], [5.4, 25, 3], 4.4, [1, 0, 0.3]],
-  obliques: ['hips', [1, 12, 9], [1, 24, 9], 4.4, [0.3, 0, 1]],
-  glutes: ['hips', [-4.4, 1.5, 7], [-4.4, -1, 7], 7, [-1, 0, 0.5]],
+  abs: ['hips', [6, 9, 1.5], [6, 26, 2], 3.9, [1, 0, 0.3]],
+  obliques: ['hips', [0, 14, 10], [0, 25, 10.4], 3.5, [0.3, 0, 1]],
 };
 
 export function limbPatches(worked: readonly Muscle[], bone: Bone, limb: PlacedLimb, ink: Ink): Solid[] {
@@ -50,8 +49,17 @@ export function limbPatches(worked: readonly Muscle[], bone: Bone, limb: PlacedL
     const [, from, to, lift, radius, endRadius] = patch;
     const at = (share: number): Vec => add(between(top, bottom, share), outer, lift);
     const solid = rod(ink, at(from), at(to), radius, endRadius);
-    return [lift === 0 ? solid : { ...solid, facing: scale(outer, Math.sign(lift)) }];
+    return [lift === 0 ? solid : { ...solid, facing: scale(outer, 0.56 * Math.sign(lift)) }];
   });
+}
+
+/** It is painted with the leg, whose thigh would otherwise cover it. */
+export function glutePatch({ hips, pelvis }: Skeleton, side: number): Solid {
+  const at = (point: Vec): Vec => offset(hips, pelvis, onSide(point, side));
+  return {
+    ...rod('muscle', at([-3.6, 2.5, 8]), at([-3.8, -1, 8.5]), 7.2),
+    facing: scale(pelvis.front, -0.6),
+  };
 }
 
 export function trunkPatches(worked: readonly Muscle[], body: Skeleton): Solid[] {

@@ -4,12 +4,13 @@ import { loopSec, momentAt, type Moment } from './motion';
 import { outline } from './outline';
 import { sceneAt, type Shape } from './scene';
 import type { Ink } from './solids';
-import { sin } from './vector';
 
 export const FRAMES_PER_SEC = 30;
 /** More marks than this would colour the whole figure. */
 const MARKED_MUSCLES = 3;
-const MARGIN_CM = 4;
+const MARGIN_CM = 6;
+/** The floor is drawn under whatever is this low. */
+const NEAR_FLOOR_CM = 30;
 
 export interface Layer {
   readonly ink: Ink;
@@ -42,34 +43,32 @@ function layersOf(shapes: readonly Shape[]): Layer[] {
 }
 
 /** A frame that holds all the shapes, and a patch of floor under them. */
-function stageFor({ view }: Figure, shapes: readonly Shape[]): Picture {
-  let [left, right, top, bottom] = [Infinity, -Infinity, 0, 0];
-  for (const { x, y, radius } of shapes.flatMap(({ circles }) => circles)) {
-    [left, right] = [Math.min(left, x - radius), Math.max(right, x + radius)];
-    [top, bottom] = [Math.min(top, y - radius), Math.max(bottom, y + radius)];
+function stageFor(shapes: readonly Shape[]): Picture {
+  let [left, right, top, floorBack, floorFront] = [Infinity, -Infinity, 0, Infinity, -Infinity];
+  for (const { x, y, groundY, radius } of shapes.flatMap(({ circles }) => circles)) {
+    [left, right, top] = [Math.min(left, x - radius), Math.max(right, x + radius), Math.min(top, y - radius)];
+    if (groundY - y < NEAR_FLOOR_CM)
+      [floorBack, floorFront] = [Math.min(floorBack, groundY), Math.max(floorFront, groundY)];
   }
-  const depth = Math.round(Math.max(bottom + 2, 60 * sin(view.upDeg)));
-  const half = Math.round(Math.max((right - left) / 2 + 6, 45));
-  const x = Math.round((left + right) / 2) - half;
-  const y = Math.round(Math.min(top, -depth)) - MARGIN_CM;
-  const round = Math.min(depth, 14);
-  const corners = [x + round, x + 2 * half - round].flatMap((cornerX) =>
-    [round - depth, depth - round].map((cornerY) => ({ x: cornerX, y: cornerY, radius: round })),
+  const half = Math.max((right - left) / 2 + MARGIN_CM, 42);
+  const x = (left + right) / 2 - half;
+  const y = Math.min(top, floorBack - MARGIN_CM) - 2;
+  const corners = [x + MARGIN_CM, x + 2 * half - MARGIN_CM].flatMap((cornerX) =>
+    [floorBack, floorFront].map((cornerY) => ({ x: cornerX, y: cornerY, radius: MARGIN_CM })),
   );
-  return {
-    viewBox: `${x} ${y} ${2 * half} ${depth - y}`,
-    layers: [{ ink: 'floor', path: outline(corners) }],
-  };
+  const viewBox = [x, y, 2 * half, floorFront + MARGIN_CM - y].map(Math.round).join(' ');
+  return { viewBox, layers: [{ ink: 'floor', path: outline(corners) }] };
 }
 
 function onStage(stage: Picture, shapes: readonly Shape[]): Picture {
   return { viewBox: stage.viewBox, layers: [...stage.layers, ...layersOf(shapes)] };
 }
 
-/** The one pose that stands for the exercise in a list. Only the main muscle is marked. */
+/** The one pose that stands for the exercise in a list. It is too small for rims, or for more than the main muscle. */
 export function stillOf(figure: Figure, muscles: readonly Muscle[]): Picture {
-  const shapes = sceneAt(figure, muscles.slice(0, 1), { progress: figure.knownByStart ? 0 : 1 });
-  return onStage(stageFor(figure, shapes), shapes);
+  const scene = sceneAt(figure, muscles.slice(0, 1), { progress: figure.knownByStart ? 0 : 1 });
+  const shapes = scene.filter(({ ink }) => ink !== 'edge');
+  return onStage(stageFor(shapes), shapes);
 }
 
 /** One loop of the exercise. Each frame is worked out when it is first asked for. */
@@ -77,7 +76,6 @@ export function filmOf(figure: Figure, muscles: readonly Muscle[]): Film {
   const scene = (moment: Moment): Shape[] => sceneAt(figure, muscles.slice(0, MARKED_MUSCLES), moment);
   const extremes = [0, 0.25, 0.5, 0.75, 1].flatMap((progress) => scene({ progress }));
   const stage = stageFor(
-    figure,
     figure.alternates ? [...extremes, ...scene({ progress: 1, otherSide: true })] : extremes,
   );
   const drawn = new Map<number, Picture>();

@@ -15,7 +15,8 @@ const FACING_AWAY = -0.45;
 
 export interface Shape {
   readonly ink: Ink;
-  readonly circles: readonly Circle[];
+  /** `groundY` is where the floor under the circle is. */
+  readonly circles: readonly (Circle & { readonly groundY: number })[];
 }
 
 /** What the eye sees at one moment, farthest first. On the page y runs down, and the floor is near 0. */
@@ -25,8 +26,8 @@ export function sceneAt(figure: Figure, worked: readonly Muscle[], moment: Momen
   const across: Vec = [cos(roundDeg), 0, -sin(roundDeg)];
   const down = cross(across, toEye);
   const sideOn = Math.abs(roundDeg) <= SIDE_ON_DEG;
-  const nearness = ({ at, scenery }: Piece): number =>
-    sideOn ? at[2] - (scenery ? SCENERY_BEHIND_CM : 0) : dot(at, toEye) - (scenery ? 1000 : 0);
+  const nearness = ({ at, scenery, nearerCm = 0 }: Piece): number => nearerCm + (
+    sideOn ? at[2] - (scenery ? SCENERY_BEHIND_CM : 0) : dot(at, toEye) - (scenery ? 1000 : 0));
 
   const body = skeletonAt(figure, moment);
   const start = skeletonAt(figure, { progress: 0 });
@@ -36,6 +37,11 @@ export function sceneAt(figure: Figure, worked: readonly Muscle[], moment: Momen
     .filter(({ facing }) => !facing || dot(facing, toEye) > FACING_AWAY)
     .map(({ ink, balls }) => ({
       ink,
-      circles: balls.map(([centre, radius]) => ({ x: dot(centre, across), y: dot(centre, down), radius })),
+      circles: balls.map(([centre, radius]) => ({
+        x: dot(centre, across),
+        y: dot(centre, down),
+        groundY: dot([centre[0], 0, centre[2]], down),
+        radius,
+      })),
     }));
 }

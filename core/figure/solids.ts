@@ -3,6 +3,8 @@ import { add, between, cos, cross, offset, sin, squareTo, WORLD, type Axes, type
 /** What a shape is made of. The app gives each a colour. */
 export type Ink =
   | 'limb'
+  | 'leg'
+  | 'edge'
   | 'trunk'
   | 'farLimb'
   | 'hair'
@@ -26,7 +28,7 @@ export type Ball = readonly [centre: Vec, radius: number];
 export interface Solid {
   readonly ink: Ink;
   readonly balls: readonly Ball[];
-  /** Given for a patch on a surface, which is hidden when it faces away. */
+  /** Given for a patch on a surface, which is hidden when it faces away. A shorter vector shows further round. */
   readonly facing?: Vec;
 }
 
@@ -36,6 +38,8 @@ export interface Piece {
   readonly solids: readonly Solid[];
   /** Furniture and frames, which the figure is in front of. */
   readonly scenery?: boolean;
+  /** It is painted as if it were this much nearer, so that the limb that holds it does not hide it. */
+  readonly nearerCm?: number;
 }
 
 export function rod(ink: Ink, from: Vec, to: Vec, radius: number, endRadius = radius): Solid {
@@ -57,20 +61,23 @@ export function block(ink: Ink, centre: Vec, half: Vec, axes: Axes = WORLD, roun
   return { ink, balls: corners.map((corner) => [corner, round]) };
 }
 
+const rimOf = (count: number): (readonly [number, number])[] =>
+  Array.from({ length: count }, (_, index) => [cos((index * 360) / count), sin((index * 360) / count)]);
+const [COARSE_RIM, FINE_RIM] = [rimOf(10), rimOf(24)];
+
 /** A plate or a wheel about a unit axis. */
 export function disc(ink: Ink, centre: Vec, axis: Vec, radius: number, halfThickness: number): Solid {
   const across = squareTo(axis, [0.6, 0.7, 0.1]);
   const other = cross(axis, across);
-  const count = radius > 10 ? 24 : 10;
   const reach = radius - halfThickness;
-  const rim = Array.from({ length: count }, (_, index): Ball => {
-    const deg = (index * 360) / count;
-    return [add(add(centre, across, reach * cos(deg)), other, reach * sin(deg)), halfThickness];
-  });
+  const rim = (radius > 10 ? FINE_RIM : COARSE_RIM).map(
+    ([x, y]): Ball => [add(add(centre, across, reach * x), other, reach * y), halfThickness],
+  );
   return { ink, balls: rim };
 }
 
 export const piece = (at: Vec, ...solids: Solid[]): Piece => ({ at, solids });
+export const onTop = (nearerCm: number, at: Vec, ...solids: Solid[]): Piece => ({ at, solids, nearerCm });
 export const scenery = (at: Vec, ...solids: Solid[]): Piece => ({ at, solids, scenery: true });
 
 /** A lone rod, at the depth of its middle. */

@@ -18,6 +18,8 @@ export const BENT_OVER: Pose = { at: [-24, 83, 0], lean: 62, nod: -15, arms: fre
 
 /** A shin that lies on the floor behind a knee at `x`. */
 export const kneelingLeg = (x = 0, height = 0): Limb => foot(x - 41.8, height + 3, 9, 165);
+/** The same with the foot lifted, which tells a push-up from the knees apart from one on the toes. */
+export const FEET_LIFTED = foot(-32, 26, 9, 205);
 export const KNEES: Vec = [0, 6.2, 0];
 export const KNEELING: Pose = { at: [0, 49.2, 0], arms: HANGING, legs: kneelingLeg() };
 export const ALL_FOURS: Pose = { ...KNEELING, lean: 74, arms: grip(50, 4) };
@@ -25,7 +27,7 @@ export const ALL_FOURS: Pose = { ...KNEELING, lean: 74, arms: grip(50, 4) };
 export const ARMS_ON_FLOOR = grip(8, 4, 27, [1, 0, 1]);
 export const ON_BACK: Pose = { at: [0, 11.4, 0], lean: -90, arms: ARMS_ON_FLOOR, legs: foot(50) };
 export const ON_BENCH: Pose = { ...ON_BACK, at: [0, 54, 0], legs: foot(46, 0, 20) };
-export const ON_INCLINE: Pose = { ...SEATED, lean: -55, legs: foot(48, 0, 18) };
+export const ON_INCLINE: Pose = { ...SEATED, lean: -58, legs: foot(48, 0, 18) };
 /** A straight leg with its toes pointed. */
 export const pointed = (raiseDeg: number, bendDeg = 3): Limb => ({
   ...free(raiseDeg, bendDeg, 1),

@@ -22,8 +22,9 @@ export const add = (a: Vec, b: Vec, times = 1): Vec => [
 ];
 export const minus = (a: Vec, b: Vec): Vec => add(a, b, -1);
 export const dot = (a: Vec, b: Vec): number => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
-export const distance = (a: Vec, b: Vec): number => Math.hypot(...minus(a, b));
-export const unit = (v: Vec): Vec => scale(v, 1 / (Math.hypot(...v) || 1));
+const length = (v: Vec): number => dot(v, v) ** 0.5;
+export const distance = (a: Vec, b: Vec): number => length(minus(a, b));
+export const unit = (v: Vec): Vec => scale(v, 1 / (length(v) || 1));
 export const between = (a: Vec, b: Vec, share = 0.5): Vec => add(a, minus(b, a), share);
 export const cross = (a: Vec, b: Vec): Vec => [
   a[1] * b[2] - a[2] * b[1],
@@ -36,7 +37,9 @@ export const squareTo = (axis: Vec, v: Vec): Vec => unit(add(v, axis, -dot(v, ax
 
 /** Turns two directions at right angles together, the first towards the second. */
 export function rotate(from: Vec, towards: Vec, deg: number): readonly [Vec, Vec] {
-  return [add(scale(from, cos(deg)), towards, sin(deg)), add(scale(towards, cos(deg)), from, -sin(deg))];
+  if (deg === 0) return [from, towards];
+ const [kept, turned] = [cos(deg), sin(deg)];
+ return [add(scale(from, kept), towards, turned), add(scale(towards, kept), from, -turned)];
 }
 
 /** Tips axes forward, then to the right, then turns them to the right. */

@@ -43,6 +43,7 @@ function loaded(spot: Spot, plateRadius: number, out: number, kink?: number): Ki
 }
 
 export const barbell = (plateRadius = 15, spot: Spot = 'hands'): Kit => loaded(spot, plateRadius, PLATES_OUT);
+export const shortBar: Kit = loaded('hands', 11, 44);
 export const ezBar: Kit = loaded('hands', 11, 44, 3);
 
 /** A bar with no plates, as on a cable. */
@@ -52,7 +53,7 @@ export function handBar(halfLength: number): Kit {
 
 export const trapBar: Kit = (body) => {
   const [x, y] = locate('hands', body);
-  const sides = [1, -1].flatMap((side) => [
+  return [1, -1].flatMap((side) => [
     ...[30, -30].flatMap((ahead) => [
       strand('steel', [x, y, 46 * side], [x + ahead, y, 22 * side], BAR_RADIUS),
       strand('steel', [x + ahead, y, 22 * side], [x + ahead, y, ahead > 0 ? 0 : -side], BAR_RADIUS),
@@ -60,7 +61,6 @@ export const trapBar: Kit = (body) => {
     strand('steel', [x, y, 46 * side], [x, y, PLATES_OUT * side], BAR_RADIUS),
     plate([x, y, PLATES_OUT * side], BIG_PLATE),
   ]);
-  return sides;
 };
 
 /** A bar with one end on the floor at `x`, and plates on the end past the hands. */
@@ -69,7 +69,7 @@ export function landmine(x: number): Kit {
     const hinge: Vec = [x, 3, 0];
     const along = unit(minus(locate('hands', body), hinge));
     const end = add(locate('hands', body), along, 20);
-    return [strand('steel', hinge, end, 2), plate(end, 17, along)];
+    return [strand('steel', hinge, end, 2), plate(end, 14, along)];
   };
 }
 

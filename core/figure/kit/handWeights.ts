@@ -1,6 +1,6 @@
 import type { Kit } from '../figure';
 import type { Skeleton } from '../skeleton';
-import { block, disc, piece, rod, type Piece } from '../solids';
+import { block, disc, onTop, rod, type Ball, type Ink, type Piece } from '../solids';
 import { add, cross, minus, offset, unit, type Axes, type Vec } from '../vector';
 import { BOTH, locate, type Side, type Spot } from './spots';
 
@@ -13,28 +13,33 @@ function handleAxis(handle: Handle, body: Skeleton, side: Side): Vec {
   return handle === 'thumbs' ? unit(cross(body.chest.right, forearm)) : body.chest[handle];
 }
 
-function dumbbellAt(centre: Vec, axis: Vec): Piece[] {
-  const ends = [add(centre, axis, -10), add(centre, axis, 10)] as const;
-  // The heads are painted a little nearer than they are, so that they show over the hand's own arm and leg.
-  const heads = ends.map((end) =>
-    piece(add(end, [3, 0, 3]), disc('weight', end, axis, 7.5, 3.4), disc('weightFace', end, axis, 4.6, 1.6)),
-  );
-  return [piece(add(centre, [0, 0, 1]), rod('steel', ...ends, 1.7)), ...heads];
+function dumbbellAt(centre: Vec, axis: Vec, nearerCm: number, ink: Ink = 'weightFace'): Piece[] {
+  const heads = [1, -1].map((way) => {
+    const balls = [9.5, 12.5].flatMap((out) => disc(ink, add(centre, axis, out * way), axis, 6.8, 2).balls);
+    const rim = balls.map(([at, radius]): Ball => [at, radius + 0.9]);
+    return onTop(nearerCm, add(centre, axis, 4 * way), { ink: 'edge', balls: rim }, { ink, balls });
+  });
+  return [onTop(nearerCm, centre, rod(ink, add(centre, axis, -9), add(centre, axis, 9), 1.9)), ...heads];
 }
 
 export function dumbbells(handle: Handle = 'thumbs', sides = BOTH): Kit {
   return (body) =>
-    sides.flatMap((side) => dumbbellAt(locate('hand', body, side), handleAxis(handle, body, side)));
+    sides.flatMap((side) => dumbbellAt(
+        locate('hand', body, side),
+        handleAxis(handle, body, side),
+        14,
+        side ? 'weight' : 'weightFace',
+      ),
+    );
 }
 
 /** One dumbbell in both hands, or at some other spot. */
 export function oneDumbbell(handle: Handle, spot: Spot = 'hands', shift: Vec = [0, 0, 0]): Kit {
-  return (body) => dumbbellAt(offset(locate(spot, body), body.chest, shift), handleAxis(handle, body, 0));
+  return (body) => dumbbellAt(offset(locate(spot, body), body.chest, shift), handleAxis(handle, body, 0), 30);
 }
 
 function packAt(centre: Vec): Piece {
-  return piece(
-    add(centre, [0, 0, 6]),
+  return onTop(6, centre,
     rod('steel', add(centre, [0, 14, 0]), add(centre, [0, 20, 0]), 1.8),
     block('weight', centre, [10, 17, 13], undefined, 8),
     block('weightFace', add(centre, [5, -6, 3]), [6, 7, 8], undefined, 3),
@@ -51,8 +56,7 @@ export function hangingPack(spot: 'hand' | 'hands' = 'hands'): Kit {
 
 export const bottles: Kit = (body) =>
   body.hands.map((hand) =>
-    piece(
-      add(hand, [4, 0, 0]),
+    onTop(12, hand,
       rod('weightFace', add(hand, [0, -9, 0]), add(hand, [0, 7, 0]), 4.2),
       rod('steel', add(hand, [0, 11, 0]), add(hand, [0, 14, 0]), 1.9),
     ),

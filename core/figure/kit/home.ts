@@ -61,6 +61,10 @@ export function wall(x: number, way: 1 | -1 = 1, halfWidth = 36): Kit {
   return furniture(slab('wall', x, x + 7 * way, 0, 200, halfWidth));
 }
 
+/** A wall that runs along beside the figure. */
+export const sideWall = (z: number): Kit =>
+  standing(scenery([0, 0, z], block('wall', [5, 92, z - 3], [55, 92, 3])));
+
 export function doorFrame(x: number, out = 36): Kit {
   const posts = [out, -out].map((z) => block('wood', [x, 100, z], [4, 100, 3]));
   return furniture(...posts, slab('wood', x - 4, x + 4, 196, 203, out + 3));

@@ -1,17 +1,24 @@
 import type { Kit } from '../figure';
-import { block, piece, rod, scenery, strand, type Ink, type Piece } from '../solids';
+import { block, onTop, piece, rod, scenery, strand, type Ink, type Piece } from '../solids';
 import { add, between, distance, type Vec } from '../vector';
 import { weightStack } from './machines';
 import { BOTH, locate, RIGHT, standing, together, type Spot } from './spots';
 
+/** A line is painted at the depth of the end that is pulled, so that the limb beside it does not hide it. */
+function line(ink: Ink, from: Vec, to: Vec, radius: number): Piece {
+  return onTop(10, to, rod(ink, from, to, radius));
+}
+
 function stretched(ink: Ink, radius: number, from: Spot, to: Spot, sides = BOTH): Kit {
-  return (body) => sides.map((side) => strand(ink, locate(from, body, side), locate(to, body, side), radius));
+  return (body) => sides.map((side) => line(ink, locate(from, body, side), locate(to, body, side), radius));
 }
 
 function spanning(ink: Ink, radius: number, spot: Spot): Kit {
   return (body) => {
     const [right, left] = [locate(spot, body, 0), locate(spot, body, 1)];
-    return [piece(add(between(right, left), [20, 0, 2]), rod(ink, right, left, radius))];
+    return [
+      onTop(spot === 'back' ? 2 : 16, between(right, left), rod(ink, right, left, radius)),
+    ];
   };
 }
 
@@ -22,10 +29,10 @@ export const bandAcross = (spot: Spot): Kit => spanning('band', 2, spot);
 export const bandUnderFeet: Kit = band('sole');
 /** Both ends come up from under the right foot. */
 export const bandUnderFoot: Kit = (body) =>
-  body.hands.map((hand) => strand('band', locate('sole', body), hand, 1.5));
+  body.hands.map((hand) => line('band', locate('sole', body), hand, 1.5));
 export const towelAcross: Kit = spanning('cloth', 2.6, 'hand');
 export const towelUnderFoot: Kit = (body) =>
-  body.hands.map((hand) => strand('cloth', locate('sole', body), hand, 2.4));
+  body.hands.map((hand) => line('cloth', locate('sole', body), hand, 2.4));
 
 /** A band tied to a door post. */
 export function anchoredBand(anchor: Vec, to: Spot = 'hand', sides = BOTH): Kit {
@@ -33,7 +40,7 @@ export function anchoredBand(anchor: Vec, to: Spot = 'hand', sides = BOTH): Kit 
   const post = block('wall', [anchor[0], height / 2, anchor[2]], [4, height / 2, 7]);
   return together(
     standing(scenery(add(anchor, [0, 0, -10]), post, rod('band', anchor, anchor, 3.4))),
-    (body) => sides.map((side) => strand('band', anchor, locate(to, body, side), 1.5)),
+    (body) => sides.map((side) => line('band', anchor, locate(to, body, side), 1.5)),
   );
 }
 
@@ -66,7 +73,7 @@ export function cable(pulley: Vec, { to = 'hands', sides = RIGHT, towerX }: Cabl
         piece(wheel, rod('steel', wheel, wheel, 4.5), rod('frame', wheel, wheel, 1.8)),
         strand('steel', wheel, end, 0.9),
         ...(to === 'hand' ? [handleAt(end)] : []),
-        ...(to === 'ankle' ? [piece(add(end, [9, 0, 9]), rod('weight', end, add(end, [0, 3, 0]), 4.6))] : []),
+        ...(to === 'ankle' ? [onTop(12, end, rod('weight', end, add(end, [0, 3, 0]), 4.6))] : []),
       ];
     });
 }

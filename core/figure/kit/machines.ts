@@ -1,12 +1,12 @@
 import type { Kit } from '../figure';
-import { block, piece, rod, scenery, strand, type Solid } from '../solids';
-import { add, distance, offset, tip, WORLD, type Vec } from '../vector';
+import { block, onTop, piece, rod, scenery, strand, type Solid } from '../solids';
+import { add, between, distance, offset, tip, WORLD, type Vec } from '../vector';
 import { plate } from './barbells';
-import { BOTH, locate, standing, type Spot } from './spots';
+import { BOTH, locate, standing, together, type Spot } from './spots';
 
 /** A tower with a stack of plates, the top ones lifted by `liftCm`. */
 export function weightStack(x: number, z: number, height: number, liftCm: number): Solid[] {
-  const plateAt = (y: number): Solid => block('weight', [x, y, z], [10, 2.7, 9], undefined, 1.2);
+  const plateAt = (y: number): Solid => block('weight', [x, y, z], [10, 2.8, 6], undefined, 1.2);
   const lifted = Math.max(0, liftCm);
   return [
     block('wall', [x, height / 2, z], [13, height / 2, 11], undefined, 3),
@@ -35,8 +35,8 @@ export function levers(hinge: Vec, to: Spot = 'hand', sides = BOTH): Kit {
           ? rod('steel', add(end, [0, -7, 0]), add(end, [0, 7, 0]), 2.2)
           : rod('weight', end, end, 7);
       return [
-        piece(add(end, [-30, 0, -12]), rod('pad', from, end, 2.4), rod('steel', from, from, 3.6)),
-        piece(end, grip),
+        piece(add(end, [-30, 0, -8]), rod('pad', from, end, 2.4), rod('steel', from, from, 3.6)),
+        onTop(to === 'hand' ? 0 : 16, end, grip),
       ];
     });
 }
@@ -87,19 +87,21 @@ export const trunkSled: Kit = (body) => {
 };
 
 /** The two upright rails of a Smith machine, with the bar's carriages on them. */
-export const smithRails: Kit = (body, start) => {
-  const [x] = locate('hands', start);
-  const y = locate('hands', body)[1];
-  const rails = [46, -46].map((z) =>
-    piece(
-      [x, y, z],
-      rod('pad', [x - 28, 2.5, z], [x + 28, 2.5, z], 2.5),
-      rod('pad', [x, 3, z], [x, 212, z], 2.2),
-      rod('steel', [x, y - 7, z], [x, y + 7, z], 3.4),
-    ),
-  );
-  return [...rails, strand('pad', [x, 212, -46], [x, 212, 46], 2.5)];
-};
+export const smithRails =
+  (top: number): Kit =>
+  (body, start) => {
+    const [x] = locate('hands', start);
+    const y = locate('hands', body)[1];
+    const rails = [46, -46].map((z) =>
+      piece(
+        [x, y, z],
+        rod('pad', [x - 28, 2.5, z], [x + 28, 2.5, z], 2.5),
+        rod('pad', [x, 3, z], [x, top, z], 2.2),
+        rod('steel', [x, y - 7, z], [x, y + 7, z], 3.4),
+      ),
+    );
+    return [...rails, strand('pad', [x, top, -46], [x, top, 46], 2.5)];
+  };
 
 /** A seated calf raise's pad on the knees, with its plate out in front. */
 export const kneeLoad: Kit = (body) => {
@@ -118,9 +120,19 @@ export function kneePads(way: 1 | -1): Kit {
   return ({ legs }) =>
     legs.map(({ joint, side }) => {
       const centre = add(joint, [0, -3, 9 * way * side]);
-      return piece(
-        add(centre, [30, 0, 0]),
+      return onTop(30, centre,
         rod('weight', add(centre, [0, 7, 0]), add(centre, [0, -9, 0]), 4),
       );
     });
+}
+
+/** Levers that carry a plate each, `share` of the way from the hinge to the hand. */
+export function loadedLevers(hinge: Vec, share: number): Kit {
+  return together(levers(hinge), (body) =>
+    BOTH.flatMap((side) => {
+      const hand = locate('hand', body, side);
+      const load = add(between(locate(hinge, body, side), hand, share), [16, 0, 0]);
+      return [strand('pad', hand, load, 2.4), plate(load, 14)];
+    }),
+  );
 }

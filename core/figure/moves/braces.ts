@@ -18,6 +18,7 @@ import {
   ALL_FOURS,
   armsLength,
   armWork,
+  FEET_LIFTED,
   kneelingLeg,
   KNEES,
   leaning,
@@ -40,7 +41,7 @@ const DEAD_BUG = moving(
 
 const HAND = grip(124, 4, 19);
 const HIGH_PLANK: Pose = { ...leaning(plankFeet().at, HAND, armsLength(HAND)), legs: plankFeet(0, 14) };
-const FACING: View = { roundDeg: 50, upDeg: 14 };
+const FACING: View = { roundDeg: 40, upDeg: 10 };
 
 /** On the forearms, with the elbows at `elbowX`. The hips lift from the floor into a straight line. */
 function forearmPlank(elbowX: number, pivot: Vec, length: number, legs: Limb, restingHipsX: number): Pose[] {
@@ -96,9 +97,9 @@ export const BRACES: Figures = {
   plank_walkout: figure(WALKOUT, [], { tempo: { outSec: 2.8, holdSec: 0.4, backSec: 2.8 } }),
   dumbbell_plank_drag: figure(
     armWork(
-      { ...HIGH_PLANK, lean: HIGH_PLANK.lean! + 2.5 },
-      [grip(118, 8, -10), HAND],
-      [grip(118, 8, 42), HAND],
+      { ...HIGH_PLANK, lean: HIGH_PLANK.lean! + 6 },
+      [grip(118, 10.5, -18), HAND],
+      [grip(116, 10.5, 40), HAND],
     ),
     [dumbbells('up', RIGHT)],
     { view: FACING },
@@ -110,7 +111,7 @@ export const BRACES: Figures = {
   ab_wheel_rollout: lowering(rollout(11, 11), [abWheel]),
   plank: figure(forearmPlank(134, plankFeet().at, LEG, plankFeet(), 84), [], HELD),
   long_plank: figure(forearmPlank(152, plankFeet().at, LEG, plankFeet(), 84), [], HELD),
-  knee_plank: figure(forearmPlank(89, KNEES, BONES.thigh, kneelingLeg(), 42.4), [], HELD),
+  knee_plank: figure(forearmPlank(89, KNEES, BONES.thigh, FEET_LIFTED, 42.4), [], HELD),
   hollow_hold: figure(
     moving(
       ON_BACK,

@@ -1,4 +1,4 @@
-import { ANGLED, figure, LIFT_FIRST, lowering, moving, type Figure, type Figures } from '../figure';
+import { figure, LIFT_FIRST, lowering, moving, type Figure, type Figures } from '../figure';
 import { barbell } from '../kit/barbells';
 import { bench, pad } from '../kit/benches';
 import { oneDumbbell } from '../kit/handWeights';
@@ -18,7 +18,7 @@ const THRUST = moving(
   { lean: -90, nod: 30 },
 );
 const ON_LAP = held(16, -48, 24, [0, 0, 1]);
-const LAP_DUMBBELL = oneDumbbell('right', 'lap', [7, 0, -8]);
+const LAP_DUMBBELL = oneDumbbell('right', 'lap', [7, 4, -10]);
 const SQUEEZED: Partial<Figure> = { tempo: { ...LIFT_FIRST, holdSec: 1 } };
 
 const leftLegUp = (poses: readonly Pose[], leg = free(80, 85)): Pose[] =>
@@ -54,15 +54,18 @@ export const BRIDGES: Figures = {
     [stack(-105, 'lap', 110), pad([-62, 39, 0], 18), levers([-62, 42, 20], 'lap')],
     SQUEEZED,
   ),
-  dumbbell_glute_bridge: figure(withArms(BRIDGE, ON_LAP), [LAP_DUMBBELL], { ...SQUEEZED, view: ANGLED }),
+  dumbbell_glute_bridge: figure(withArms(BRIDGE, ON_LAP), [LAP_DUMBBELL], {
+    ...SQUEEZED,
+    view: { roundDeg: 28, upDeg: 10 },
+  }),
   dumbbell_hip_thrust: figure(withArms(THRUST, ON_LAP), [sofa(-46), LAP_DUMBBELL], {
     ...SQUEEZED,
-    view: ANGLED,
+    view: { roundDeg: 28, upDeg: 10 },
   }),
   single_leg_dumbbell_hip_thrust: figure(
-    leftLegUp(withArms(THRUST, ON_LAP), free(55, 60)),
+    leftLegUp(withArms(THRUST, ON_LAP), free(78, 70)),
     [sofa(-46), LAP_DUMBBELL],
-    { ...SQUEEZED, view: ANGLED },
+    { ...SQUEEZED, view: { roundDeg: 28, upDeg: 10 } },
   ),
   barbell_glute_bridge: figure(withArms(BRIDGE, ON_LAP), [barbell(19, 'lap')], {
     ...SQUEEZED,
@@ -70,8 +73,12 @@ export const BRIDGES: Figures = {
   }),
   band_glute_bridge: figure(BRIDGE, [band('lap'), bandAcross('lap')], SQUEEZED),
   glute_bridge: figure(BRIDGE, [], SQUEEZED),
-  single_leg_glute_bridge: figure(leftLegUp(BRIDGE), [], SQUEEZED),
-  single_leg_hip_thrust: figure(leftLegUp(THRUST, free(55, 60)), [sofa(-46)], SQUEEZED),
+  single_leg_glute_bridge: figure(
+    withArms(leftLegUp(BRIDGE, free(118, 115)), held(40, -26, 15)),
+    [],
+    SQUEEZED,
+  ),
+  single_leg_hip_thrust: figure(leftLegUp(THRUST, free(78, 70)), [sofa(-46)], SQUEEZED),
   hamstring_walkout: figure(WALKOUT, [], { tempo: { outSec: 3, holdSec: 0.3, backSec: 3 } }),
   sliding_leg_curl: lowering(SLIDE, [towel('ankle')], { knownByStart: true }),
   single_leg_sliding_leg_curl: lowering(leftLegUp(SLIDE), [towel('ankle', RIGHT)], { knownByStart: true }),

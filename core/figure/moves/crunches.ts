@@ -34,22 +34,31 @@ const BESIDE_HEAD = held(13, 17, 11);
 const KNEELING_CRUNCH = moving(
   { ...KNEELING, at: [-6, 48.8, 0], arms: BESIDE_HEAD },
   { lean: 22 },
-  { lean: 56, curl: 52, nod: 10 },
+  { lean: 48, curl: 52, nod: 10 },
 );
 const ON_DECLINE: Pose = { at: [0, 62, 0], lean: -110, arms: ON_CHEST, legs: free(8, 88, 2) };
 const PROPPED: Pose = { at: [0, 108, 0], arms: free(0, 90, 8), legs: free(4, 8, 1) };
 const CAPTAINS_CHAIR = [trunkPad(-1), sideRails(-14, 32, 123, 24)];
 
-const sidePlank = (legs: Pose['legs'], z: number, topY: number, tilt: number, handZ: number): Pose[] =>
+const onForearm = (handZ: number): Pose['arms'] => [grip(31, 4.4, handZ, [-7, -1, 7]), ON_HIPS];
+const SIDE_PLANK = figure(
   moving(
-    { at: [0, 19, z - 2], tilt: 52, arms: [grip(31, 4.4, handZ, [-7, -1, 7]), ON_HIPS], legs },
+    { at: [0, 19, 79.4], tilt: 52, arms: onForearm(134), legs: [foot(0, 0, 2), foot(0, 15, 2)] },
     {},
-    { at: [0, topY, z], tilt },
-  );
-const SIDE_PLANK = figure(sidePlank([foot(0, 0, 2), foot(0, 15, 2)], 81.4, 37, 74, 134), [], { view: FRONT });
-const FROM_KNEES = figure(sidePlank([foot(-42, 4, 39, 90), foot(-42, 16, -36, 90)], 77, 30, 66, 129), [], {
-  view: { roundDeg: 72, upDeg: 18 },
-});
+    { at: [0, 37, 81.4], tilt: 74 },
+  ),
+  [],
+  { view: FRONT },
+);
+const FROM_KNEES = figure(
+  moving(
+    { at: [0, 19, 76], tilt: 52, arms: onForearm(129), legs: [free(0, 90, -31), free(0, 90, 29)] },
+    {},
+    { at: [0, 30.5, 77], tilt: 66, legs: [free(0, 90, -3), free(0, 90, -2)] },
+  ),
+  [],
+  { view: { roundDeg: 116, upDeg: 14 } },
+);
 
 const SQUARE: Pose = { ...STANDING, at: [-3, 89, 0], lean: 4, legs: foot(0, 0, 20) };
 const PALLOF = armWork(SQUARE, held(20, -14, 4), held(57, -8, 4));
@@ -91,8 +100,8 @@ export const CRUNCHES: Figures = {
       { lean: -46, curl: 16, arms: free(100), legs: pointed(100) },
     ),
   ),
-  cable_crunch: figure(KNEELING_CRUNCH, [cable([62, 186, 0]), rope]),
-  band_kneeling_crunch: figure(KNEELING_CRUNCH, [anchoredBand([80, 180, 0])]),
+  cable_crunch: figure(KNEELING_CRUNCH, [cable([84, 186, 0]), rope]),
+  band_kneeling_crunch: figure(KNEELING_CRUNCH, [anchoredBand([96, 180, 0])]),
   machine_crunch: figure(
     moving({ ...SEATED, arms: held(20, -2, 14) }, { lean: -6 }, { lean: 14, curl: 42 }),
     [stack(-50), seatWithBack, levers([0, 66, 22], 'chest', RIGHT)],
@@ -118,7 +127,7 @@ export const CRUNCHES: Figures = {
       { tilt: 6, bend: 26, at: [0, 90.6, -3], arms: [free(0, 4, 34), ON_HIPS] },
     ),
     [dumbbells('front', RIGHT)],
-    { view: { roundDeg: 72, upDeg: 6 } },
+    { view: { roundDeg: 64, upDeg: 6 } },
   ),
   side_plank_lift: SIDE_PLANK,
   side_plank: { ...SIDE_PLANK, tempo: TIMED_HOLD },

@@ -1,5 +1,5 @@
-import { ANGLED, CORNER, figure, moving, type Figure, type Figures } from '../figure';
-import { barbell, ezBar, handBar } from '../kit/barbells';
+import { CORNER, figure, moving, type Figure, type Figures } from '../figure';
+import { barbell, ezBar, handBar, shortBar } from '../kit/barbells';
 import { pad, seat, seatWithBack } from '../kit/benches';
 import { dumbbells, hangingPack } from '../kit/handWeights';
 import { chair } from '../kit/home';
@@ -7,17 +7,17 @@ import { bandUnderFeet, cable, rope, towelUnderFoot } from '../kit/lines';
 import { levers, stack } from '../kit/machines';
 import { RIGHT } from '../kit/spots';
 import { foot, free, grip, type Pose } from '../pose';
-import { armWork, oneArmed, SEATED, STANDING } from '../stances';
+import { armWork, ON_BACK, oneArmed, SEATED, STANDING } from '../stances';
 import type { Vec } from '../vector';
 
 const CURL = armWork(STANDING, free(8, 8, 6), free(14, 128, 6));
 /** With both hands on one thing. */
 const CLOSE_CURL = armWork(STANDING, free(14, 10, -8), free(16, 120, -4, 18));
-const PALMS_UP: Partial<Figure> = { view: ANGLED };
+const PALMS_UP: Partial<Figure> = { view: { roundDeg: 45, upDeg: 7 } };
 const LOW_PULLEY: Vec = [62, 14, 0];
 const PREACHER = armWork({ ...SEATED, lean: 14 }, free(62, 16, 0), free(62, 118, 0));
-const PREACHER_BENCH = [seat, pad([21, 81, 0], 15, 44)];
-const BAR_CURL = figure(CURL, [barbell(12)], PALMS_UP);
+const PREACHER_BENCH = [seat, pad([27, 80, 0], 19, 42)];
+
 const CABLE_CURL = figure(CURL, [cable(LOW_PULLEY), handBar(26)]);
 const OVER_KNEES: Pose = { ...SEATED, lean: 44, nod: -10, legs: foot(44, 0, 26) };
 
@@ -39,8 +39,8 @@ export const CURLS: Figures = {
     [chair(22), dumbbells('right', RIGHT)],
     { view: { roundDeg: 50, upDeg: 8 } },
   ),
-  barbell_curl: BAR_CURL,
-  barbell_reverse_curl: BAR_CURL,
+  barbell_curl: figure(CURL, [barbell(13)], PALMS_UP),
+  barbell_reverse_curl: figure(CURL, [shortBar], PALMS_UP),
   ez_bar_curl: figure(CURL, [ezBar], { view: CORNER }),
   cable_curl: CABLE_CURL,
   cable_reverse_curl: CABLE_CURL,
@@ -51,7 +51,7 @@ export const CURLS: Figures = {
     [...PREACHER_BENCH, dumbbells('right', RIGHT)],
     { view: { roundDeg: 26, upDeg: 7 } },
   ),
-  barbell_preacher_curl: figure(PREACHER, [...PREACHER_BENCH, barbell(11)], {
+  barbell_preacher_curl: figure(PREACHER, [...PREACHER_BENCH, shortBar], {
     view: { roundDeg: -26, upDeg: 7 },
   }),
   machine_curl: figure(armWork({ ...SEATED, lean: -6 }, free(14, 14), free(14, 125)), [
@@ -64,19 +64,19 @@ export const CURLS: Figures = {
   backpack_curl: figure(armWork(STANDING, free(18, 14, -8), free(22, 105, -4, 18)), [hangingPack()]),
   towel_curl: figure(
     moving(
-      { ...SEATED, lean: 10 },
-      { arms: free(42, 20, -6), legs: [foot(44, 4), foot(44)] },
-      { arms: free(36, 100, -6), legs: [foot(42, 34), foot(44)] },
+      { ...ON_BACK, lean: -6 },
+      { arms: free(52, 14, -6), legs: [foot(68, 2, 11, -50), foot(58)] },
+      { arms: free(30, 100, -6), legs: [foot(56, 24, 11, -50), foot(58)] },
     ),
-    [chair(22), towelUnderFoot],
+    [towelUnderFoot],
   ),
-  dumbbell_wrist_curl: figure(wrists(-65, 55), [seat, dumbbells('right')], SMALL_MOVE),
-  barbell_wrist_curl: figure(wrists(-65, 55), [seat, barbell(10)], {
+  dumbbell_wrist_curl: figure(wrists(-65, 55), [seat, dumbbells('right')], { ...SMALL_MOVE, view: ANGLED }),
+  barbell_wrist_curl: figure(wrists(-65, 55), [seat, shortBar], {
     ...SMALL_MOVE,
     view: { roundDeg: -26, upDeg: 7 },
   }),
-  dumbbell_wrist_extension: figure(wrists(-65, 40), [seat, dumbbells('right')], SMALL_MOVE),
-  barbell_wrist_extension: figure(wrists(-65, 40), [seat, barbell(10)], {
+  dumbbell_wrist_extension: figure(wrists(-65, 40), [seat, dumbbells('right')], { ...SMALL_MOVE, view: ANGLED }),
+  barbell_wrist_extension: figure(wrists(-65, 40), [seat, shortBar], {
     ...SMALL_MOVE,
     view: { roundDeg: -26, upDeg: 7 },
   }),

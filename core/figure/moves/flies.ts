@@ -15,6 +15,7 @@ import {
   leaning,
   ON_BACK,
   ON_BENCH,
+  ON_INCLINE,
   SEATED,
   STANDING,
 } from '../stances';
@@ -26,12 +27,12 @@ const OPENING = [wings(8), wings(96)];
 const FROM_FRONT: Partial<Figure> = { view: { roundDeg: 68, upDeg: 14 }, knownByStart: true };
 const FROM_BEHIND: Partial<Figure> = { view: { roundDeg: -62, upDeg: 16 } };
 const FLY_FRAME = beam([0, 168, -14], [0, 168, 14]);
-const ON_FLOOR: Partial<Figure> = { view: { roundDeg: 40, upDeg: 34 }, tempo: LIFT_AND_HOLD };
+const ON_FLOOR: Partial<Figure> = { view: { roundDeg: 74, upDeg: 30 }, tempo: LIFT_AND_HOLD };
 const IN_DOORWAY = grip(26, 160, 38, [0, -2, 1]);
 const FACE_PULL = armWork(
   { ...IN_STRIDE, lean: -3 },
   held(57, 10, 8, [0, 0, 2]),
-  held(12, 20, 26, [-1, 0, 4]),
+  held(10, 22, 30, [-2, 0.5, 5]),
 );
 const slide = (out: number, reachCm: number): Pose => ({
   ...leaning(KNEES, grip(80, 4, out, [-0.3, 0.6, 1]), reachCm, BONES.thigh),
@@ -69,14 +70,16 @@ export const FLIES: Figures = {
   kneeling_sliding_fly: lowering([slide(18, 58), slide(62, 32)], [towel('hand')], {
     view: { roundDeg: 62, upDeg: 20 },
   }),
-  face_pull: figure(FACE_PULL, [cable([92, 158, 0]), rope], { view: { roundDeg: -24, upDeg: 8 } }),
-  band_face_pull: figure(FACE_PULL, [anchoredBand([104, 158, 0])], { view: { roundDeg: -24, upDeg: 8 } }),
+  face_pull: figure(FACE_PULL, [cable([112, 158, 0]), rope], { view: { roundDeg: -48, upDeg: 8 } }),
+  band_face_pull: figure(FACE_PULL, [anchoredBand([124, 158, 0])], { view: { roundDeg: -48, upDeg: 8 } }),
   machine_reverse_fly: figure(
     armWork(SEATED, ...OPENING),
     [stack(50, 'hand', 172, 0), trunkPad(1), seat, levers([30, 168, 10])],
     FROM_BEHIND,
   ),
-  cable_reverse_fly: figure(armWork(STANDING, ...OPENING), [cable([84, 150, -26], TWO_HANDLES)], FROM_BEHIND),
+  cable_reverse_fly: figure(armWork(STANDING, ...OPENING), [cable([66, 150, -84], TWO_HANDLES)], {
+    view: { roundDeg: -82, upDeg: 10 },
+  }),
   dumbbell_reverse_fly: figure(
     armWork({ ...BENT_OVER, lean: 70 }, wings(10, 70), wings(92, 70)),
     [dumbbells('up')],
@@ -90,9 +93,14 @@ export const FLIES: Figures = {
     [],
     ON_FLOOR,
   ),
-  prone_y_raise: figure(armWork(FACE_DOWN, free(172, 4, 34), free(202, 4, 34)), [], ON_FLOOR),
+  prone_y_raise: figure(armWork(FACE_DOWN, free(172, 4, 34), free(202, 4, 34)), [], { ...ON_FLOOR, view: { roundDeg: 8, upDeg: 40 } }),
   reverse_snow_angel: figure(armWork(FACE_DOWN, free(-8, 0, 12), free(8, 0, 160)), [], {
-    ...ON_FLOOR,
+    view: { roundDeg: 50, upDeg: 62 },
     tempo: { outSec: 2, holdSec: 0.3, backSec: 2 },
   }),
+  incline_dumbbell_fly: lowering(
+    armWork(ON_INCLINE, wings(4, 118), wings(92, 118)),
+    [seatWithBack, dumbbells('up')],
+    { view: { roundDeg: 52, upDeg: 12 } },
+  ),
 };

@@ -42,11 +42,12 @@ const ONE_LEG = moving(
 /** The bar comes off the floor, is thrown up by the hips, and is caught on the shoulders at `catchY`. */
 function clean(catchX: number, catchY: number): Figure {
   const caught: Pose = { ...hinged(catchX, catchY, 16), arms: held(12, 3, 27, [2, 0.6, 0]) };
-  const thrown: Pose = { ...hinged(0, 91.6, -4), shrug: 4, arms: held(17, -22, 27, [0, 1, 2]) };
-  const poses = [OFF_FLOOR, AT_KNEES, LOCKED_OUT, thrown, caught];
+  const thrown: Pose = { ...hinged(0, 91.6, -4), shrug: 4, arms: held(17, -26, 27, [0, 0, 1]) };
+  const turning: Pose = { ...hinged(catchX / 2, (catchY + 91) / 2, 8), arms: held(21, -8, 27, [0, -0.3, 1]) };
+  const poses = [OFF_FLOOR, AT_KNEES, LOCKED_OUT, thrown, turning, caught];
   return figure(poses, [barbell(BIG_PLATE)], {
     view: ANGLED,
-    tempo: { outSec: 1.5, holdSec: 0.8, backSec: 2.4 },
+    tempo: { outSec: 2.2, holdSec: 0.8, backSec: 2.8 },
   });
 }
 
@@ -64,7 +65,7 @@ export const HINGES: Figures = {
   trap_bar_deadlift: figure(FROM_SQUAT, [trapBar], { ...FROM_FLOOR, view: { roundDeg: 44, upDeg: 18 } }),
   smith_machine_deadlift: figure(
     [hinged(-30, 66, 60, -2), AT_KNEES, LOCKED_OUT],
-    [smithRails, barbell()],
+    [smithRails(200), barbell()],
     FROM_FLOOR,
   ),
   romanian_deadlift: lowering(ROMANIAN, [barbell()], { view: ANGLED }),

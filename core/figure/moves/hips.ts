@@ -54,10 +54,10 @@ export const HIPS: Figures = {
   }),
   cable_glute_kickback: figure(
     legWork(
-      { ...STANDING, at: [-4, 91, 0], lean: 32, arms: grip(64, 118, 14) },
-      [free(48, 38), foot(0)],
-      [free(-16, 8), foot(0)],
+      { ...STANDING, at: [-4, 91, 0], lean: 42, arms: grip(68, 112, 14) },
+      [{ ...free(62, 55), pointDeg: -10 }, foot(0)],
+      [{ ...free(-8, 8), pointDeg: -10 }, foot(0)],
     ),
-    [cable([60, 12, 0], { to: 'ankle' })],
+    [cable([64, 12, 0], { to: 'ankle' })],
   ),
 };

@@ -1,12 +1,13 @@
-import { figure, type Figures } from '../figure';
+import { ANGLED, figure, type Figures } from '../figure';
+import { barbell } from '../kit/barbells';
 import { pad, seat, seatWithBack } from '../kit/benches';
 import { dumbbells, oneDumbbell } from '../kit/handWeights';
 import { chair, step, wall } from '../kit/home';
 import { anchoredBand, band, cable } from '../kit/lines';
-import { ankleRoller, kneeLoad, levers, roller, stack } from '../kit/machines';
+import { ankleRoller, kneeLoad, levers, roller, smithRails, stack } from '../kit/machines';
 import { RIGHT } from '../kit/spots';
 import { BALL, foot, free, grip, held, LEG, toes, type Limb, type Pose } from '../pose';
-import { FACE_DOWN, HANGING, legWork, pointed, SEATED, STANDING } from '../stances';
+import { BAR_ON_BACK, FACE_DOWN, HANGING, legWork, pointed, SEATED, STANDING } from '../stances';
 import { offset, scale, tip, WORLD } from '../vector';
 
 const HIGH_SEAT: Pose = { at: [0, 66, 0], lean: -10, arms: grip(4, 58, 26), legs: free(80, 95, 1) };
@@ -19,7 +20,11 @@ const FLOOR_CURL = legWork(
   free(2, 95, -2),
 );
 const HOLDING_ON: Pose = { ...STANDING, lean: 8, arms: grip(48, 122, 14) };
-const STANDING_CURL = legWork(HOLDING_ON, [free(8, 24, 1), foot(0)], [free(6, 105, 1), foot(0)]);
+const STANDING_CURL = legWork(
+  HOLDING_ON,
+  [{ ...free(12, 24, 1), pointDeg: -12 }, foot(0)],
+  [free(10, 110, 1), foot(0)],
+);
 
 /** Heels down and then up, with the balls of the feet at `height`. */
 function calfRaise(height: number, arms: Pose['arms'], other?: Limb): Pose[] {
@@ -79,4 +84,6 @@ export const KNEES_AND_CALVES: Figures = {
   ]),
   calf_raise: figure(calfRaise(16, RAIL), ON_STEP),
   single_leg_calf_raise: figure(calfRaise(16, RAIL, TUCKED), ON_STEP),
+  barbell_calf_raise: figure(calfRaise(0, BAR_ON_BACK), [barbell()], { view: ANGLED }),
+  smith_machine_calf_raise: figure(calfRaise(0, BAR_ON_BACK), [smithRails(205), barbell()], { view: ANGLED }),
 };

@@ -2,7 +2,7 @@ import { ANGLED, figure, FRONT, lowering, moving, type Figure, type Figures, typ
 import { barbell } from '../kit/barbells';
 import { bench, BENCH_TOP } from '../kit/benches';
 import { dumbbells, oneDumbbell } from '../kit/handWeights';
-import { chair, CHAIR_TOP, cushion, doorFrame } from '../kit/home';
+import { chair, CHAIR_TOP, cushion, sideWall } from '../kit/home';
 import { bandUnderFoot, cable } from '../kit/lines';
 import { foot, free, grip, toes, type Limb, type Pose } from '../pose';
 import { armsHanging, AT_SHOULDERS, BAR_ON_BACK, GOBLET, ON_HIPS, STANDING, withArms } from '../stances';
@@ -69,7 +69,7 @@ export const LUNGES: Figures = {
   barbell_split_squat: underBar(SPLIT),
   cable_reverse_lunge: lowering(withArms(REVERSE, GOBLET), [cable([100, 12, 0])]),
   band_split_squat: lowering(withArms(SPLIT, AT_SHOULDERS), [bandUnderFoot]),
-  supported_split_squat: lowering(withArms(SPLIT, [ON_HIPS, grip(44, 116, 22)]), [doorFrame(48, 26)]),
+  supported_split_squat: lowering(withArms(SPLIT, [ON_HIPS, grip(22, 112, 54)]), [sideWall(-58)]),
   split_squat: lowering(SPLIT),
   reverse_lunge: lowering(REVERSE),
   lunge: lowering(FORWARD),
@@ -84,4 +84,5 @@ export const LUNGES: Figures = {
   ),
   step_up: figure(STEP_UP, [STEP_BENCH], STEPPING_UP),
   side_lunge: lowering(SIDE_LUNGE, [], { view: FRONT }),
+  barbell_lunge: underBar(FORWARD),
 };

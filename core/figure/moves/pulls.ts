@@ -55,7 +55,10 @@ const legRaise = (raiseDeg: number, bendDeg: number): Pose[] =>
   );
 const FROM_BEHIND: Partial<Figure> = { view: BEHIND };
 const FROM_SIDE: Partial<Figure> = { view: ANGLED };
-const ON_CHAIR = toes(26, 40, CHAIR_TOP + 8);
+const ON_CHAIR = toes(44, 12, CHAIR_TOP);
+const LOW_BAR = [highBar(8, 190), chair(24, 1)];
+const footAssisted = (legs: Pose['legs']): Pose[] =>
+  moving({ at: [2, 82, 0], arms: grip(8, 190, 28, WIDE_ELBOWS), legs }, {}, { at: [2, 132, 0], lean: -10 });
 const ASSISTING = [stack(66, 'knee', 215, -10), BAR, kneePad];
 const ON_PAD = pointed(-2, 88);
 
@@ -70,7 +73,7 @@ const UNDER_ANCHOR = moving(
   { lean: 2, arms: held(16, -8, 24) },
 );
 const SWEEP = armWork({ ...STANDING, at: [-12, 89, 0], lean: 24 }, free(138, 6, 0), free(26, 6, 0));
-const ON_FLOOR: Partial<Figure> = { view: { roundDeg: 36, upDeg: 32 } };
+const ON_FLOOR: Partial<Figure> = { view: { roundDeg: 50, upDeg: 34 } };
 const PALMS = grip(107, 4, 26, [-0.6, 0, 2]);
 
 export const PULLS: Figures = {
@@ -79,7 +82,7 @@ export const PULLS: Figures = {
     ...FROM_SIDE,
     knownByStart: true,
     travels: true,
-    tempo: { outSec: 5, holdSec: 0.6, backSec: 0 },
+    tempo: { outSec: 3, holdSec: 0.6, backSec: 0 },
   }),
   pull_up: figure(wide(), [BAR], FROM_BEHIND),
   wide_grip_pull_up: figure(pullUp(46, WIDE_ELBOWS), [BAR], FROM_BEHIND),
@@ -88,16 +91,8 @@ export const PULLS: Figures = {
     [BAR],
     FROM_SIDE,
   ),
-  foot_assisted_pull_up: figure(
-    pullUp(28, WIDE_ELBOWS, ON_CHAIR, { at: [0, 144, 0] }),
-    [BAR, chair(8, 1)],
-    FROM_SIDE,
-  ),
-  one_foot_assisted_pull_up: figure(
-    pullUp(28, WIDE_ELBOWS, [ON_CHAIR, FEET_UP], { at: [0, 144, 0] }),
-    [BAR, chair(8, 1)],
-    FROM_SIDE,
-  ),
+  foot_assisted_pull_up: figure(footAssisted(ON_CHAIR), LOW_BAR, FROM_SIDE),
+  one_foot_assisted_pull_up: figure(footAssisted([ON_CHAIR, free(4, 80, 1)]), LOW_BAR, FROM_SIDE),
   assisted_pull_up: figure(wide(ON_PAD), ASSISTING, { view: { roundDeg: -40, upDeg: 7 } }),
   assisted_chin_up: figure(chinUp(ON_PAD), ASSISTING),
   scapular_pull_up: figure(
@@ -118,17 +113,15 @@ export const PULLS: Figures = {
     ...THIGH_PADS,
   ]),
   one_arm_cable_pulldown: figure(oneArmed(pulldown(SEATED, 22, [0, -0.3, 0.3]), grip(24, 72, 16)), [
-    cable(OVERHEAD_PULLEY, { ...TOWER, ...ONE_HANDLE }),
-    ...THIGH_PADS,
-  ]),
+    cable(OVERHEAD_PULLEY, { ...TOWER, ...ONE_HANDLE }), ...THIGH_PADS], { view: { roundDeg: 28, upDeg: 7 } }),
   machine_pulldown: figure(
     pulldown(SEATED, 30, WIDE_ELBOWS),
     [stack(84, 'hand', 170), ...THIGH_PADS, levers([80, 156, 20])],
     { view: { roundDeg: -24, upDeg: 7 } },
   ),
   band_pulldown: figure(UNDER_ANCHOR, [anchoredBand([80, 186, 0])]),
-  one_arm_band_pulldown: figure(oneArmed(UNDER_ANCHOR), [anchoredBand([80, 186, 0], 'hand', RIGHT)]),
-  dumbbell_pullover: lowering(armWork(ON_BACK, free(90, 10, -13), free(160, 12, -13)), [
+  one_arm_band_pulldown: figure(oneArmed(UNDER_ANCHOR), [anchoredBand([80, 186, 0], 'hand', RIGHT)], FROM_SIDE),
+  dumbbell_pullover: lowering(armWork(ON_BACK, free(90, 10, -13), free(152, 12, -13)), [
     oneDumbbell('forearm'),
   ]),
   machine_pullover: figure(

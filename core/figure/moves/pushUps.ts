@@ -4,7 +4,16 @@ import { chair, CHAIR_TOP, sofa, table, TABLE_TOP, wall, worktop, WORKTOP } from
 import { band, bandAcross } from '../kit/lines';
 import { stack } from '../kit/machines';
 import { BONES, foot, free, grip, LEG, toes, type Limb, type Pose } from '../pose';
-import { armsLength, kneelingLeg, KNEES, leaning, plankFeet, pointed, toAndFrom } from '../stances';
+import {
+  armsLength,
+  FEET_LIFTED,
+  kneelingLeg,
+  KNEES,
+  leaning,
+  plankFeet,
+  pointed,
+  toAndFrom,
+} from '../stances';
 import type { Vec } from '../vector';
 
 const FLARED: Vec = [-0.4, 0, 0.7];
@@ -18,9 +27,9 @@ const KNEE_HANDS = grip(80, 4, 27, FLARED);
 const FROM_KNEES = [armsLength(KNEE_HANDS), 22].map((reachCm) => ({
   ...leaning(KNEES, KNEE_HANDS, reachCm, BONES.thigh),
   nod: -10,
-  legs: kneelingLeg(),
+  legs: FEET_LIFTED,
 }));
-const HANDS_SHOWN: Partial<Figure> = { view: { roundDeg: 56, upDeg: 16 }, knownByStart: true };
+const HANDS_SHOWN: Partial<Figure> = { view: { roundDeg: 44, upDeg: 10 }, knownByStart: true };
 const FROM_TOP: Partial<Figure> = { knownByStart: true };
 const ARCHER: Pose = {
   at: [0, 18.5, 0],
@@ -52,28 +61,28 @@ export const PUSH_UPS: Figures = {
     FROM_TOP,
   ),
   archer_push_up: lowering(moving(ARCHER, {}, { lean: 87.5, tilt: 7.5 }), [], {
-    view: { roundDeg: 72, upDeg: 18 },
+    view: { roundDeg: 76, upDeg: 10 },
     alternates: true,
   }),
   close_grip_incline_push_up: lowering(onWorktop(14, TUCKED), [worktop(100)], { ...FROM_TOP, view: ANGLED }),
   close_grip_push_up: lowering(pushUp(17, TUCKED, 22), [], HANDS_SHOWN),
   diamond_push_up: lowering(pushUp(4, [0, 0, 0.4], 22), [], HANDS_SHOWN),
   incline_pike_push_up: lowering(
-    pike(foot(0), grip(100, TABLE_TOP + 4, 26, FLARED), [-6, 91, 92], [18, 89, 78]),
+    pike(foot(0), grip(100, TABLE_TOP + 4, 26, FLARED), [-6, 91, 92], [18, 89.5, 82]),
     [table(94)],
   ),
   kneeling_pike_push_up: lowering(
-    pike(kneelingLeg(0, 42), grip(52, 4, 26, FLARED), [8, 90.4, 140], [28, 80.8, 140]),
+    pike(kneelingLeg(0, 42), grip(52, 4, 26, FLARED), [3, 91, 131], [28, 80.8, 140]),
     [sofa(6)],
     FROM_TOP,
   ),
   pike_push_up: lowering(
-    pike(toes(10, 45), grip(112, 4, 26, FLARED), [42, 89, 132], [64, 74, 128]),
+    pike(toes(10, 45), grip(112, 4, 26, FLARED), [43, 87.5, 133], [64, 74, 128]),
     [],
     FROM_TOP,
   ),
   feet_raised_pike_push_up: lowering(
-    pike(toes(0, 85, CHAIR_TOP), grip(92, 4, 26, FLARED), [70, 109, 165], [80, 82, 152]),
+    pike(toes(0, 85, CHAIR_TOP), grip(94, 4, 26, FLARED), [73, 108, 164], [84, 84, 152]),
     [chair(12)],
     FROM_TOP,
   ),

@@ -4,7 +4,7 @@ import { highBar, pad, seat, trunkPad } from '../kit/benches';
 import { dumbbells, hangingPack } from '../kit/handWeights';
 import { chair, CHAIR_TOP, doorFrame, table, TABLE_TOP } from '../kit/home';
 import { anchoredBand, bandUnderFeet, cable, ONE_HANDLE } from '../kit/lines';
-import { levers, stack } from '../kit/machines';
+import { levers, loadedLevers, stack } from '../kit/machines';
 import { RIGHT } from '../kit/spots';
 import { foot, grip, held, toes, type Limb, type Pose } from '../pose';
 import { armWork, BENT_OVER, HANGING, IN_STRIDE, oneArmed, SEATED, toAndFrom } from '../stances';
@@ -15,6 +15,8 @@ const bentRow = (base: Pose, out = 22): Pose[] =>
   armWork(base, held(59 * sin(base.lean! - 4), -59 * cos(base.lean! - 4), out), held(14, -25, out));
 const BENT_ROW = bentRow(BENT_OVER);
 const WITH_DUMBBELLS = figure(BENT_ROW, [dumbbells()]);
+const WITH_BAR = figure(BENT_ROW, [barbell()], { view: ANGLED });
+const CHEST_ON_PAD = armWork({ ...SEATED, lean: 8 }, held(58, -4, 22), held(14, -18, 25));
 const LEVEL: Pose = { ...BENT_OVER, at: [-32, 72, 0], lean: 80 };
 const BRACED: Pose = { ...BENT_OVER, at: [-22, 86, 0], lean: 72, legs: [foot(-36), foot(0)] };
 const STANDING_ROW = oneArmed(armWork(IN_STRIDE, held(58, -8, 14), AT_RIBS));
@@ -31,12 +33,12 @@ const underneath = (feet: Limb, x: number, y: number): Pose[] =>
 const HEELS = foot(0, 0, 9, -55);
 
 export const ROWS: Figures = {
-  barbell_row: figure(BENT_ROW, [barbell()], { view: ANGLED }),
+  barbell_row: WITH_BAR,
   pendlay_row: figure(bentRow(LEVEL, 26), [barbell(BIG_PLATE)], {
     view: ANGLED,
     tempo: { outSec: 0.7, holdSec: 0.2, backSec: 1.2 },
   }),
-  t_bar_row: figure(armWork({ ...BENT_OVER, lean: 55 }, held(48, -31, 5), held(20, -20, 5)), [
+  t_bar_row: figure(armWork({ ...BENT_OVER, lean: 55 }, held(48, -31, 5), held(25, -24, 5)), [
     landmine(-120),
   ]),
   bent_over_dumbbell_row: WITH_DUMBBELLS,
@@ -57,17 +59,12 @@ export const ROWS: Figures = {
     [...LOW_ROW, handBar(48)],
     { view: { roundDeg: -34, upDeg: 12 } },
   ),
-  machine_row: figure(armWork({ ...SEATED, lean: 8 }, held(58, -4, 22), held(14, -18, 25)), [
-    stack(96),
-    trunkPad(1),
-    seat,
-    levers([62, 8, 24]),
-  ]),
+  machine_row: figure(CHEST_ON_PAD, [stack(96), trunkPad(1), seat, levers([62, 8, 24])]),
   seated_band_row: figure(seatedRow(ON_FLOOR, 14, AT_RIBS), [bandUnderFeet]),
-  one_arm_cable_row: figure(STANDING_ROW, [cable([98, 112, 0], ONE_HANDLE)]),
-  one_arm_band_row: figure(STANDING_ROW, [anchoredBand([108, 108, 0], 'hand', RIGHT)]),
+  one_arm_cable_row: figure(STANDING_ROW, [cable([98, 112, 0], ONE_HANDLE)], { view: ANGLED }),
+  one_arm_band_row: figure(STANDING_ROW, [anchoredBand([108, 108, 0], 'hand', RIGHT)], { view: ANGLED }),
   door_frame_row: figure(DOOR_ROW, [doorFrame(17, 32)], { knownByStart: true }),
-  one_arm_door_frame_row: figure(oneArmed(DOOR_ROW, HANGING), [doorFrame(17, 32)], { knownByStart: true }),
+  one_arm_door_frame_row: figure(oneArmed(DOOR_ROW), [doorFrame(17, 32)], { view: ANGLED, knownByStart: true }),
   inverted_row: figure(underneath(HEELS, -112, 92), [highBar(-112, 92, 140)], {
     view: { roundDeg: 24, upDeg: 8 },
   }),
@@ -76,4 +73,6 @@ export const ROWS: Figures = {
     table(-122),
     chair(-14, 1),
   ]),
+  underhand_barbell_row: WITH_BAR,
+  plate_loaded_row: figure(CHEST_ON_PAD, [trunkPad(1), seat, loadedLevers([62, 8, 24], 0.55)]),
 };

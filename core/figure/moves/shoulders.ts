@@ -1,5 +1,6 @@
 import {
   ANGLED,
+  BEHIND,
   CORNER,
   figure,
   FRONT,
@@ -9,7 +10,7 @@ import {
   type Figure,
   type Figures,
 } from '../figure';
-import { barbell, handBar } from '../kit/barbells';
+import { barbell, handBar, shortBar } from '../kit/barbells';
 import { seat, seatWithBack } from '../kit/benches';
 import { bottles, dumbbells, hangingPack } from '../kit/handWeights';
 import { chair, wall } from '../kit/home';
@@ -42,10 +43,10 @@ const BAND_PRESS = figure(
 );
 const DIPPED: Pose = { ...STANDING, at: [-8, 77, 0], lean: 4, arms: BAR_ON_COLLAR };
 const LATERAL = [free(6, 10, 9), free(10, 10, 88)];
-const FRONT_RAISE = armWork(STANDING, free(10, 6, 2), free(98, 6, 2));
+const FRONT_RAISE = armWork(STANDING, free(10, 6, 2), free(90, 6, 2));
 const HALF_KNEELING: Pose = { ...KNEELING, legs: [kneelingLeg(), foot(44)] };
 const shrug = (arms: Limb): Pose[] => moving({ ...STANDING, arms }, { shrug: -2 }, { shrug: 9 });
-const SHRUGGING: Partial<Figure> = { view: CORNER, tempo: { outSec: 0.8, holdSec: 1, backSec: 1.2 } };
+const SHRUGGING: Partial<Figure> = { view: BEHIND, tempo: { outSec: 0.8, holdSec: 1, backSec: 1.2 } };
 
 export const SHOULDERS: Figures = {
   overhead_press: figure(armWork(STANDING, ...BAR_PRESS), [barbell()], { view: ANGLED }),
@@ -55,7 +56,7 @@ export const SHOULDERS: Figures = {
   }),
   smith_machine_overhead_press: figure(
     armWork({ ...SEATED, lean: -6 }, held(15, 8, 30, [0.5, -1, 0.5]), held(20, 54, 30, [0, 0, 1])),
-    [seatWithBack, smithRails, barbell()],
+    [seatWithBack, smithRails(200), barbell()],
     { view: ANGLED },
   ),
   seated_dumbbell_shoulder_press: figure(armWork(SEATED, ...PRESS), [chair(26), dumbbells('right')], FACING),
@@ -77,7 +78,7 @@ export const SHOULDERS: Figures = {
   band_shoulder_press: BAND_PRESS,
   paused_band_shoulder_press: { ...BAND_PRESS, tempo: { outSec: 1.2, holdSec: 2, backSec: 3 } },
   dumbbell_lateral_raise: figure(armWork(STANDING, ...LATERAL), [dumbbells('front')], {
-    view: { roundDeg: 66, upDeg: 8 },
+    view: CORNER,
   }),
   seated_dumbbell_lateral_raise: figure(armWork(SEATED, ...LATERAL), [seat, dumbbells('front')], {
     view: { roundDeg: 62, upDeg: 8 },
@@ -89,7 +90,7 @@ export const SHOULDERS: Figures = {
   ),
   machine_lateral_raise: figure(
     armWork(SEATED, free(4, 88, 12), free(4, 88, 86)),
-    [stack(-36, 'elbow', 150, -44), seatWithBack, levers([-12, 104, 16], 'elbow')],
+    [stack(-36, 'elbow', 150, -70), seatWithBack, levers([-12, 104, 16], 'elbow')],
     { view: { roundDeg: 70, upDeg: 8 } },
   ),
   band_lateral_raise: figure(armWork(STANDING, ...LATERAL), [bandUnderFeet], SQUARE_ON),
@@ -100,8 +101,8 @@ export const SHOULDERS: Figures = {
   dumbbell_front_raise: figure(FRONT_RAISE, [dumbbells()]),
   cable_front_raise: figure(FRONT_RAISE, [cable([-48, 14, 0]), handBar(24)]),
   barbell_upright_row: figure(
-    armWork(STANDING, held(14, -57, 16, [0, 0, 2]), held(16, -12, 16, [0, 3, 4])),
-    [barbell()],
+    armWork(STANDING, held(14, -57, 16, [0, 0, 2]), held(16, -15, 16, [0, 3, 4])),
+    [shortBar],
     FACING,
   ),
   wall_angel: figure(armWork(STANDING, free(-6, 100, 70, -90), free(6, 14, 156, -90)), [wall(-12, -1, 70)], {
@@ -115,5 +116,8 @@ export const SHOULDERS: Figures = {
   backpack_shrug: figure(shrug(free(0, 4, 14)), [hangingPack('hand')], {
     ...SHRUGGING,
     tempo: LIFT_AND_HOLD,
+  }),
+  seated_barbell_press: figure(armWork({ ...SEATED, lean: -4 }, ...BAR_PRESS), [seatWithBack, barbell()], {
+    view: ANGLED,
   }),
 };

@@ -13,7 +13,7 @@ import { pad, seatWithBack } from '../kit/benches';
 import { dumbbells, oneDumbbell } from '../kit/handWeights';
 import { chair, doorFrame, wall } from '../kit/home';
 import { bandUnderFeet, cable } from '../kit/lines';
-import { beam, sled, smithRails, trunkSled } from '../kit/machines';
+import { beam, roller, sled, smithRails, trunkSled } from '../kit/machines';
 import { ANKLE, BONES, foot, free, grip, held, type Limb, type Pose } from '../pose';
 import {
   AT_SHOULDERS,
@@ -74,7 +74,7 @@ const LEG_PRESS_KIT = [beam([24, 3, 0], [135, 114, 0]), beam([120, 3, 0], [120, 
 export const SQUATS: Figures = {
   back_squat: lowering(withArms(LEANING, BAR_ON_BACK), [barbell()], { view: ANGLED }),
   front_squat: lowering(withArms(UPRIGHT, held(12, 3, 27, [2, 0.6, 0])), [barbell()], { view: ANGLED }),
-  smith_machine_squat: lowering(SMITH, [smithRails, barbell()], { view: ANGLED }),
+  smith_machine_squat: lowering(SMITH, [smithRails(200), barbell()], { view: ANGLED }),
   leg_press: lowering(legWork(IN_LEG_PRESS, sledFeet(58, 101), sledFeet(31, 74)), LEG_PRESS_KIT),
   single_leg_press: lowering(
     legWork(IN_LEG_PRESS, [sledFeet(58, 101), foot(52, 0, 20)], [sledFeet(31, 74), foot(52, 0, 20)]),
@@ -112,11 +112,20 @@ export const SQUATS: Figures = {
   wall_slide_squat: lowering(WALL_SLIDE, [WALL_BEHIND], { tempo: { ...LOWER_FIRST, holdSec: 2 } }),
   wall_sit: figure(WALL_SLIDE, [WALL_BEHIND], { tempo: TIMED_HOLD }),
   single_leg_wall_sit: figure(
-    legWork(WALL_SLIDE[1]!, [{ ...free(89, 88, 1), pointDeg: 0 }, foot(41)], [free(89, 4, 1), foot(41)]),
+    legWork(WALL_SLIDE[1]!, foot(41), [foot(66, 16, 11, -20), foot(41)]),
     [WALL_BEHIND],
     { tempo: TIMED_HOLD },
   ),
   kneeling_lean_back: lowering(
     moving({ at: KNEES, pivot: -BONES.thigh, arms: ON_CHEST, legs: kneelingLeg() }, {}, { lean: -36 }),
+  ),
+  nordic_curl: lowering(
+    moving(
+      { at: KNEES, pivot: -BONES.thigh, arms: AT_SHOULDERS, legs: kneelingLeg() },
+      {},
+      { lean: 62, arms: free(72, 50) },
+    ),
+    [roller(-37, 20), beam([-37, 3, -16], [-37, 20, -16])],
+    { tempo: { ...LOWER_FIRST, outSec: 3 } },
   ),
 };

@@ -1,5 +1,5 @@
-import { ANGLED, figure, lowering, type Figures } from '../figure';
-import { barbell, handBar } from '../kit/barbells';
+import { figure, lowering, type Figures } from '../figure';
+import { handBar, shortBar } from '../kit/barbells';
 import { bench, pad, seatWithBack } from '../kit/benches';
 import { dumbbells, oneDumbbell } from '../kit/handWeights';
 import { wall, worktop, WORKTOP } from '../kit/home';
@@ -21,10 +21,10 @@ import type { Vec } from '../vector';
 
 const AT_PULLEY: Pose = { ...STANDING, at: [-5, 90.5, 0], lean: 10 };
 const PUSHDOWN = armWork(AT_PULLEY, free(14, 105, -3, 12), free(20, 6, -5));
-const HIGH_PULLEY: Vec = [42, 190, 0];
-const OVERHEAD_ARMS = [free(165, 120, -4, 28), free(170, 8, -13)];
+const HIGH_PULLEY: Vec = [50, 190, 0];
+const OVERHEAD_ARMS = [free(156, 128, -4, 28), free(166, 8, -13)];
 const SKULL_CRUSHER = [free(100, 5, 0), free(112, 105, 0)];
-const KICKBACK = armWork({ ...BENT_OVER, lean: 68 }, free(-14, 88), free(-16, 4));
+const KICKBACK = armWork({ ...BENT_OVER, lean: 68 }, free(-22, 90), free(-24, 4));
 const FLAT_BENCH = bench(-86, 18);
 
 /** The hands stay put while the elbows fold and the head goes towards them. */
@@ -33,24 +33,29 @@ const bodyweight = (feet: Limb, hand: Limb, closeCm: number): Pose[] =>
 
 export const TRICEPS: Figures = {
   cable_triceps_pushdown: figure(PUSHDOWN, [cable(HIGH_PULLEY), handBar(24)]),
-  one_arm_cable_pushdown: figure(oneArmed(PUSHDOWN), [cable(HIGH_PULLEY, ONE_HANDLE)], { view: ANGLED }),
+  one_arm_cable_pushdown: figure(
+    oneArmed(armWork(AT_PULLEY, free(14, 105, 2), free(18, 6, 2))),
+    [cable([52, 190, 12], ONE_HANDLE)],
+    { view: { roundDeg: 26, upDeg: 6 } },
+  ),
   band_triceps_pushdown: figure(PUSHDOWN, [anchoredBand([52, 188, 0])]),
   overhead_cable_triceps_extension: figure(
     armWork({ ...IN_STRIDE, lean: 26 }, ...OVERHEAD_ARMS),
     [cable([-56, 150, 0]), rope],
     { knownByStart: true },
   ),
-  overhead_dumbbell_triceps_extension: lowering(armWork(STANDING, ...OVERHEAD_ARMS).reverse(), [
-    oneDumbbell('forearm'),
-  ]),
+  overhead_dumbbell_triceps_extension: lowering(
+    armWork(STANDING, ...OVERHEAD_ARMS).reverse(),
+    [oneDumbbell('forearm')],
+  ),
   band_overhead_triceps_extension: figure(
     armWork({ ...IN_STRIDE, lean: 4 }, ...OVERHEAD_ARMS),
     [bandUnderFoot],
     { knownByStart: true },
   ),
   lying_dumbbell_triceps_extension: lowering(armWork(ON_BACK, ...SKULL_CRUSHER), [dumbbells()]),
-  barbell_skull_crusher: lowering(armWork(ON_BENCH, ...SKULL_CRUSHER), [FLAT_BENCH, barbell(11)], {
-    view: ANGLED,
+  barbell_skull_crusher: lowering(armWork(ON_BENCH, ...SKULL_CRUSHER), [FLAT_BENCH, shortBar], {
+    view: { roundDeg: -28, upDeg: 10 },
   }),
   cable_skull_crusher: lowering(armWork(ON_BENCH, ...SKULL_CRUSHER), [
     FLAT_BENCH,
@@ -58,7 +63,7 @@ export const TRICEPS: Figures = {
     handBar(24),
   ]),
   dumbbell_kickback: figure(KICKBACK, [dumbbells()]),
-  cable_triceps_kickback: figure(oneArmed(KICKBACK, grip(62, 96, 12)), [cable([66, 40, 0], ONE_HANDLE)]),
+  cable_triceps_kickback: figure(oneArmed(KICKBACK, grip(62, 96, 12)), [cable([66, 14, 0], ONE_HANDLE)]),
   machine_triceps_extension: figure(armWork({ ...SEATED, lean: 6 }, free(62, 110, 0), free(62, 8, 0)), [
     stack(84),
     seatWithBack,
