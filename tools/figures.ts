@@ -3,7 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
-import fc from 'fast-check';
+import { noBias, sample, shuffledSubarray } from 'fast-check';
 
 import { INKS } from '../components/figure/inks';
 import { BUNDLED_CATALOGUE } from '../core/catalogue/bundled';
@@ -44,8 +44,8 @@ async function renderSheets(folder: string, cells: readonly string[]): Promise<v
 
 /** Numbers some exercises drawn at random. The names to choose from go with them, and the key is printed. */
 function blindCells(folder: string, exercises: readonly Exercise[], seed: number): string[] {
-  const sample = fc.shuffledSubarray([...exercises], { minLength: BLIND_COUNT, maxLength: BLIND_COUNT });
-  const drawn = fc.sample(fc.noBias(sample), { seed, numRuns: 1 })[0]!;
+  const some = shuffledSubarray([...exercises], { minLength: BLIND_COUNT, maxLength: BLIND_COUNT });
+  const drawn = sample(noBias(some), { seed, numRuns: 1 })[0]!;
   const names = exercises.map(({ name }) => `${name}\n`).sort();
   writeFileSync(path.join(folder, 'names.txt'), names.join(''));
   drawn.forEach(({ name }, index) => console.log(`${index + 1}. ${name}`));

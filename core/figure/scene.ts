@@ -26,8 +26,8 @@ export function sceneAt(figure: Figure, worked: readonly Muscle[], moment: Momen
   const across: Vec = [cos(roundDeg), 0, -sin(roundDeg)];
   const down = cross(across, toEye);
   const sideOn = Math.abs(roundDeg) <= SIDE_ON_DEG;
-  const nearness = ({ at, scenery, nearerCm = 0 }: Piece): number => nearerCm + (
-    sideOn ? at[2] - (scenery ? SCENERY_BEHIND_CM : 0) : dot(at, toEye) - (scenery ? 1000 : 0));
+  const nearness = ({ at, scenery, nearerCm = 0 }: Piece): number =>
+    nearerCm + (sideOn ? at[2] - (scenery ? SCENERY_BEHIND_CM : 0) : dot(at, toEye) - (scenery ? 1000 : 0));
 
   const body = skeletonAt(figure, moment);
   const start = skeletonAt(figure, { progress: 0 });

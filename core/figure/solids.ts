@@ -70,9 +70,10 @@ export function disc(ink: Ink, centre: Vec, axis: Vec, radius: number, halfThick
   const across = squareTo(axis, [0.6, 0.7, 0.1]);
   const other = cross(axis, across);
   const reach = radius - halfThickness;
-  const rim = (radius > 10 ? FINE_RIM : COARSE_RIM).map(
-    ([x, y]): Ball => [add(add(centre, across, reach * x), other, reach * y), halfThickness],
-  );
+  const rim = (radius > 10 ? FINE_RIM : COARSE_RIM).map(([x, y]): Ball => [
+    add(add(centre, across, reach * x), other, reach * y),
+    halfThickness,
+  ]);
   return { ink, balls: rim };
 }
 

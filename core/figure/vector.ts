@@ -38,8 +38,8 @@ export const squareTo = (axis: Vec, v: Vec): Vec => unit(add(v, axis, -dot(v, ax
 /** Turns two directions at right angles together, the first towards the second. */
 export function rotate(from: Vec, towards: Vec, deg: number): readonly [Vec, Vec] {
   if (deg === 0) return [from, towards];
- const [kept, turned] = [cos(deg), sin(deg)];
- return [add(scale(from, kept), towards, turned), add(scale(towards, kept), from, -turned)];
+  const [kept, turned] = [cos(deg), sin(deg)];
+  return [add(scale(from, kept), towards, turned), add(scale(towards, kept), from, -turned)];
 }
 
 /** Tips axes forward, then to the right, then turns them to the right. */

@@ -24,7 +24,8 @@ function dumbbellAt(centre: Vec, axis: Vec, nearerCm: number, ink: Ink = 'weight
 
 export function dumbbells(handle: Handle = 'thumbs', sides = BOTH): Kit {
   return (body) =>
-    sides.flatMap((side) => dumbbellAt(
+    sides.flatMap((side) =>
+      dumbbellAt(
         locate('hand', body, side),
         handleAxis(handle, body, side),
         14,
@@ -39,7 +40,9 @@ export function oneDumbbell(handle: Handle, spot: Spot = 'hands', shift: Vec = [
 }
 
 function packAt(centre: Vec): Piece {
-  return onTop(6, centre,
+  return onTop(
+    6,
+    centre,
     rod('steel', add(centre, [0, 14, 0]), add(centre, [0, 20, 0]), 1.8),
     block('weight', centre, [10, 17, 13], undefined, 8),
     block('weightFace', add(centre, [5, -6, 3]), [6, 7, 8], undefined, 3),
@@ -56,7 +59,9 @@ export function hangingPack(spot: 'hand' | 'hands' = 'hands'): Kit {
 
 export const bottles: Kit = (body) =>
   body.hands.map((hand) =>
-    onTop(12, hand,
+    onTop(
+      12,
+      hand,
       rod('weightFace', add(hand, [0, -9, 0]), add(hand, [0, 7, 0]), 4.2),
       rod('steel', add(hand, [0, 11, 0]), add(hand, [0, 14, 0]), 1.9),
     ),

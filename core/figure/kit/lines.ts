@@ -16,9 +16,7 @@ function stretched(ink: Ink, radius: number, from: Spot, to: Spot, sides = BOTH)
 function spanning(ink: Ink, radius: number, spot: Spot): Kit {
   return (body) => {
     const [right, left] = [locate(spot, body, 0), locate(spot, body, 1)];
-    return [
-      onTop(spot === 'back' ? 2 : 16, between(right, left), rod(ink, right, left, radius)),
-    ];
+    return [onTop(spot === 'back' ? 2 : 16, between(right, left), rod(ink, right, left, radius))];
   };
 }
 

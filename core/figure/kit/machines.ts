@@ -120,9 +120,7 @@ export function kneePads(way: 1 | -1): Kit {
   return ({ legs }) =>
     legs.map(({ joint, side }) => {
       const centre = add(joint, [0, -3, 9 * way * side]);
-      return onTop(30, centre,
-        rod('weight', add(centre, [0, 7, 0]), add(centre, [0, -9, 0]), 4),
-      );
+      return onTop(30, centre, rod('weight', add(centre, [0, 7, 0]), add(centre, [0, -9, 0]), 4));
     });
 }
 

@@ -54,7 +54,7 @@ const FROM_KNEES = figure(
   moving(
     { at: [0, 19, 76], tilt: 52, arms: onForearm(129), legs: [free(0, 90, -31), free(0, 90, 29)] },
     {},
-    { at: [0, 30.5, 77], tilt: 66, legs: [free(0, 90, -3), free(0, 90, -2)] },
+    { at: [0, 31.5, 77], tilt: 67.5, legs: [free(0, 90, -5), free(0, 90, 0)] },
   ),
   [],
   { view: { roundDeg: 116, upDeg: 14 } },

@@ -1,4 +1,4 @@
-import { CORNER, figure, moving, type Figure, type Figures } from '../figure';
+import { ANGLED, CORNER, figure, moving, type Figure, type Figures } from '../figure';
 import { barbell, ezBar, handBar, shortBar } from '../kit/barbells';
 import { pad, seat, seatWithBack } from '../kit/benches';
 import { dumbbells, hangingPack } from '../kit/handWeights';
@@ -75,7 +75,10 @@ export const CURLS: Figures = {
     ...SMALL_MOVE,
     view: { roundDeg: -26, upDeg: 7 },
   }),
-  dumbbell_wrist_extension: figure(wrists(-65, 40), [seat, dumbbells('right')], { ...SMALL_MOVE, view: ANGLED }),
+  dumbbell_wrist_extension: figure(wrists(-65, 40), [seat, dumbbells('right')], {
+    ...SMALL_MOVE,
+    view: ANGLED,
+  }),
   barbell_wrist_extension: figure(wrists(-65, 40), [seat, shortBar], {
     ...SMALL_MOVE,
     view: { roundDeg: -26, upDeg: 7 },

@@ -93,7 +93,10 @@ export const FLIES: Figures = {
     [],
     ON_FLOOR,
   ),
-  prone_y_raise: figure(armWork(FACE_DOWN, free(172, 4, 34), free(202, 4, 34)), [], { ...ON_FLOOR, view: { roundDeg: 8, upDeg: 40 } }),
+  prone_y_raise: figure(armWork(FACE_DOWN, free(172, 4, 34), free(202, 4, 34)), [], {
+    ...ON_FLOOR,
+    view: { roundDeg: 8, upDeg: 40 },
+  }),
   reverse_snow_angel: figure(armWork(FACE_DOWN, free(-8, 0, 12), free(8, 0, 160)), [], {
     view: { roundDeg: 50, upDeg: 62 },
     tempo: { outSec: 2, holdSec: 0.3, backSec: 2 },

@@ -112,15 +112,22 @@ export const PULLS: Figures = {
     cable(OVERHEAD_PULLEY, TOWER),
     ...THIGH_PADS,
   ]),
-  one_arm_cable_pulldown: figure(oneArmed(pulldown(SEATED, 22, [0, -0.3, 0.3]), grip(24, 72, 16)), [
-    cable(OVERHEAD_PULLEY, { ...TOWER, ...ONE_HANDLE }), ...THIGH_PADS], { view: { roundDeg: 28, upDeg: 7 } }),
+  one_arm_cable_pulldown: figure(
+    oneArmed(pulldown(SEATED, 22, [0, -0.3, 0.3]), grip(24, 72, 16)),
+    [cable(OVERHEAD_PULLEY, { ...TOWER, ...ONE_HANDLE }), ...THIGH_PADS],
+    { view: { roundDeg: 28, upDeg: 7 } },
+  ),
   machine_pulldown: figure(
     pulldown(SEATED, 30, WIDE_ELBOWS),
     [stack(84, 'hand', 170), ...THIGH_PADS, levers([80, 156, 20])],
     { view: { roundDeg: -24, upDeg: 7 } },
   ),
   band_pulldown: figure(UNDER_ANCHOR, [anchoredBand([80, 186, 0])]),
-  one_arm_band_pulldown: figure(oneArmed(UNDER_ANCHOR), [anchoredBand([80, 186, 0], 'hand', RIGHT)], FROM_SIDE),
+  one_arm_band_pulldown: figure(
+    oneArmed(UNDER_ANCHOR),
+    [anchoredBand([80, 186, 0], 'hand', RIGHT)],
+    FROM_SIDE,
+  ),
   dumbbell_pullover: lowering(armWork(ON_BACK, free(90, 10, -13), free(152, 12, -13)), [
     oneDumbbell('forearm'),
   ]),

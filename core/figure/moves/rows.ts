@@ -64,7 +64,10 @@ export const ROWS: Figures = {
   one_arm_cable_row: figure(STANDING_ROW, [cable([98, 112, 0], ONE_HANDLE)], { view: ANGLED }),
   one_arm_band_row: figure(STANDING_ROW, [anchoredBand([108, 108, 0], 'hand', RIGHT)], { view: ANGLED }),
   door_frame_row: figure(DOOR_ROW, [doorFrame(17, 32)], { knownByStart: true }),
-  one_arm_door_frame_row: figure(oneArmed(DOOR_ROW), [doorFrame(17, 32)], { view: ANGLED, knownByStart: true }),
+  one_arm_door_frame_row: figure(oneArmed(DOOR_ROW), [doorFrame(17, 32)], {
+    view: ANGLED,
+    knownByStart: true,
+  }),
   inverted_row: figure(underneath(HEELS, -112, 92), [highBar(-112, 92, 140)], {
     view: { roundDeg: 24, upDeg: 8 },
   }),

@@ -2,7 +2,7 @@ import { figure, lowering, type Figures } from '../figure';
 import { handBar, shortBar } from '../kit/barbells';
 import { bench, pad, seatWithBack } from '../kit/benches';
 import { dumbbells, oneDumbbell } from '../kit/handWeights';
-import { wall, worktop, WORKTOP } from '../kit/home';
+import { wall, WORKTOP, worktop } from '../kit/home';
 import { anchoredBand, bandUnderFoot, cable, ONE_HANDLE, rope } from '../kit/lines';
 import { levers, stack } from '../kit/machines';
 import { foot, free, grip, type Limb, type Pose } from '../pose';
@@ -44,10 +44,9 @@ export const TRICEPS: Figures = {
     [cable([-56, 150, 0]), rope],
     { knownByStart: true },
   ),
-  overhead_dumbbell_triceps_extension: lowering(
-    armWork(STANDING, ...OVERHEAD_ARMS).reverse(),
-    [oneDumbbell('forearm')],
-  ),
+  overhead_dumbbell_triceps_extension: lowering(armWork(STANDING, ...OVERHEAD_ARMS).reverse(), [
+    oneDumbbell('forearm'),
+  ]),
   band_overhead_triceps_extension: figure(
     armWork({ ...IN_STRIDE, lean: 4 }, ...OVERHEAD_ARMS),
     [bandUnderFoot],

@@ -4,7 +4,7 @@ import { FIGURES } from '@/core/figure/figures';
 import { loopSec, momentAt, skeletonAt } from '@/core/figure/motion';
 import { FRAMES_PER_SEC } from '@/core/figure/picture';
 import { BONES, pair } from '@/core/figure/pose';
-import { ballOf } from '@/core/figure/skeleton';
+import { ballOf, skeletonOf } from '@/core/figure/skeleton';
 import { cross, distance, dot, minus, unit } from '@/core/figure/vector';
 
 /** Every distinct frame that the app plays. */
@@ -94,14 +94,16 @@ test('a hand or foot that is in one place in every pose stays there', () => {
 });
 
 test('nothing passes through the floor', () => {
-  const depths = ({ body }, figure) => {
-    const start = skeletonAt(figure, { progress: 0 });
-    return [...bodyPieces(body, [], true), ...figure.kit.flatMap((kit) => kit(body, start))].flatMap(
-      ({ solids }) =>
-        solids.map(({ balls }) =>
-          balls.reduce((deepest, [centre, radius]) => Math.max(deepest, radius - centre[1]), 0),
-        ),
-    );
+  const depth = ({ body }, figure) => {
+    const start = skeletonOf(figure.poses[0]);
+    let deepest = 0;
+    for (const { solids } of [
+      ...bodyPieces(body, [], true),
+      ...figure.kit.flatMap((kit) => kit(body, start)),
+    ])
+      for (const { balls } of solids)
+        for (const [centre, radius] of balls) if (radius - centre[1] > deepest) deepest = radius - centre[1];
+    return [deepest];
   };
-  expect(over(1.5, depths)).toEqual([]);
+  expect(over(1.5, depth)).toEqual([]);
 });
