@@ -20,10 +20,13 @@ const sessionSchema = z.object({
   importedAt: z.optional(instant),
   templateIndex: z.nullable(smallCount),
   templateKey: z.optional(identifier),
-  /** Where the sets that remain are done. */
+  /** Where it began. `placeDone` says where its sets were done. */
   place: z.enum(PLACES),
   lighter: z.boolean(),
+  /** The session's date. */
   startedAt: instant,
+  /** What `startedAt` was before the date was mended. The times of the sets and of the end go with this one. */
+  firstStartedAt: z.optional(instant),
   /**
    * Puts sessions in the order that they were done in, even when a clock was wrong. It is the start time, or
    * just after the latest sequence that this phone had seen if that is later.
@@ -31,6 +34,8 @@ const sessionSchema = z.object({
   sequence: instant,
 });
 export type SessionRecord = Readonly<z.infer<typeof sessionSchema>>;
+
+const lengthSec = wholeNumber(0, 86_400);
 
 /**
  * Finishing and reopening write the record whose id is the session's. Stop writes another, which counts only
@@ -42,6 +47,10 @@ const sessionEndSchema = z.object({
   status: z.enum(['in_progress', 'completed', 'abandoned']),
   /** A session that is reopened keeps its first end. */
   endedAt: instant,
+  /** The time spent training, without pauses and idle gaps. Read it through `durationSec`. */
+  activeSec: z.optional(lengthSec),
+  /** The user was called away, so the sets that were not reached were not due. */
+  cutShort: z.optional(z.boolean()),
   reopened: z.boolean(),
   rating: z.nullable(z.enum(RATINGS)),
   /** By the lift's id in the session. */
@@ -49,8 +58,15 @@ const sessionEndSchema = z.object({
 });
 export type SessionEnd = Readonly<z.infer<typeof sessionEndSchema>>;
 
+/** The user's correction of how long a session took. Its id is the session's. */
+const sessionLengthSchema = z.object({ id: identifier, sessionId: identifier, correctedSec: lengthSec });
+export type SessionLength = Readonly<z.infer<typeof sessionLengthSchema>>;
+
 export type Session = SessionRecord &
-  Pick<SessionEnd, 'status' | 'reopened' | 'rating' | 'decisions'> & { readonly endedAt: number | null };
+  Omit<SessionEnd, 'sessionId' | 'endedAt'> & {
+    readonly endedAt: number | null;
+    readonly correctedSec?: number;
+  };
 
 /** Its exercise never changes: a swap or a change of place adds a record with the same `order`. */
 const sessionExerciseSchema = z.extend(prescriptionSchema, {
@@ -77,7 +93,7 @@ const setLogSchema = z.object({
   setNumber: smallCount,
   weightKg: kilograms,
   reps: repCount,
-  seconds: z.optional(wholeNumber(0, 86_400)),
+  seconds: z.optional(lengthSec),
   assistKg: z.optional(kilograms),
   warmUp: z.optional(z.boolean()),
   spare: z.optional(repCount),
@@ -90,6 +106,7 @@ export type SetValues = Pick<SetLog, 'weightKg' | 'reps' | 'seconds' | 'assistKg
 export const SESSION_SCHEMAS = {
   session: sessionSchema,
   sessionEnd: sessionEndSchema,
+  sessionLength: sessionLengthSchema,
   sessionExercise: sessionExerciseSchema,
   setLog: setLogSchema,
 } as const;

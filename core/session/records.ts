@@ -1,5 +1,5 @@
 import { saving, type Edit } from '../model/edits';
-import type { Session, SessionEnd, SessionLog, SessionRecord } from '../model/session';
+import type { Session, SessionEnd, SessionLength, SessionLog, SessionRecord } from '../model/session';
 
 export const UNDER_WAY = {
   status: 'in_progress',
@@ -10,22 +10,40 @@ export const UNDER_WAY = {
 } as const;
 
 /** A finish or a reopening counts for more than a stop, whichever was written later. */
-export function sessionOf(record: SessionRecord, ends: readonly SessionEnd[]): Session {
-  const { status, endedAt, reopened, rating, decisions } =
-    ends.find(({ id }) => id === record.id) ?? ends[0] ?? UNDER_WAY;
-  return { ...record, status, endedAt, reopened, rating, decisions };
+export function sessionOf(
+  record: SessionRecord,
+  ends: readonly SessionEnd[],
+  [length]: readonly SessionLength[] = [],
+): Session {
+  const end = ends.find(({ id }) => id === record.id) ?? ends[0];
+  const { status, endedAt, reopened, rating, decisions } = end ?? UNDER_WAY;
+  return {
+    ...record,
+    status,
+    endedAt,
+    reopened,
+    rating,
+    decisions,
+    ...(end?.activeSec !== undefined && { activeSec: end.activeSec }),
+    ...(end?.cutShort && { cutShort: true }),
+    ...(length && { correctedSec: length.correctedSec }),
+  };
 }
 
 /** Every record of a session. A transaction writes only those that differ from what it holds. */
 export function logEdits({ session, exercises, sets }: SessionLog): Edit[] {
-  const { status, endedAt, reopened, rating, decisions, ...record } = session;
-  const id = status === 'abandoned' && !reopened ? `${record.id}:stop` : record.id;
+  const { status, endedAt, activeSec, cutShort, reopened, rating, decisions, correctedSec, ...record } =
+    session;
+  const sessionId = record.id;
+  const id = status === 'abandoned' && !reopened ? `${sessionId}:stop` : sessionId;
+  const end = { id, sessionId, status, activeSec, cutShort, reopened, rating, decisions };
   return [
     ...saving('sessionExercise', exercises),
     ...saving('setLog', sets),
+    ...saving('sessionEnd', endedAt === null ? [] : [{ ...end, endedAt }]),
     ...saving(
-      'sessionEnd',
-      endedAt === null ? [] : [{ id, sessionId: record.id, status, endedAt, reopened, rating, decisions }],
+      'sessionLength',
+      correctedSec === undefined ? [] : [{ id: sessionId, sessionId, correctedSec }],
     ),
     ...saving('session', [record]),
   ];

@@ -1,4 +1,5 @@
 import type { SessionExercise, SessionLog, SetLog } from '../model/session';
+import type { Place } from '../model/vocabulary';
 
 export interface SetRow {
   readonly number: number;
@@ -72,4 +73,16 @@ export function doneSetsOf(log: SessionLog): SetLog[] {
 
 export function setsLeft(slots: readonly Slot[]): number {
   return slots.reduce((sum, slot) => sum + slot.left, 0);
+}
+
+/** Where most of the sets were done. The later place takes a tie. */
+export function placeDone(log: SessionLog): Place {
+  const places = doneSetsOf(log)
+    .sort((a, b) => b.loggedAt - a.loggedAt)
+    .flatMap((set) => log.exercises.find(({ id }) => id === set.sessionExerciseId)?.place ?? []);
+  const count = (place: Place): number => places.filter((other) => other === place).length;
+  return places.reduce(
+    (most, place) => (count(place) > count(most) ? place : most),
+    places[0] ?? log.session.place,
+  );
 }
