@@ -13,7 +13,7 @@ export function SoundRow(): ReactElement {
       <Row
         icon="volume-2"
         label="Timer sound"
-        helper="A short chime while the app is open"
+        helper="A chime when time is up"
         checked={sound}
         onPress={() => change.mutate({ sound: !sound })}
       />

@@ -3,6 +3,8 @@ import { ScrollView, TextInput, View, type ScrollViewProps } from 'react-native'
 
 import { KeyboardEvents } from './keyboard';
 
+import { announceScroll } from '@/components/figure/scrolls';
+
 /** Room kept above the field being edited, for its label. */
 const HEADROOM = 72;
 
@@ -29,6 +31,8 @@ export function KeyboardScroll({ children, contentContainerStyle, ...rest }: Scr
       ref={scroll}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
+      onScroll={announceScroll}
+      scrollEventThrottle={100}
       contentContainerStyle={{ flexGrow: 1 }}
       {...rest}
     >

@@ -17,6 +17,8 @@ interface RowProps {
   /** A chip at the end, in place of a value. */
   readonly badge?: ReactNode;
   readonly icon?: IconName;
+  /** A picture at the start, in place of an icon. */
+  readonly lead?: ReactNode;
   /** Colours the icon disc. `danger` colours the label too. */
   readonly tone?: Tone;
   /** Makes the row a switch, which `onPress` turns on or off. */
@@ -32,6 +34,7 @@ export function Row({
   value,
   badge,
   icon,
+  lead,
   tone,
   checked,
   onPress,
@@ -53,7 +56,7 @@ export function Row({
       {...(checked !== undefined && { role: 'switch', 'aria-checked': checked })}
       style={styles.row}
     >
-      {icon && !cramped && <Disc icon={icon} tone={tone} size={36} />}
+      {!cramped && (lead ?? (icon && <Disc icon={icon} tone={tone} size={36} />))}
       <View style={styles.words}>
         <AppText as="row" tone={tone === 'danger' ? 'danger' : 'plain'}>
           {label}

@@ -13,12 +13,14 @@ import { RoundButton } from './RoundButton';
 
 interface SheetProps {
   readonly title: string;
+  /** A new value starts the content from the top. */
+  readonly scrollKey?: string;
   readonly onClose: () => void;
   readonly children: ReactNode;
 }
 
 /** A bottom sheet. It is open while it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, scrollKey, onClose, children }: SheetProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const cramped = useCramped();
   const head = (
@@ -32,7 +34,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   return (
     <Overlay name={title} place="flex-end" onClose={onClose}>
       <DragToClose handle={head} onClose={onClose} style={styles.sheet}>
-        <KeyboardScroll contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}>
+        <KeyboardScroll
+          key={scrollKey}
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}
+        >
           {children}
         </KeyboardScroll>
       </DragToClose>
