@@ -12,7 +12,7 @@ import { TapShield } from '@/components/ui/TapShield';
 import { colors } from '@/constants/theme';
 import { AccountProvider, usePresence } from '@/contexts/AccountContext';
 import { AccountQueries } from '@/hooks/accountQueries';
-import { useGoOn, useStage, type Stage } from '@/hooks/stage';
+import { StageContext, useGoOn, useStageWatch, type Stage } from '@/hooks/stage';
 
 export { Breakdown as ErrorBoundary };
 export const unstable_settings = { anchor: '(tabs)' };
@@ -63,7 +63,7 @@ function Screens({ stage }: { readonly stage: Stage }): ReactElement {
 function Launch(): ReactElement {
   const fontsReady = useAppFonts();
   const { launched, launchFailure, inOtherTab } = usePresence();
-  const stage = useStage();
+  const stage = useStageWatch();
   // The screens wait for the first read, so that a deep link is judged by the right guard. Then they stay.
   const [shown, setShown] = useState(false);
   if (!shown && fontsReady && launched && stage !== 'opening') setShown(true);
@@ -74,10 +74,10 @@ function Launch(): ReactElement {
 
   if (launchFailure) return <LaunchFailure error={launchFailure} />;
   return (
-    <>
+    <StageContext value={stage}>
       {shown && <Screens stage={stage} />}
       {inOtherTab && <OtherTabNotice />}
-    </>
+    </StageContext>
   );
 }
 

@@ -5,7 +5,7 @@ import {
   type QueryObserverOptions,
 } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { usePresence } from '@/contexts/AccountContext';
 import type { DeviceDb } from '@/db/database';
@@ -17,7 +17,7 @@ import { trainingQuery } from './training';
 /** Which screens are open to the user. `opening` is the moment between signing in and the first read. */
 export type Stage = 'signedOut' | 'opening' | 'joining' | 'fetching' | 'onboarding' | 'training';
 
-export const FIRST_SCREEN: Record<Stage, Href> = {
+const FIRST_SCREEN: Record<Stage, Href> = {
   signedOut: '/welcome',
   opening: '/welcome',
   joining: '/join',
@@ -45,7 +45,7 @@ function stageOf(observer: QueriesObserver): Stage | Error {
 }
 
 /** `useQuery` keeps the first cache it saw, and the root layout outlives each account's. */
-export function useStage(): Stage {
+export function useStageWatch(): Stage {
   const { account, opening, joining } = usePresence();
   const client = useQueryClient();
   const observer = useMemo(
@@ -62,6 +62,13 @@ export function useStage(): Stage {
   return joining ? 'joining' : stage;
 }
 
+/** The stage that the guards were drawn with. A screen that watched for itself could run a render ahead of them. */
+export const StageContext = createContext<Stage>('opening');
+
+export function useStage(): Stage {
+  return use(StageContext);
+}
+
 /**
  * Gives a function that leaves for the first screen of whichever stage the app is in. The router drops a move to a
  * screen that a guard has just closed, so the wish is kept, and acted on again when the stage changes.
@@ -70,10 +77,7 @@ export function useGoOn(): () => void {
   const stage = useStage();
   const [leaving, setLeaving] = useState(false);
   useEffect(() => {
-    if (!leaving || stage === 'opening') return undefined;
-    // The navigator stores its new guards only after this render's effects, so the move waits for the next turn.
-    const timer = setTimeout(() => router.dismissTo(FIRST_SCREEN[stage]));
-    return () => clearTimeout(timer);
+    if (leaving && stage !== 'opening') router.dismissTo(FIRST_SCREEN[stage]);
   }, [leaving, stage]);
   return useCallback(() => setLeaving(true), []);
 }
