@@ -13,7 +13,7 @@ import type { Exercise } from '../core/model/exercise';
 import { chromiumPath } from '../scripts/chromium';
 
 const USAGE = 'Usage: tsx tools/figures.ts FOLDER [--only PATTERN] [--blind SEED]';
-const [COLUMNS, ROWS] = [4, 6];
+const [COLUMNS, ROWS] = [3, 4];
 const BLIND_COUNT = 40;
 const STYLE = `body { margin: 0; display: grid; grid-template-columns: repeat(${COLUMNS}, 1fr); gap: 4px;
   background: #0F1D32; color: white; font: 15px sans-serif; align-content: start }
@@ -31,7 +31,7 @@ function cell(exercise: Exercise, label: string): string {
 
 async function renderSheets(folder: string, cells: readonly string[]): Promise<void> {
   const browser = await chromium.launch({ executablePath: chromiumPath() });
-  const page = await browser.newPage({ viewport: { width: 1800, height: 200 } });
+  const page = await browser.newPage({ viewport: { width: 1250, height: 200 } });
   const perSheet = COLUMNS * ROWS;
   for (let sheet = 0; sheet * perSheet < cells.length; sheet++) {
     await page.setContent(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ExerciseFigure } from '@/components/figure/ExerciseFigure';
@@ -24,7 +24,7 @@ interface HowToProps {
 }
 
 /** The figure and cues on a lift's first outing, and one line after that. A tap opens the exercise's sheet. */
-export function HowTo({ exercise, firstOuting, onOpen }: HowToProps): ReactElement {
+export const HowTo = memo(function HowTo({ exercise, firstOuting, onOpen }: HowToProps): ReactElement {
   const cramped = useCramped();
   const reduced = useReducedMotion();
   const cues = firstOuting && !cramped ? guideFor(exercise).cues : [];
@@ -52,7 +52,7 @@ export function HowTo({ exercise, firstOuting, onOpen }: HowToProps): ReactEleme
       </View>
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {
