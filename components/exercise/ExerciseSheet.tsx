@@ -45,7 +45,7 @@ export function ExerciseSheet({
   const { cues, mistake } = guideFor(exercise);
   const browsing = shownId !== exerciseId;
   return (
-    <Sheet title={exercise.name} onClose={onClose}>
+    <Sheet title={exercise.name} scrollKey={shownId} onClose={onClose}>
       <FigureStage exercise={exercise} />
       <Wrap>
         {exercise.muscles.map((muscle) => (
