@@ -5,10 +5,11 @@ import { needsWeight } from '../model/vocabulary';
 import { nextSlotOf } from '../plan/templates';
 import { sameWeight } from '../weights/units';
 
+import { atCeiling, bridgeEnds } from './ceiling';
 import { isStalled } from './evidence';
 import { othersBeside } from './finish';
 import { recallAll, withOutings, type LiftName, type Recalled } from './recall';
-import { atCeiling, bridgeEnds, inRange } from './steps';
+import { inRange } from './restate';
 import { leftFor, targetFor, todayFor, type Target } from './target';
 import { variationFor } from './variation';
 
@@ -80,7 +81,7 @@ export function changeFrom(state: TrainingState, outing: Outing): Change | undef
   const isLast =
     next.held === 'bridge' && needsWeight(today.exercise.load) && bridgeEnds(shown, next.repMax, today);
   const isFollowed =
-    cause === 'logged' || (cause === 'found' && sameWeight(evidence.weightKg, next.weightKg));
+    cause === 'logged' || cause === 'found';
   return {
     outing: latest,
     cause,

@@ -2,7 +2,7 @@ import type { Prescription } from '../model/prescription';
 import type { TrainingState } from '../model/state';
 import type { RepRange } from '../model/vocabulary';
 
-import type { Today } from './steps';
+import type { Today } from './scale';
 import { targetFor, todayFor, type Target } from './target';
 
 /** On a lighter day, a drop of more than this is too much, and reps come off in its place. */

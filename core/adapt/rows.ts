@@ -5,6 +5,7 @@ import { kitAt, type TrainingState } from '../model/state';
 import { needsWeight } from '../model/vocabulary';
 import { sameWeight } from '../weights/units';
 
+import { ROUNDING_UP } from './restate';
 import { scaleOf, type Scale } from './scale';
 import { capacityOf, fits, withinRange } from './sets';
 
@@ -14,7 +15,7 @@ export const SPARE_ANSWERS = [
   { label: '1–2', spare: 2 },
   { label: '3–5', spare: 4 },
   { label: '6–9', spare: 8 },
-  { label: '10+', spare: 13 },
+  { label: '10+', spare: 16 },
 ] as const;
 
 const BIGGEST_RISE = 4 / 3;
@@ -46,7 +47,7 @@ function fittedKg(set: DoneSet, lift: Prescription, scale: Scale): number {
   const reps = (capacityOf(set) * NEXT_SET_SHARE) / scale.rep;
   const isUp = capacityOf(set) > lift.repMax;
   const aim = (isUp ? lift.repMax : (lift.repMin + lift.repMax) / 2) / scale.rep;
-  const fitted = scale.roundDown(scale.times(weightKg, Math.min(BIGGEST_RISE, (30 + reps) / (30 + aim))));
+  const fitted = scale.roundDown(scale.times(weightKg, Math.min(BIGGEST_RISE, (ROUNDING_UP * (30 + reps)) / (30 + aim))));
   if (!isUp) return scale.isHarder(fitted, weightKg) ? weightKg : fitted;
   if (scale.isHarder(fitted, weightKg)) return fitted;
   const stepKg = scale.harder(weightKg) ?? weightKg;

@@ -1,6 +1,6 @@
 import type { Exercise } from '../model/exercise';
 import type { Preferences } from '../model/preferences';
-import type { Place, Units } from '../model/vocabulary';
+import type { Place, RepRange, Units } from '../model/vocabulary';
 import { loadableFor } from '../weights/loadable';
 import { sameWeight, TOLERANCE_KG } from '../weights/units';
 
@@ -65,7 +65,7 @@ export interface Scale extends Effort {
   readonly nearest: (kg: number) => number;
 }
 
-export function scaleOf(preferences: Preferences, place: Place, exercise: Exercise): Scale {
+function build(preferences: Preferences, place: Place, exercise: Exercise): Scale {
   const effort = effortOf(exercise);
   const { key, listed, above, below, nearest } = loadableFor(preferences, place, exercise.load);
   const [harder, easier] = exercise.load === 'assisted' ? [below, above] : [above, below];
@@ -87,4 +87,22 @@ export function scaleOf(preferences: Preferences, place: Place, exercise: Exerci
     raised: (kg) => atLeastOneStep(kg, harder(kg), 1.05),
     eased: (kg) => atLeastOneStep(kg, easier(kg), 0.9),
   };
+}
+
+const built = new WeakMap<Preferences, Record<string, Scale>>();
+
+export function scaleOf(preferences: Preferences, place: Place, exercise: Exercise): Scale {
+  const known = built.get(preferences) ?? {};
+  built.set(preferences, known);
+  return (known[`${place}:${exercise.load}:${exercise.countedIn}`] ??= build(preferences, place, exercise));
+}
+
+/** A lift as it can be trained today. */
+export interface Today {
+  readonly exercise: Exercise;
+  readonly scale: Scale;
+  /** The goal's range, or the user's own. */
+  readonly range: RepRange;
+  /** Whether the place has anything to add to a bodyweight lift. */
+  readonly hasWeights: boolean;
 }

@@ -8,8 +8,9 @@ import { sameWeight } from '../weights/units';
 import type { Evidence } from './evidence';
 import { convertedKg, guessKg } from './guess';
 import { newest, recallAll, type LiftName, type Recalled } from './recall';
-import { scaleOf } from './scale';
-import { inRange, nextStep, type Step, type Today } from './steps';
+import { inRange } from './restate';
+import { scaleOf, type Today } from './scale';
+import { nextStep, type Step } from './steps';
 
 export interface Target extends Step {
   readonly isGuess: boolean;
@@ -33,11 +34,11 @@ export function todayFor(state: TrainingState, lift: LiftName, range?: RepRange)
 /** On a variation, the weight that is as hard as what was shown. Undefined where the two do not compare. */
 export function equalKg(
   state: TrainingState,
-  { exerciseId, evidence }: Recalled,
+  { place, exerciseId, evidence }: Recalled,
   to: Today,
 ): number | undefined {
-  const from = todayFor(state, { place: 'elsewhere', exerciseId }, to.range);
-  const { weightKg, reps } = inRange(evidence, from, (kg) => kg);
+  const from = todayFor(state, { place, exerciseId }, to.range);
+  const { weightKg, reps } = inRange(evidence, from);
   const managedKg =
     evidence.decided === 'easier'
       ? from.scale.weightFor(weightKg, Math.min(reps, to.range.repMin), to.range.repMin)
@@ -84,12 +85,10 @@ export function targetFor(
   const own = all.get(liftId(lift));
   const left = leftFor(state, lift);
   const fresh = { ...range, targetReps: range.repMin };
-  if (left)
-    return {
-      ...fresh,
-      weightKg: arrivalKg(state, left, today),
-      isGuess: !own || own.evidence.isGuess === true,
-    };
+  if (left) {
+    const tooHardKg = own?.evidence.decided === 'easier' ? own.evidence.weightKg : undefined;
+    return { ...fresh, weightKg: arrivalKg(state, left, today), isGuess: own?.evidence.isGuess ?? true, tooHardKg };
+  }
 
   const anywhere = newest([...all.values()].filter(({ exerciseId }) => exerciseId === lift.exerciseId));
   const known = lift.place === 'elsewhere' ? anywhere : (own ?? anywhere);

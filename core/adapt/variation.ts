@@ -4,12 +4,15 @@ import { needsWeight } from '../model/vocabulary';
 import { alternativesFor } from '../plan/alternatives';
 import { canReplace } from '../plan/replace';
 
+import { atCeiling, topOf } from './ceiling';
 import { typicalKg } from './guess';
 import type { Recalled } from './recall';
-import { afterCeiling, atCeiling, inRange, moreReps, topOf, type Today } from './steps';
+import { inRange } from './restate';
+import type { Today } from './scale';
+import { afterCeiling, moreReps } from './steps';
 import { arrivalKg, equalKg, todayFor } from './target';
 
-/** Rounding up by more than this is a leap and not a step, unless the lift's own next weight is as far off. */
+/** Rounding up by more than this is a leap and not a step, though up to half more will do where the lift's own next weight is as far off. */
 const BIGGEST_ROUNDING = 1.25;
 /** An assisted lift leads on to the full one only once the help is nearly gone. */
 const LITTLE_HELP_KG = 10;
@@ -25,7 +28,7 @@ function loads(state: TrainingState, lift: Recalled, to: Exercise, from: Today):
   if (lift.evidence.decided === 'easier') return share <= 1 + 1e-9;
   const { weightKg } = lift.evidence;
   const ownStep = from.scale.ratio(weightKg, from.scale.harder(weightKg) ?? weightKg);
-  return share >= 1 - 1e-9 && share <= Math.max(BIGGEST_ROUNDING, ownStep) + 1e-9;
+  return share >= 1 - 1e-9 && share <= Math.max(BIGGEST_ROUNDING, Math.min(1.5, ownStep)) + 1e-9;
 }
 
 /** An exercise with no lighter weight and no easier variation may have a lighter relative. */

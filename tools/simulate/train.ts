@@ -19,7 +19,7 @@ export interface Judged extends Worked {
   readonly said: string;
 }
 
-/** Trains one lifter, who takes their places in turn, accepts every suggestion and takes no offer. */
+/** Trains one lifter, who takes their places in turn, accepts every suggestion and takes no other option. */
 export async function train({ profile, answers }: Kind, seed: string, sessions: number): Promise<Judged[]> {
   const trainee = await newTrainee(profile);
   const start = await trainee.state();

@@ -1,8 +1,7 @@
-import { asksAbout, SPARE_ANSWERS } from '@/core/adapt/rows';
+import { asksAbout, nextRow, SPARE_ANSWERS } from '@/core/adapt/rows';
 import type { DoneSet } from '@/core/model/outing';
 import type { Prescription } from '@/core/model/prescription';
 import type { Rating } from '@/core/model/vocabulary';
-import { entriesOf } from '@/core/session/entries';
 
 import type { Trainee } from '../trainee/trainee';
 
@@ -24,7 +23,7 @@ function answerFor(spare: number): number {
   return SPARE_ANSWERS.findLast(({ label }) => spare >= parseInt(label, 10))!.spare;
 }
 
-/** Does one lift of the open session with the weights that its rows show. */
+/** Does one lift of the open session with the weights that its rows show, or the lighter one that they offer. */
 export async function workLift(
   trainee: Trainee,
   lifter: Lifter,
@@ -37,7 +36,8 @@ export async function workLift(
   const sets: DoneSet[] = [];
   let felt = 0;
   for (let index = 0; index < lift.sets; index++) {
-    const row = entriesOf(state, await trainee.slot(exerciseId), {})[index]!.set;
+    const { lighterKg, ...filled } = nextRow(state, lift, sets);
+    const row = { ...filled, weightKg: lighterKg ?? filled.weightKg };
     felt = lifter.capacity(exercise, row.weightKg, index);
     const set = { weightKg: row.weightKg, reps: Math.min(felt, lifter.goesToTop ? lift.repMax : row.reps) };
     const isAsked = answers && asksAbout(state, lift, [...sets, set]);

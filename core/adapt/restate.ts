@@ -1,0 +1,44 @@
+import { sameWeight } from '../weights/units';
+
+import type { Evidence } from './evidence';
+import type { Today } from './scale';
+import { fits, withinRange } from './sets';
+
+/** A found weight may be rounded up by this much, which is about one rep. */
+export const ROUNDING_UP = 1.035;
+
+/** One set is all that was shown, and later sets come out shorter, so the weight is fitted to the top of the range. */
+function fromBestSet(shown: Evidence, { scale, range }: Today): Evidence {
+  const { weightKg, reps, decided, everySet = 0 } = shown;
+  if (fits({ weightKg, reps }, range, scale)) return shown;
+  const stepFollows = decided !== 'hold' || everySet >= range.repMax;
+  const fitted = scale.roundDown(scale.times(scale.weightFor(weightKg, reps, range.repMax), stepFollows ? 1 : ROUNDING_UP));
+  // Where no weight is as far off as the reps ask for, the reps stay with the weight that was lifted.
+  const isStuck = reps > range.repMax ? !scale.isHarder(fitted, weightKg) : !scale.isHarder(weightKg, fitted);
+  if (isStuck) return shown;
+  const spareReps = Math.max(0, scale.repsAt(weightKg, reps, fitted) - range.repMax);
+  return { ...shown, weightKg: fitted, reps: range.repMin + spareReps, kind: 'aim', weightsKey: scale.key };
+}
+
+/** The goal or the user's own range has changed since the lift was done. */
+function fromOtherRange(shown: Evidence, { scale, range }: Today): Evidence {
+  const { weightKg, reps, decided } = shown;
+  if (reps === withinRange(reps, range)) return shown;
+  const converted = scale.weightFor(weightKg, reps, range.repMin);
+  // What was too hard is eased from the weight itself, even where fewer reps would allow more.
+  const fitted = scale.roundDown(decided === 'easier' && scale.isHarder(converted, weightKg) ? weightKg : converted);
+  const fittedReps = sameWeight(fitted, weightKg) ? reps : scale.repsAt(weightKg, reps, fitted);
+  return { ...shown, weightKg: fitted, reps: fittedReps, rampKg: [], weightsKey: scale.key };
+}
+
+/** The evidence restated for today's range, by Epley's formula. A ceiling that was earned stays earned. */
+export function inRange(shown: Evidence, today: Today): Evidence {
+  const { range } = today;
+  const { asked, everySet = 0 } = shown;
+  if (!asked || (asked.usual.repMin === range.repMin && asked.usual.repMax === range.repMax)) {
+    return shown.kind === 'best' ? fromBestSet(shown, today) : shown;
+  }
+  const kind = shown.kind === 'carried' ? 'aim' : shown.kind;
+  const restated = { ...shown, kind, asked: undefined, everySet: everySet >= asked.usual.repMax ? range.repMax : undefined };
+  return kind === 'best' ? fromBestSet(restated, today) : fromOtherRange(restated, today);
+}
