@@ -1,4 +1,5 @@
 import { inTransaction, type Connection } from './connection';
+import { HISTORY_INDEX_FORMAT_2 } from './historySchema';
 
 /** Append only. A file's `user_version` is the number of entries applied to it. */
 const MIGRATIONS: readonly string[] = [
@@ -53,9 +54,7 @@ const MIGRATIONS: readonly string[] = [
 
   `DROP INDEX open_sessions;
    CREATE TABLE open_sessions (session_id TEXT PRIMARY KEY);
-   ALTER TABLE lift_results RENAME TO exercise_results;
-   ALTER TABLE session_totals ADD COLUMN sequence INTEGER NOT NULL DEFAULT 0;
-   CREATE INDEX session_totals_by_sequence ON session_totals (sequence);
+   ${HISTORY_INDEX_FORMAT_2}
 
    CREATE TABLE outings (
      session_id TEXT NOT NULL,
