@@ -14,7 +14,10 @@ function wasTooHard({ tooHardKg }: Evidence, kg: number, { scale }: Today): bool
 }
 
 /** A bodyweight lift takes no weight where there is none, or where the user has left it off. */
-function staysUnweighted({ weightKg, declinedWeight, asked }: Evidence, { hasWeights, range }: Today): boolean {
+function staysUnweighted(
+  { weightKg, declinedWeight, asked }: Evidence,
+  { hasWeights, range }: Today,
+): boolean {
   return weightKg === 0 && (!hasWeights || declinedWeight === true || (asked?.repMax ?? 0) > range.repMax);
 }
 

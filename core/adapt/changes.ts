@@ -80,8 +80,7 @@ export function changeFrom(state: TrainingState, outing: Outing): Change | undef
   const cause = isNew ? causeOf(lift, latest, next, addWeight) : undefined;
   const isLast =
     next.held === 'bridge' && needsWeight(today.exercise.load) && bridgeEnds(shown, next.repMax, today);
-  const isFollowed =
-    cause === 'logged' || cause === 'found';
+  const isFollowed = cause === 'logged' || cause === 'found';
   return {
     outing: latest,
     cause,

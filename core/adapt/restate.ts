@@ -12,7 +12,9 @@ function fromBestSet(shown: Evidence, { scale, range }: Today): Evidence {
   const { weightKg, reps, decided, everySet = 0 } = shown;
   if (fits({ weightKg, reps }, range, scale)) return shown;
   const stepFollows = decided !== 'hold' || everySet >= range.repMax;
-  const fitted = scale.roundDown(scale.times(scale.weightFor(weightKg, reps, range.repMax), stepFollows ? 1 : ROUNDING_UP));
+  const fitted = scale.roundDown(
+    scale.times(scale.weightFor(weightKg, reps, range.repMax), stepFollows ? 1 : ROUNDING_UP),
+  );
   // Where no weight is as far off as the reps ask for, the reps stay with the weight that was lifted.
   const isStuck = reps > range.repMax ? !scale.isHarder(fitted, weightKg) : !scale.isHarder(weightKg, fitted);
   if (isStuck) return shown;
@@ -26,7 +28,9 @@ function fromOtherRange(shown: Evidence, { scale, range }: Today): Evidence {
   if (reps === withinRange(reps, range)) return shown;
   const converted = scale.weightFor(weightKg, reps, range.repMin);
   // What was too hard is eased from the weight itself, even where fewer reps would allow more.
-  const fitted = scale.roundDown(decided === 'easier' && scale.isHarder(converted, weightKg) ? weightKg : converted);
+  const fitted = scale.roundDown(
+    decided === 'easier' && scale.isHarder(converted, weightKg) ? weightKg : converted,
+  );
   const fittedReps = sameWeight(fitted, weightKg) ? reps : scale.repsAt(weightKg, reps, fitted);
   return { ...shown, weightKg: fitted, reps: fittedReps, rampKg: [], weightsKey: scale.key };
 }
@@ -39,6 +43,11 @@ export function inRange(shown: Evidence, today: Today): Evidence {
     return shown.kind === 'best' ? fromBestSet(shown, today) : shown;
   }
   const kind = shown.kind === 'carried' ? 'aim' : shown.kind;
-  const restated = { ...shown, kind, asked: undefined, everySet: everySet >= asked.usual.repMax ? range.repMax : undefined };
+  const restated = {
+    ...shown,
+    kind,
+    asked: undefined,
+    everySet: everySet >= asked.usual.repMax ? range.repMax : undefined,
+  };
   return kind === 'best' ? fromBestSet(restated, today) : fromOtherRange(restated, today);
 }

@@ -47,7 +47,9 @@ function fittedKg(set: DoneSet, lift: Prescription, scale: Scale): number {
   const reps = (capacityOf(set) * NEXT_SET_SHARE) / scale.rep;
   const isUp = capacityOf(set) > lift.repMax;
   const aim = (isUp ? lift.repMax : (lift.repMin + lift.repMax) / 2) / scale.rep;
-  const fitted = scale.roundDown(scale.times(weightKg, Math.min(BIGGEST_RISE, (ROUNDING_UP * (30 + reps)) / (30 + aim))));
+  const fitted = scale.roundDown(
+    scale.times(weightKg, Math.min(BIGGEST_RISE, (ROUNDING_UP * (30 + reps)) / (30 + aim))),
+  );
   if (!isUp) return scale.isHarder(fitted, weightKg) ? weightKg : fitted;
   if (scale.isHarder(fitted, weightKg)) return fitted;
   const stepKg = scale.harder(weightKg) ?? weightKg;

@@ -20,18 +20,31 @@ export interface Step extends RepRange {
   readonly held?: Obstacle | 'lightest';
 }
 
-function stepAt(weightKg: number, reps: number, { repMin, repMax }: RepRange, { scale: { rep } }: Today): Step {
-  return { weightKg, repMin, repMax, targetReps: withinRange(Math.floor(reps / rep + 1e-9) * rep, { repMin, repMax }) };
+function stepAt(
+  weightKg: number,
+  reps: number,
+  { repMin, repMax }: RepRange,
+  { scale: { rep } }: Today,
+): Step {
+  return {
+    weightKg,
+    repMin,
+    repMax,
+    targetReps: withinRange(Math.floor(reps / rep + 1e-9) * rep, { repMin, repMax }),
+  };
 }
 
 /** A weight that was lifted can be loaded, until the user's weights or units change. */
 function loadableKg({ weightKg, weightsKey, kind }: Evidence, { scale, exercise }: Today): number {
   const marked = fromKg(weightKg, scale.units);
-  const isSameKit = weightsKey === undefined ? !scale.listed && Number.isInteger(marked * 2) : weightsKey === scale.key;
+  const isSameKit =
+    weightsKey === undefined ? !scale.listed && Number.isInteger(marked * 2) : weightsKey === scale.key;
   if (isSameKit) return kind === 'carried' ? scale.nearest(weightKg) : weightKg;
   // Nothing is rounded up, so where every listed weight is heavier, the one that was lifted stays.
   const rounded = scale.roundDown(weightKg);
-  return scale.listed && scale.isHarder(rounded, weightKg) && exercise.load === 'dumbbell' && kind === 'sets' ? weightKg : rounded;
+  return scale.listed && scale.isHarder(rounded, weightKg) && exercise.load === 'dumbbell' && kind === 'sets'
+    ? weightKg
+    : rounded;
 }
 
 /** The same weight, for one rep more than the lowest set. */
@@ -39,7 +52,9 @@ function holding(shown: Evidence, today: Today): Step {
   const { scale, range } = today;
   const weightKg = loadableKg(shown, today);
   if (shown.kind === 'carried' && shown.asked) return stepAt(weightKg, shown.reps, shown.asked, today);
-  const sameReps = sameWeight(weightKg, shown.weightKg) ? shown.reps : scale.repsAt(shown.weightKg, shown.reps, weightKg);
+  const sameReps = sameWeight(weightKg, shown.weightKg)
+    ? shown.reps
+    : scale.repsAt(shown.weightKg, shown.reps, weightKg);
   const reps = sameReps + (shown.kind === 'sets' ? scale.rep : 0);
   // A bottom that was lowered rises with the reps until it is the range's again.
   const repMin = Math.min(range.repMin, Math.max(shown.asked?.repMin ?? range.repMin, Math.floor(reps)));
@@ -57,7 +72,9 @@ export function moreReps(shown: Evidence, today: Today): Step | undefined {
   if (doneReps < now.repMax) return { ...now, targetReps: Math.max(now.targetReps, withinRange(reps, now)) };
   const repMax = Math.min(mostReps(today), now.repMax + BRIDGE_REPS * rep);
   const held = obstacle(shown, today);
-  return repMax > now.repMax && held ? { ...stepAt(now.weightKg, reps, { ...now, repMax }, today), held } : undefined;
+  return repMax > now.repMax && held
+    ? { ...stepAt(now.weightKg, reps, { ...now, repMax }, today), held }
+    : undefined;
 }
 
 /** For a band, this is a stronger one. */
@@ -81,7 +98,12 @@ function moreWeight(shown: Evidence, today: Today): Step | undefined {
   const weightKg = scale.raised(shown.weightKg);
   if (weightKg === undefined) return oneWeightUp(shown, today);
   const resets = atCeiling(shown, today) || scale.ratio(shown.weightKg, weightKg) > BIG_RISE;
-  return stepAt(weightKg, resets ? range.repMin : Math.min(shown.reps, shown.asked?.reps ?? range.repMin), range, today);
+  return stepAt(
+    weightKg,
+    resets ? range.repMin : Math.min(shown.reps, shown.asked?.reps ?? range.repMin),
+    range,
+    today,
+  );
 }
 
 /** Reps come first where there is no weight to add, and where they were taken off before. */
@@ -89,14 +111,22 @@ function madeHarder(shown: Evidence, today: Today): Step {
   const { range, exercise } = today;
   const isUnweighted = exercise.load === 'band' || (exercise.load === 'bodyweight' && obstacle(shown, today));
   const isLowered = (shown.asked?.repMin ?? range.repMin) < range.repMin && shown.reps < range.repMin;
-  return ((isUnweighted || isLowered) && moreReps(shown, today)) || (moreWeight(shown, today) ?? withoutMoreWeight(shown, today));
+  return (
+    ((isUnweighted || isLowered) && moreReps(shown, today)) ||
+    (moreWeight(shown, today) ?? withoutMoreWeight(shown, today))
+  );
 }
 
 function fewerReps(shown: Evidence, today: Today): Step {
   const { scale, range } = today;
   const doneReps = Math.min(shown.reps, shown.asked?.reps ?? shown.reps, range.repMax);
   const reps = Math.max(1, Math.floor(doneReps / scale.rep) - FEWER_REPS) * scale.rep;
-  const step = stepAt(loadableKg(shown, today), reps, { ...range, repMin: Math.min(range.repMin, reps) }, today);
+  const step = stepAt(
+    loadableKg(shown, today),
+    reps,
+    { ...range, repMin: Math.min(range.repMin, reps) },
+    today,
+  );
   return scale.easier(shown.weightKg) === undefined ? { ...step, held: 'lightest' } : step;
 }
 
@@ -123,7 +153,9 @@ function madeEasier(shown: Evidence, today: Today): Step {
 function leap(shown: Evidence, today: Today): Step | undefined {
   const { scale, range } = today;
   if (shown.kind !== 'sets' || (shown.everySet ?? 0) < range.repMax + 4 * scale.rep) return undefined;
-  const weightKg = scale.roundDown(scale.weightFor(shown.weightKg, shown.reps, (range.repMin + range.repMax) / 2));
+  const weightKg = scale.roundDown(
+    scale.weightFor(shown.weightKg, shown.reps, (range.repMin + range.repMax) / 2),
+  );
   return scale.isHarder(weightKg, shown.weightKg) ? stepAt(weightKg, range.repMin, range, today) : undefined;
 }
 
@@ -139,8 +171,17 @@ const CHOSEN: Readonly<Record<Evidence['decided'], Partial<Record<string, Way>>>
 /** The next weight and reps for a lift that stays in the plan. */
 export function nextStep(evidence: Evidence, today: Today): Step {
   const shown = inRange(evidence, today);
-  const usual = { easier: madeEasier, harder: madeHarder, hold: atCeiling(shown, today) ? afterCeiling : holding };
-  const step = CHOSEN[shown.decided][shown.option ?? '']?.(shown, today) ?? usual[shown.decided](shown, today);
+  const usual = {
+    easier: madeEasier,
+    harder: madeHarder,
+    hold: atCeiling(shown, today) ? afterCeiling : holding,
+  };
+  const step =
+    CHOSEN[shown.decided][shown.option ?? '']?.(shown, today) ?? usual[shown.decided](shown, today);
   const { tooHardKg = shown.tooHardKg } = step;
-  return { ...step, tooHardKg: tooHardKg !== undefined && today.scale.isHarder(tooHardKg, step.weightKg) ? tooHardKg : undefined };
+  return {
+    ...step,
+    tooHardKg:
+      tooHardKg !== undefined && today.scale.isHarder(tooHardKg, step.weightKg) ? tooHardKg : undefined,
+  };
 }

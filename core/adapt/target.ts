@@ -87,7 +87,12 @@ export function targetFor(
   const fresh = { ...range, targetReps: range.repMin };
   if (left) {
     const tooHardKg = own?.evidence.decided === 'easier' ? own.evidence.weightKg : undefined;
-    return { ...fresh, weightKg: arrivalKg(state, left, today), isGuess: own?.evidence.isGuess ?? true, tooHardKg };
+    return {
+      ...fresh,
+      weightKg: arrivalKg(state, left, today),
+      isGuess: own?.evidence.isGuess ?? true,
+      tooHardKg,
+    };
   }
 
   const anywhere = newest([...all.values()].filter(({ exerciseId }) => exerciseId === lift.exerciseId));
