@@ -11,12 +11,10 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
   readonly pressedStyle?: StyleProp<ViewStyle>;
   /** Every tap counts, as on a stepper. Without this, a double tap counts as one. */
   readonly repeats?: boolean;
-  /** @deprecated This is now the default. */
-  readonly once?: boolean;
 }
 
 /** The base of everything that can be tapped: thumb-sized, a button by default, and it shows the press. */
-export function Tap({ style, pressedStyle, repeats, once, onPress, ...rest }: TapProps): ReactElement {
+export function Tap({ style, pressedStyle, repeats, onPress, ...rest }: TapProps): ReactElement {
   return (
     <Pressable
       role="button"

@@ -16,7 +16,7 @@ const REST_OVER: AlertText = { title: 'Rest is over', body: 'Your next set is re
 interface Alert {
   readonly endsAt: number;
   readonly text: AlertText;
-  readonly db?: DeviceDb;
+  readonly db: DeviceDb;
 }
 
 let pending: Alert | null = null;
@@ -38,21 +38,23 @@ function updateNotification(): void {
     .catch((error: unknown) => console.warn('The rest notification could not be set.', error));
 }
 
-/** Loads the chime if the user wants it, and plays it if `play` is set. */
-function chime({ db }: Alert, { play }: { readonly play: boolean }): void {
-  if (!db) return;
-  readAlertSettings(db)
-    .then(async ({ sound }) => {
-      const start = sound ? await loadChime() : undefined;
-      if (play) await start?.();
-    })
-    .catch((error: unknown) => console.warn('The chime could not be played.', error));
+/** Resolves to the function that plays the chime, or to nothing if the sound is off or cannot be loaded. */
+function wantedChime(db: DeviceDb): Promise<(() => Promise<void>) | void> {
+  return readAlertSettings(db)
+    .then(({ sound }) => (sound ? loadChime() : undefined))
+    .catch(chimeFailed);
+}
+
+function chimeFailed(error: unknown): void {
+  console.warn('The chime could not be played.', error);
 }
 
 function reachZero(alert: Alert): void {
   if (AppState.currentState === 'background' || Date.now() - alert.endsAt > LATE_MS) return;
   buzz();
-  chime(alert, { play: true });
+  wantedChime(alert.db)
+    .then((play) => play?.())
+    .catch(chimeFailed);
   cancelRestAlert();
 }
 
@@ -72,9 +74,10 @@ AppState.addEventListener('change', countDown);
  * At `endsAt` the phone vibrates and chimes if the app is in front, and shows `text` as a notification if it is
  * not. There is one alert at a time, so this takes the place of any other. `db` holds the sound setting.
  */
-export function setRestAlert(endsAt: number, db?: DeviceDb, text: AlertText = REST_OVER): void {
+export function setRestAlert(endsAt: number, db: DeviceDb, text: AlertText = REST_OVER): void {
   pending = { endsAt, text, db };
-  chime(pending, { play: false });
+  // A browser starts audio only just after a tap, so the chime is loaded now.
+  void wantedChime(db);
   countDown();
   updateNotification();
 }
