@@ -1,0 +1,122 @@
+import type { Units } from '../model/vocabulary';
+
+/** The headings that each column goes by, in lower case and with only their letters. */
+const HEADINGS = {
+  sessionNumber: ['workout'],
+  start: ['date', 'starttime'],
+  end: ['endtime'],
+  offset: ['utcoffsetmin'],
+  sessionName: ['workoutname', 'title'],
+  duration: ['duration', 'durationsec', 'workoutduration'],
+  place: ['place'],
+  exercise: ['exercisename', 'exercisetitle', 'exercise'],
+  exerciseId: ['exerciseid'],
+  category: ['category'],
+  setKind: ['setorder', 'settype'],
+  weight: ['weight', 'weightkg', 'weightkgs', 'weightlb', 'weightlbs', 'kg', 'kgs', 'lb', 'lbs'],
+  assistance: ['assistance'],
+  unit: ['weightunit'],
+  reps: ['reps'],
+  seconds: ['seconds', 'durationseconds', 'time'],
+  distance: ['distance', 'distancekm', 'distancemiles', 'distancemeters', 'distancem', 'km', 'mi', 'miles'],
+  note: ['notes', 'exercisenotes', 'comment'],
+  sessionNote: ['workoutnotes', 'description'],
+} as const;
+
+export type Column = keyof typeof HEADINGS;
+/** Where each column is in a row. */
+export type Columns = Readonly<Partial<Record<Column, number>>>;
+
+const NEEDED = { start: 'date', exercise: 'exercise', weight: 'weight', reps: 'reps' } as const;
+
+export function namedColumns(headings: readonly string[]): Columns {
+  const keys = headings.map((heading) => heading.toLowerCase().replace(/[^a-z]/g, ''));
+  const found = Object.entries(HEADINGS).map(([column, names]) => {
+    const name = names.find((candidate) => keys.includes(candidate));
+    return [column, name === undefined ? undefined : keys.indexOf(name)];
+  });
+  return Object.fromEntries(found);
+}
+
+/** Those that no export is without, as a message names them. */
+export function missingColumns(columns: Columns): string[] {
+  return Object.entries(NEEDED).flatMap(([column, name]) =>
+    columns[column as Column] === undefined ? name : [],
+  );
+}
+
+/** Strong writes its headings in the phone's language, and keeps its columns in one of these orders. */
+const STRONG_ORDERS: readonly (readonly (Column | undefined)[])[] = [
+  [
+    'start',
+    'sessionName',
+    'duration',
+    'exercise',
+    'setKind',
+    'weight',
+    'reps',
+    'distance',
+    'seconds',
+    'note',
+    'sessionNote',
+    undefined,
+  ],
+  [
+    'sessionNumber',
+    'start',
+    'sessionName',
+    'duration',
+    'exercise',
+    'setKind',
+    'weight',
+    'reps',
+    undefined,
+    'distance',
+    'seconds',
+    'note',
+    'sessionNote',
+  ],
+  [
+    'start',
+    'sessionName',
+    'exercise',
+    'setKind',
+    'weight',
+    'unit',
+    'reps',
+    undefined,
+    'distance',
+    undefined,
+    'seconds',
+    'note',
+    'sessionNote',
+  ],
+];
+
+const NUMBER_OR_BLANK = /^[\d.,eE+-]*$/;
+const SHAPES: Partial<Record<Column, RegExp>> = {
+  start: /\d{4}|\d[/.-]\d+[/.-]\d/,
+  duration: /^(\d|$)/,
+  exercise: /^(?![\d.,]*$)/,
+  weight: NUMBER_OR_BLANK,
+  unit: /^(kg|lb|$)/i,
+  reps: NUMBER_OR_BLANK,
+  distance: NUMBER_OR_BLANK,
+  seconds: NUMBER_OR_BLANK,
+};
+
+/** The order must agree with every heading that can be read, and with the cells of the row below them. */
+export function columnsByOrder(headings: readonly string[], below: readonly string[]): Columns | undefined {
+  const named = namedColumns(headings);
+  const fits = (column: Column | undefined, at: number): boolean =>
+    /^\s*[^\d\s]/.test(headings[at] ?? '') &&
+    (!column || ((named[column] ?? at) === at && SHAPES[column]?.test(below[at]?.trim() ?? '') !== false));
+  const order = STRONG_ORDERS.find((candidate) => candidate.every(fits));
+  return order && Object.fromEntries(order.flatMap((column, at) => (column ? [[column, at]] : [])));
+}
+
+/** The unit that a heading or a cell names, as in "Weight (kg)", "weight_lbs" or "135 lb". */
+export function unitsIn(text: string): Units | undefined {
+  const word = /(?:^|[^a-z])(kg|kilo|kilogram|lb|pound)s?(?![a-z])/i.exec(text)?.[1];
+  return word === undefined ? undefined : /^k/i.test(word) ? 'kg' : 'lb';
+}
