@@ -12,7 +12,10 @@ import { UNITS } from '@/core/model/vocabulary';
 
 const USAGE = 'Usage: npm run -s import -- FILE [--units kg|lb] [--dates day-first|month-first]';
 
-function oneOf<Choice extends string>(choices: readonly Choice[], given: string | undefined): Choice | undefined {
+function oneOf<Choice extends string>(
+  choices: readonly Choice[],
+  given: string | undefined,
+): Choice | undefined {
   const choice = choices.find((candidate) => candidate === given?.toLowerCase());
   if (given !== undefined && !choice) throw new Error(USAGE);
   return choice;
@@ -25,13 +28,27 @@ function preview(): object {
   const [file] = positionals;
   if (!file || positionals.length > 1) throw new Error(USAGE);
   checkFile(file, statSync(file).size);
-  const { sessions, leftOut, unitless, unclearDate } = readHistory(readFileSync(file, 'utf8'), answers, Date.now());
+  const { sessions, leftOut, unitless, unclearDate } = readHistory(
+    readFileSync(file, 'utf8'),
+    answers,
+    Date.now(),
+  );
   if (unitless && !answers.units) throw new Error('This file names no unit. Add --units kg or --units lb.');
   if (unclearDate && !answers.dateOrder) {
-    throw new Error(`The date "${unclearDate}" reads both ways. Add --dates day-first or --dates month-first.`);
+    throw new Error(
+      `The date "${unclearDate}" reads both ways. Add --dates day-first or --dates month-first.`,
+    );
   }
-  const { volumeKg, unmatched, ...counts } = previewOf(sessions, exerciseMatcher(BUNDLED_CATALOGUE.exercises));
-  return { ...counts, volumeKg: Number(volumeKg.toFixed(2)), unmatched: unmatched.map(({ name }) => name), leftOut };
+  const { volumeKg, unmatched, ...counts } = previewOf(
+    sessions,
+    exerciseMatcher(BUNDLED_CATALOGUE.exercises),
+  );
+  return {
+    ...counts,
+    volumeKg: Number(volumeKg.toFixed(2)),
+    unmatched: unmatched.map(({ name }) => name),
+    leftOut,
+  };
 }
 
 try {

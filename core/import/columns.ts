@@ -105,13 +105,16 @@ const SHAPES: Partial<Record<Column, RegExp>> = {
   seconds: NUMBER_OR_BLANK,
 };
 
-/** The order must agree with every heading that can be read, and with the cells of the row below them. */
-export function columnsByOrder(headings: readonly string[], below: readonly string[]): Columns | undefined {
+/** The order must agree with every heading that can be read, and with the cells of a row below them. */
+export function columnsByOrder(headings: readonly string[], below: readonly string[][]): Columns | undefined {
   const named = namedColumns(headings);
-  const fits = (column: Column | undefined, at: number): boolean =>
-    /^\s*[^\d\s]/.test(headings[at] ?? '') &&
-    (!column || ((named[column] ?? at) === at && SHAPES[column]?.test(below[at]?.trim() ?? '') !== false));
-  const order = STRONG_ORDERS.find((candidate) => candidate.every(fits));
+  const isHeaded = (column: Column | undefined, at: number): boolean =>
+    /^\s*[^\d\s]/.test(headings[at] ?? '') && (!column || (named[column] ?? at) === at);
+  const holds = (cells: readonly string[]) => (column: Column | undefined, at: number) =>
+    !column || SHAPES[column]?.test(cells[at]?.trim() ?? '') !== false;
+  const order = STRONG_ORDERS.find(
+    (candidate) => candidate.every(isHeaded) && below.some((cells) => candidate.every(holds(cells))),
+  );
   return order && Object.fromEntries(order.flatMap((column, at) => (column ? [[column, at]] : [])));
 }
 

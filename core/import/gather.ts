@@ -56,7 +56,7 @@ export function gatherRows(table: Table, chosenUnits: Units): Gathered {
     };
     const [name, sessionName] = [nameIn('exercise'), nameIn('sessionName')];
     const rules: WeightRules = {
-      dotIsDecimal: table.separator.startsWith(','),
+      dotIsDecimal: table.separator === ',',
       unitsFor(weight) {
         if (!headingUnits && weight > (unitless?.weight ?? 0)) unitless = { exercise: name, weight };
         return headingUnits ?? chosenUnits;
@@ -67,7 +67,8 @@ export function gatherRows(table: Table, chosenUnits: Units): Gathered {
     const set = isSet(cell) ? readSet(cell, rules) : undefined;
     if (typeof set === 'string') return set;
 
-    const key = `${cell('start')}\n${sessionName}\n${cell('sessionNumber')}`;
+    // The name tells sessions apart only where a spreadsheet has dropped the time of day.
+    const key = `${cell('start')}\n${cell('sessionNumber')}\n${cell('start').includes(':') ? '' : sessionName}`;
     const session: SessionRows = sessions.get(key) ?? {
       name: sessionName,
       firstRow: cell,

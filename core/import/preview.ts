@@ -28,7 +28,9 @@ export function isAssisted(name: string, exercise: Exercise | undefined): boolea
 /** Other apps write a machine's help as the weight. Here it is kept apart, so that it adds no volume. */
 export function setsAsLogged(lift: FileLift, exercise: Exercise | undefined): readonly FileSet[] {
   if (!isAssisted(lift.name, exercise)) return lift.sets;
-  return lift.sets.map((set) => (set.assistKg === undefined ? { ...set, weightKg: 0, assistKg: set.weightKg } : set));
+  return lift.sets.map((set) =>
+    set.assistKg === undefined ? { ...set, weightKg: 0, assistKg: set.weightKg } : set,
+  );
 }
 
 export function previewOf(sessions: readonly FileSession[], exerciseFor: ExerciseFor): Preview {
@@ -46,5 +48,9 @@ export function previewOf(sessions: readonly FileSession[], exerciseFor: Exercis
       unmatched.set(key, { name, sets: sets + lift.sets.length });
     }
   }
-  return { sessions: sessions.length, ...totals, unmatched: [...unmatched.values()].sort((a, b) => b.sets - a.sets) };
+  return {
+    sessions: sessions.length,
+    ...totals,
+    unmatched: [...unmatched.values()].sort((a, b) => b.sets - a.sets),
+  };
 }

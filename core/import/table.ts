@@ -3,8 +3,7 @@ import { parse } from 'papaparse';
 import { columnsByOrder, missingColumns, namedColumns, type Columns } from './columns';
 import { FileRefusal, notUtf8 } from './refusal';
 
-// With the space counted as part of the separator, a quote that follows it still opens a cell.
-const SEPARATORS = [', ', '; ', ',', ';', '\t', '|'];
+const SEPARATORS = [',', ';', '\t', '|'];
 const LINES_ABOVE_HEADINGS = 30;
 const OPENING_CHARACTERS = 20_000;
 
@@ -26,19 +25,22 @@ export interface Row {
 }
 
 function firstRows(text: string, delimiter: string): string[][] {
-  const { data } = parse<string[]>(text, { delimiter, newline: '\n', preview: 10, fastMode: false });
-  return data.filter((cells, index) => index === 0 || cells.some((cell) => cell.trim() !== ''));
+  return parse<string[]>(text, { delimiter, newline: '\n', preview: 10, fastMode: false }).data;
 }
 
 /** Finds the headings, which may stand below a title, and with them the separator. */
 export function findTable(fileText: string): Table {
-  const text = fileText.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+  // A quote opens a cell only directly after the separator.
+  const text = fileText
+    .replace(/^\uFEFF/, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(/([,;]) "(?!"[^,;\n"])/g, '$1"');
   if (text.trim() === '') throw new FileRefusal('This file is empty. Export it again.');
   const lines = text.slice(0, OPENING_CHARACTERS).split('\n');
   if (lines[0]!.includes('\0')) throw notUtf8('This file');
   const candidates = lines.slice(0, LINES_ABOVE_HEADINGS).flatMap((_, index) =>
     SEPARATORS.map((separator) => {
-      const [headings = [], below = []] = firstRows(lines.slice(index).join('\n'), separator);
+      const [headings = [], ...below] = firstRows(lines.slice(index).join('\n'), separator);
       return { index, separator, headings, below, named: namedColumns(headings) };
     }),
   );
@@ -52,7 +54,7 @@ export function findTable(fileText: string): Table {
   throw new FileRefusal(
     nearly
       ? `This file has no ${nearly[0]} column. Export it again, and leave its columns as they are.`
-      : 'This is not a CSV export from Strong, Hevy, FitNotes or this app: no row names the date, exercise, weight and reps columns.',
+      : 'This is not a CSV export from Strong, Hevy, FitNotes or this app: no row names the date, exercise, weight and reps columns. Export again, and leave the columns as they are.',
   );
 }
 
