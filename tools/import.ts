@@ -4,10 +4,10 @@ import { parseArgs } from 'node:util';
 
 import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 import { DATE_ORDERS } from '@/core/import/dates';
-import { exerciseMatcher } from '@/core/import/matching';
+import { liftMatcher } from '@/core/import/matching';
 import { previewOf } from '@/core/import/preview';
 import { readHistory } from '@/core/import/readHistory';
-import { checkFile } from '@/core/import/refusal';
+import { checkCsvFile } from '@/core/import/refusal';
 import { UNITS } from '@/core/model/vocabulary';
 
 const USAGE = 'Usage: npm run -s import -- FILE [--units kg|lb] [--dates day-first|month-first]';
@@ -27,7 +27,7 @@ function preview(): object {
   const answers = { units: oneOf(UNITS, values.units), dateOrder: oneOf(DATE_ORDERS, values.dates) };
   const [file] = positionals;
   if (!file || positionals.length > 1) throw new Error(USAGE);
-  checkFile(file, statSync(file).size);
+  checkCsvFile(file, statSync(file).size);
   const { sessions, leftOut, unitless, unclearDate } = readHistory(
     readFileSync(file, 'utf8'),
     answers,
@@ -39,14 +39,14 @@ function preview(): object {
       `The date "${unclearDate}" reads both ways. Add --dates day-first or --dates month-first.`,
     );
   }
-  const { volumeKg, unmatched, ...counts } = previewOf(
-    sessions,
-    exerciseMatcher(BUNDLED_CATALOGUE.exercises),
-  );
+  const match = liftMatcher(BUNDLED_CATALOGUE.exercises);
+  const { sets, volumeKg, unknown } = previewOf(sessions.map(({ lifts }) => ({ lifts: lifts.map(match) })));
   return {
-    ...counts,
+    sessions: sessions.length,
+    sets,
+    matchedSets: unknown.reduce((left, name) => left - name.sets, sets),
     volumeKg: Number(volumeKg.toFixed(2)),
-    unmatched: unmatched.map(({ name }) => name),
+    unmatched: unknown.map(({ asOwn }) => asOwn.name),
     leftOut,
   };
 }

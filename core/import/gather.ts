@@ -1,9 +1,9 @@
 import type { Units } from '../model/vocabulary';
 import { readTextCell } from './cellText';
-import { unitsIn, type Column } from './columns';
+import { unitsIn } from './columns';
 import { notUtf8 } from './refusal';
 import { cellsOf, type Cells } from './rowCells';
-import { isSet, readSet, type FileSet, type WeightRules } from './sets';
+import { isSet, isTimed, readSet, type FileSet } from './sets';
 import { eachRow, type Table } from './table';
 
 const MAX_SESSION_SETS = 1000;
@@ -16,10 +16,9 @@ export interface LeftOut {
 export interface FileLift {
   /** The exercise as the file names it. */
   readonly name: string;
-  /** Only this app's own export has one. */
+  /** Only this app's own export has an id and a place. */
   readonly exerciseId: string;
   readonly place: string;
-  note: string;
   readonly sets: FileSet[];
 }
 
@@ -30,7 +29,6 @@ export interface SessionRows {
   /** The line of each set. */
   readonly lines: number[];
   readonly lifts: Map<string, FileLift>;
-  note: string;
 }
 
 export interface Gathered {
@@ -38,6 +36,11 @@ export interface Gathered {
   readonly leftOut: readonly LeftOut[];
   /** The heaviest of the weights that have no unit, which helps the user to tell which it is. */
   readonly unitless?: { readonly exercise: string; readonly weight: number };
+}
+
+function entryOf<Value>(map: Map<string, Value>, key: string, make: () => Value): Value {
+  if (!map.has(key)) map.set(key, make());
+  return map.get(key)!;
 }
 
 /** Sorts the rows into sessions and lifts, in the file's order. */
@@ -48,47 +51,40 @@ export function gatherRows(table: Table, chosenUnits: Units): Gathered {
   const headingUnits = unitsIn(table.headings[table.columns.weight ?? 0] ?? '');
   let unitless: Gathered['unitless'];
 
+  function readName(text: string, line: number): string {
+    if (text.includes('\uFFFD')) throw notUtf8(`Line ${line}`);
+    return entryOf(names, text, () => readTextCell(text));
+  }
+
+  /** Gives the reason if the row is left out. */
   function add(cell: Cells, line: number): string | undefined {
-    const nameIn = (column: Column): string => {
-      if (cell(column).includes('\uFFFD')) throw notUtf8(`Line ${line}`);
-      if (!names.has(cell(column))) names.set(cell(column), readTextCell(cell(column)));
-      return names.get(cell(column))!;
-    };
-    const [name, sessionName] = [nameIn('exercise'), nameIn('sessionName')];
-    const rules: WeightRules = {
+    if (cell('start') === '') return 'The row has no date.';
+    if (!isSet(cell)) return undefined;
+    const [name, sessionName] = [readName(cell('exercise'), line), readName(cell('sessionName'), line)];
+    if (name === '') return 'The row names no exercise.';
+    const set = readSet(cell, {
       dotIsDecimal: table.separator === ',',
       unitsFor(weight) {
         if (!headingUnits && weight > (unitless?.weight ?? 0)) unitless = { exercise: name, weight };
         return headingUnits ?? chosenUnits;
       },
-    };
-    if (cell('start') === '') return 'The row has no date.';
-    if (name === '') return isSet(cell) ? 'The row names no exercise.' : undefined;
-    const set = isSet(cell) ? readSet(cell, rules) : undefined;
+    });
     if (typeof set === 'string') return set;
 
     // The name tells sessions apart only where a spreadsheet has dropped the time of day.
     const key = `${cell('start')}\n${cell('sessionNumber')}\n${cell('start').includes(':') ? '' : sessionName}`;
-    const session: SessionRows = sessions.get(key) ?? {
+    const session = entryOf(sessions, key, () => ({
       name: sessionName,
       firstRow: cell,
       lines: [],
       lifts: new Map(),
-      note: '',
-    };
-    sessions.set(key, session);
-    if (set && session.lines.length === MAX_SESSION_SETS)
-      return `A session holds ${MAX_SESSION_SETS} sets at most.`;
-    const [exerciseId, place] = [cell('exerciseId'), cell('place').toLowerCase()];
-    const liftKey = `${name.toLowerCase()}\n${exerciseId}\n${place}`;
-    const lift: FileLift = session.lifts.get(liftKey) ?? { name, exerciseId, place, note: '', sets: [] };
-    session.lifts.set(liftKey, lift);
-    session.note ||= readTextCell(cell('sessionNote'));
-    lift.note ||= readTextCell(cell('note'));
-    if (set) {
-      lift.sets.push(set);
-      session.lines.push(line);
-    }
+    }));
+    if (session.lines.length === MAX_SESSION_SETS) return `A session holds ${MAX_SESSION_SETS} sets at most.`;
+    session.lines.push(line);
+    const [exerciseId, place] = [readName(cell('exerciseId'), line), cell('place').toLowerCase()];
+    // An exercise here is counted in reps or in seconds, where other apps allow both under one name.
+    const liftKey = `${name.toLowerCase()}\n${place}\n${exerciseId || isTimed(set)}`;
+    entryOf(session.lifts, liftKey, () => ({ name, exerciseId, place, sets: [] })).sets.push(set);
     return undefined;
   }
 
@@ -97,5 +93,5 @@ export function gatherRows(table: Table, chosenUnits: Units): Gathered {
     const reason = typeof cells === 'string' ? cells : add(cells, row.line);
     if (reason) leftOut.push({ line: row.line, reason });
   });
-  return { sessions: [...sessions.values()].filter((rows) => rows.lines.length > 0), leftOut, unitless };
+  return { sessions: [...sessions.values()], leftOut, unitless };
 }

@@ -14,7 +14,6 @@ const EARLIEST = Date.UTC(1980, 0);
 
 export interface FileSession {
   readonly name: string;
-  readonly note: string;
   /** The start as the file spells it, which no change of time zone moves. See `WallTime`. */
   readonly wallMs: number;
   readonly startedAt: number;
@@ -49,11 +48,10 @@ function dated(rows: SessionRows, order: DateOrder, hasTimes: boolean, now: numb
   const durationSec = end ? (instantOf(end) - instantOf(start)) / 1000 : readSeconds(cell('duration'));
   return {
     name: rows.name,
-    note: rows.note,
     wallMs: start.wallMs,
     startedAt: Math.min(Math.round(instantOf(start)), now),
     ...(durationSec > 0 && durationSec <= MAX_SESSION_SEC && { durationSec }),
-    lifts: [...rows.lifts.values()].filter((lift) => lift.sets.length > 0),
+    lifts: [...rows.lifts.values()],
   };
 }
 

@@ -1,17 +1,17 @@
 /** The whole file cannot be used. The message says why and what to do, and is fit to show. */
 export class FileRefusal extends Error {}
 
-const MAX_FILE_MB = 50;
-export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
+const MAX_CSV_MB = 50;
+export const MB = 1024 * 1024;
 
 const SAVE_AS_CSV = 'Save it as "CSV UTF-8" and choose that file.';
 const SPREADSHEET = /\.(xls[xmb]?|ods|numbers)$/i;
 const OTHER_KIND = /\.(pdf|docx?|zip|gz|jpe?g|png|heic|gif|webp|mp4|mov|mp3|db|sqlite|fitnotes)$/i;
 
 /** Judges a file by its name and size, so that nothing is read of one that cannot be used. */
-export function checkFile(name: string, sizeBytes: number): void {
-  if (sizeBytes > MAX_FILE_BYTES) {
-    throw new FileRefusal(`This file is over ${MAX_FILE_MB} MB. Split it into smaller files.`);
+export function checkCsvFile(name: string, sizeBytes: number): void {
+  if (sizeBytes > MAX_CSV_MB * MB) {
+    throw new FileRefusal(`This file is over ${MAX_CSV_MB} MB. Split it into smaller files.`);
   }
   if (SPREADSHEET.test(name)) throw new FileRefusal(`This is a spreadsheet's own file. ${SAVE_AS_CSV}`);
   const kind = OTHER_KIND.exec(name)?.[0];

@@ -1,3 +1,4 @@
+import type { SetLog, SetValues } from '../model/session';
 import { MAX_REPS, MAX_WEIGHT_KG, type Units } from '../model/vocabulary';
 import { fromKg, TOLERANCE_KG, toKg } from '../weights/units';
 import { asThousands, readNumber, readSeconds } from './amounts';
@@ -7,12 +8,10 @@ import type { Cells } from './rowCells';
 
 const MAX_SET_SECONDS = 24 * 3600;
 
-export interface FileSet {
-  readonly weightKg: number;
-  readonly reps: number;
-  readonly seconds?: number;
-  readonly assistKg?: number;
-  readonly warmUp?: true;
+export type FileSet = SetValues & Pick<SetLog, 'warmUp'>;
+
+export function isTimed({ reps, seconds }: FileSet): boolean {
+  return reps === 0 && seconds !== undefined;
 }
 
 export interface WeightRules {
@@ -61,14 +60,15 @@ export function readSet(cell: Cells, rules: WeightRules): FileSet | string {
   const assistKg =
     cell('assistance') === '' ? undefined : readWeightKg(cell('assistance'), cell('unit'), rules);
   if (typeof assistKg === 'string') return assistKg;
-  // Other apps export sets that were planned and never done. Ours, which names an id, lists only ticked ones.
-  if (reps === 0 && seconds === 0 && readNumber(cell('distance')) === 0 && cell('exerciseId') === '') {
+  const isOurs = cell('exerciseId') !== '';
+  // Other apps export sets that were planned and never done. Ours lists only ticked ones.
+  if (reps === 0 && seconds === 0 && readNumber(cell('distance')) === 0 && !isOurs) {
     return 'The set has no reps, time or distance.';
   }
   return {
     weightKg,
     reps,
-    ...(seconds > 0 && { seconds }),
+    ...((seconds > 0 || (isOurs && cell('seconds') !== '')) && { seconds }),
     ...(assistKg !== undefined && { assistKg }),
     ...(/^w/i.test(cell('setKind')) && { warmUp: true }),
   };

@@ -36,6 +36,8 @@ export function findTable(fileText: string): Table {
     .replace(/\r\n?/g, '\n')
     .replace(/([,;]) "(?!"[^,;\n"])/g, '$1"');
   if (text.trim() === '') throw new FileRefusal('This file is empty. Export it again.');
+  if (text.startsWith('{'))
+    throw new FileRefusal('This is not a CSV file. For a backup, choose "Restore a backup".');
   const lines = text.slice(0, OPENING_CHARACTERS).split('\n');
   if (lines[0]!.includes('\0')) throw notUtf8('This file');
   const candidates = lines.slice(0, LINES_ABOVE_HEADINGS).flatMap((_, index) =>

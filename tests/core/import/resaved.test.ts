@@ -1,7 +1,7 @@
 import { parse, unparse } from 'papaparse';
 
 import { isSettled, readHistory } from '@/core/import/readHistory';
-import { checkFile, MAX_FILE_BYTES } from '@/core/import/refusal';
+import { checkCsvFile, MB } from '@/core/import/refusal';
 
 import { EXPORTS, NOW, strongFile } from './exports';
 
@@ -106,8 +106,8 @@ test.each([
 });
 
 test('a file is refused by its size or kind before it is read', () => {
-  expect(() => checkFile('strong.CSV', MAX_FILE_BYTES)).not.toThrow();
-  expect(() => checkFile('strong.csv', MAX_FILE_BYTES + 1)).toThrow(/over 50 MB/);
-  expect(() => checkFile('strong.xlsx', 10)).toThrow(/CSV UTF-8/);
-  expect(() => checkFile('backup.fitnotes', 10)).toThrow(/\.fitnotes file/);
+  expect(() => checkCsvFile('strong.CSV', 50 * MB)).not.toThrow();
+  expect(() => checkCsvFile('strong.csv', 50 * MB + 1)).toThrow(/over 50 MB/);
+  expect(() => checkCsvFile('strong.xlsx', 10)).toThrow(/CSV UTF-8/);
+  expect(() => checkCsvFile('backup.fitnotes', 10)).toThrow(/\.fitnotes file/);
 });
