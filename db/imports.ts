@@ -1,7 +1,8 @@
 import { IMPORT_PREFIX, NAME_KEY_LENGTH } from '@/core/import/ids';
 import type { Matches } from '@/core/import/matching';
 import type { HeldSession } from '@/core/import/overlap';
-import type { RecordOf } from '@/core/model/entities';
+import type { Edit } from '@/core/model/edits';
+import type { Entity } from '@/core/model/entities';
 import type { SetLog } from '@/core/model/session';
 
 import type { Sql } from './connection';
@@ -36,17 +37,14 @@ export async function readExercisesInHistory(sql: Sql): Promise<Set<string>> {
   return new Set(rows.map((row) => row.id));
 }
 
-export async function readParts<E extends 'sessionExercise' | 'setLog'>(
-  sql: Sql,
-  entity: E,
-  sessionIds: readonly string[],
-): Promise<RecordOf<E>[]> {
-  const rows = await sql.all<{ payload: string }>(
-    `SELECT payload FROM json_each(?) CROSS JOIN records INDEXED BY records_by_session ON session_id = value
-     WHERE entity = ? AND payload IS NOT NULL`,
-    [JSON.stringify(sessionIds), entity],
+/** What is stored under these session ids, whether or not the session itself is deleted. */
+export async function readParts(sql: Sql, sessionIds: readonly string[]): Promise<Edit[]> {
+  const rows = await sql.all<{ entity: Entity; id: string; payload: string }>(
+    `SELECT entity, id, payload FROM records
+     WHERE session_id IN (SELECT value FROM json_each(?)) AND payload IS NOT NULL`,
+    [JSON.stringify(sessionIds)],
   );
-  return rows.map((row) => JSON.parse(row.payload));
+  return rows.map(({ entity, id, payload }) => ({ entity, id, record: JSON.parse(payload) }));
 }
 
 export interface PastImport {

@@ -4,6 +4,7 @@ import { asTextCell } from '../import/cellText';
 import type { Catalogue } from '../model/exercise';
 import type { SessionLog } from '../model/session';
 import type { Units } from '../model/vocabulary';
+import { durationSec } from '../session/length';
 import { toKg } from '../weights/units';
 
 /** Named as Strong names them, where it has the column. The mark at the start tells Excel that the file is UTF-8. */
@@ -19,27 +20,16 @@ export interface CsvContext {
 }
 
 /** One row for each ticked set. `number` counts the sessions from 1. */
-export function csvRows(
-  { session, exercises, sets }: SessionLog,
-  number: number,
-  context: CsvContext,
-): string {
+export function csvRows(log: SessionLog, number: number, context: CsvContext): string {
+  const { session, exercises, sets } = log;
   const { catalogue, units, notes } = context;
   // Six decimals read back as the same weight, where the two on screen would not.
   const weight = (kg: number | undefined): number | undefined =>
     kg && Number((kg / toKg(1, units)).toFixed(6));
-  const { startedAt, endedAt, name, rating } = session;
+  const { startedAt, name, rating } = session;
   const offsetMin = -new Date(startedAt).getTimezoneOffset();
   const date = new Date(startedAt + offsetMin * 60_000).toISOString().slice(0, 19).replace('T', ' ');
-  const durationSec = Math.round(((endedAt ?? startedAt) - startedAt) / 1000);
-  const sessionCells = [
-    number,
-    date,
-    offsetMin,
-    asTextCell(name),
-    durationSec > 0 ? durationSec : '',
-    rating,
-  ];
+  const sessionCells = [number, date, offsetMin, asTextCell(name), durationSec(log), rating];
 
   const rows = exercises.flatMap(({ id, exerciseId, place }) => {
     let workSets = 0;

@@ -1,5 +1,5 @@
 import { removing, saving, type Edit } from '../model/edits';
-import type { SessionExercise, SessionLog, SetLog } from '../model/session';
+import type { SessionLog, SetLog } from '../model/session';
 import { PLACES, type Place } from '../model/vocabulary';
 import { unplannedLift } from '../session/lifecycle';
 import { logEdits } from '../session/records';
@@ -94,16 +94,8 @@ export function takingBack(sets: readonly SetLog[], importedAt: number): Edit[] 
 }
 
 /** The parts of a deleted session stay behind its tombstone, and must not reappear when its id is used again. */
-export function clearingRemains(
-  lifts: readonly SessionExercise[],
-  sets: readonly SetLog[],
-  importedAt: number,
-): Edit[] {
-  return [
-    ...removing(
-      'sessionExercise',
-      lifts.map(({ id }) => id),
-    ),
-    ...takingBack(sets, importedAt),
-  ];
+export function clearingRemains(parts: readonly Edit[], importedAt: number): Edit[] {
+  return parts.flatMap(({ entity, id, record }) =>
+    entity === 'setLog' ? takingBack([record as SetLog], importedAt) : removing(entity, [id]),
+  );
 }

@@ -60,11 +60,7 @@ export function saveImport(db: DeviceDb, draft: ImportDraft, onProgress?: OnProg
       const newIds = batch.flatMap(({ id, held }) => (held ? [] : id));
       // The later of two edits to one record is the one applied.
       await tx.apply([
-        ...clearingRemains(
-          await readParts(tx, 'sessionExercise', newIds),
-          await readParts(tx, 'setLog', newIds),
-          importedAt,
-        ),
+        ...clearingRemains(await readParts(tx, newIds), importedAt),
         ...batch.flatMap((addition) => additionEdits(addition, { importedAt, place })),
       ]);
       onProgress?.((index + 1) / batches.length);
