@@ -18,10 +18,16 @@ export async function readSessionLogs(sql: Sql, sessionIds: readonly string[]): 
   for (const { sessionId, entity, payload } of rows)
     (parts.get(sessionId)![entity] ??= []).push(JSON.parse(payload));
   return [...parts.values()].flatMap(
-    ({ session: [record] = [], sessionEnd = [], sessionExercise: exercises = [], setLog: sets = [] }) => {
+    ({
+      session: [record] = [],
+      sessionEnd = [],
+      sessionLength = [],
+      sessionExercise: exercises = [],
+      setLog: sets = [],
+    }) => {
       exercises.sort((a, b) => a.order - b.order || a.swapNumber - b.swapNumber || (a.id < b.id ? -1 : 1));
       sets.sort((a, b) => a.setNumber - b.setNumber || a.loggedAt - b.loggedAt || (a.id < b.id ? -1 : 1));
-      return record ? [{ session: sessionOf(record, sessionEnd), exercises, sets }] : [];
+      return record ? [{ session: sessionOf(record, sessionEnd, sessionLength), exercises, sets }] : [];
     },
   );
 }
