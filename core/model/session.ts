@@ -97,6 +97,8 @@ const setLogSchema = z.object({
   assistKg: z.optional(kilograms),
   warmUp: z.optional(z.boolean()),
   spare: z.optional(repCount),
+  /** Given when a later import added the set to a session, so that undoing that import finds it. */
+  importedAt: z.optional(instant),
   done: z.boolean(),
   loggedAt: instant,
 });

@@ -4,7 +4,7 @@ import { doneSetsOf } from './slots';
 
 const MINUTE_MS = 60_000;
 /** No set and its rest take this long, so the user was doing something else. */
-export const IDLE_MS = 20 * MINUTE_MS;
+export const IDLE_MS = 30 * MINUTE_MS;
 /** What the set that ends an idle gap is taken to have lasted. */
 const SET_MS = MINUTE_MS;
 const LONGEST_SEC = 86_400;
