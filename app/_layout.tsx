@@ -33,6 +33,7 @@ const SCREENS: Record<string, readonly Stage[]> = {
   join: ['joining', 'opening'],
   'sign-in': ['onboarding', 'training', 'opening'],
   'set-password': ['joining', 'fetching', 'onboarding', 'training'],
+  transfer: ['onboarding', 'training'],
 };
 const ALWAYS_OPEN = ['link', '+not-found'];
 

@@ -1,43 +1,41 @@
+import type { Edit } from '@/core/model/edits';
+import { PLAN_ENTITIES, type Entity } from '@/core/model/entities';
 import type { Entitlement } from '@/core/model/extras';
-import type { Entity, RecordOf } from '@/core/model/entities';
 
 import type { Sql } from './connection';
+import { keyOf, readHeld, type Held } from './records';
 import type { Transaction } from './transaction';
 
-const PLAN_ENTITIES: readonly string[] = ['profile', 'plan', 'progress'];
-const PAGE_SIZE = 2000;
+const SESSIONS_AT_ONCE = 100;
+const IS_PLAN = `entity IN (${PLAN_ENTITIES.map((entity) => `'${entity}'`).join()})`;
 
 interface Row {
   readonly entity: Entity;
-  readonly id: string;
+  readonly entityId: string;
   readonly updatedAt: number;
   readonly payload: string;
 }
-const COLUMNS = 'entity, records.id, updated_at AS updatedAt, payload';
 
-function readPlanRows(sql: Sql): Promise<Row[]> {
+function readRows(sql: Sql, condition: string, params?: readonly string[]): Promise<Row[]> {
   return sql.all(
-    `SELECT ${COLUMNS} FROM records
-     WHERE entity IN (SELECT value FROM json_each(?)) AND payload IS NOT NULL ORDER BY entity, id`,
-    [JSON.stringify(PLAN_ENTITIES)],
+    `SELECT entity, id AS entityId, updated_at AS updatedAt, payload FROM records
+     WHERE payload IS NOT NULL AND ${condition} ORDER BY +entity, id`,
+    params,
   );
 }
 
-async function saveRows(tx: Transaction, rows: readonly Row[]): Promise<void> {
-  for (const entity of new Set(rows.map((row) => row.entity))) {
-    const records = rows.filter((row) => row.entity === entity).map((row) => JSON.parse(row.payload));
-    await tx.save(entity, records as RecordOf<Entity>[]);
-  }
+function editOf({ entity, entityId, payload }: Row): Edit {
+  return { entity, id: entityId, record: JSON.parse(payload) };
 }
 
-const keyOf = ({ entity, id }: Row): string => `${entity}/${id}`;
-const expiryOf = ({ payload }: Row): number => (JSON.parse(payload) as Entitlement).expiresAt ?? 0;
+const expiryOf = (payload: string): number => (JSON.parse(payload) as Entitlement).expiresAt ?? 0;
 
-/** Where both hold a record, the later one stays, as between two phones. Of two entitlements, the longer stays. */
-function replaces(row: Row, held: Row | undefined): boolean {
-  if (!held) return true;
-  if (row.entity === 'entitlement') return expiryOf(row) > expiryOf(held);
-  return row.updatedAt > held.updatedAt && row.payload !== held.payload;
+/** Settles a record that both hold. Units and listed weights go with the plan, and the longer Premium stays. */
+function replaces(row: Row, held: Held | undefined, withPlan: boolean): boolean {
+  if (!held?.payload) return true;
+  if (row.entity === 'preference') return withPlan;
+  if (row.entity === 'entitlement') return expiryOf(row.payload) > expiryOf(held.payload);
+  return row.updatedAt > held.updatedAt;
 }
 
 export async function hasRecords(sql: Sql): Promise<boolean> {
@@ -46,49 +44,40 @@ export async function hasRecords(sql: Sql): Promise<boolean> {
 
 export async function haveSamePlan(one: Sql, other: Sql): Promise<boolean> {
   const textOf = async (sql: Sql): Promise<string> =>
-    (await readPlanRows(sql)).map((row) => row.payload).join();
+    (await readRows(sql, IS_PLAN)).map((row) => row.payload).join();
   return (await textOf(one)) === (await textOf(other));
 }
 
-/** The plan is taken whole, since a mix of two would be neither. */
-export async function copyPlan(from: Sql, tx: Transaction): Promise<void> {
-  const rows = await readPlanRows(from);
-  const kept = new Set(rows.map(keyOf));
-  for (const row of await readPlanRows(tx)) if (!kept.has(keyOf(row))) await tx.remove(row.entity, [row.id]);
-  await saveRows(tx, rows);
-}
-
 /**
- * Copies everything but the plan. Records keep their ids, so copying again adds nothing. What was deleted on one
- * side deletes nothing on the other.
+ * Copies one database into another. Records keep their ids, so copying again adds nothing, and what was deleted
+ * on one side deletes nothing on the other. A plan is taken whole or not at all, since a mix would be neither.
  */
-export async function copyHistory(from: Sql, tx: Transaction): Promise<void> {
-  for (let last: Row | undefined, more = true; more;) {
-    const page: Row[] = await from.all(
-      `SELECT ${COLUMNS} FROM records
-       WHERE (entity, id) > (?, ?) AND payload IS NOT NULL ORDER BY entity, id LIMIT ${PAGE_SIZE}`,
-      [last?.entity ?? '', last?.id ?? ''],
-    );
-    const held = await tx.all<Row>(
-      `SELECT ${COLUMNS} FROM json_each(?)
-       CROSS JOIN records ON entity = value ->> 0 AND records.id = value ->> 1 WHERE payload IS NOT NULL`,
-      [JSON.stringify(page.map((row) => [row.entity, row.id]))],
-    );
-    const heldByKey = new Map(held.map((row) => [keyOf(row), row]));
-    await saveRows(
-      tx,
-      page.filter((row) => !PLAN_ENTITIES.includes(row.entity) && replaces(row, heldByKey.get(keyOf(row)))),
-    );
-    last = page.at(-1);
-    more = page.length === PAGE_SIZE;
+export async function copyTraining(from: Sql, tx: Transaction, withPlan: boolean): Promise<void> {
+  async function copy(rows: readonly Row[]): Promise<void> {
+    const held = await readHeld(tx, rows);
+    await tx.apply(rows.filter((row) => replaces(row, held.get(keyOf(row)), withPlan)).map(editOf));
   }
-}
 
-/** Brings along the resume point and the like. What the account's database knows of its sync stays as it is. */
-export async function copyDeviceValues(from: Sql, tx: Transaction): Promise<void> {
+  if (withPlan) {
+    const removals = (await readRows(tx, IS_PLAN)).map((row) => ({ ...editOf(row), record: null }));
+    // Of two edits to one record, the later counts.
+    await tx.apply([...removals, ...(await readRows(from, IS_PLAN)).map(editOf)]);
+  }
+  await copy(await readRows(from, `session_id IS NULL AND NOT ${IS_PLAN}`));
+
+  // Whole sessions go oldest first, so that History's index is worked out once for each.
+  const sessions = await from.all<{ id: string }>(
+    `SELECT id FROM records WHERE entity = 'session' AND payload IS NOT NULL ORDER BY payload ->> 'startedAt'`,
+  );
+  for (let start = 0; start < sessions.length; start += SESSIONS_AT_ONCE) {
+    const ids = JSON.stringify(sessions.slice(start, start + SESSIONS_AT_ONCE).map(({ id }) => id));
+    await copy(await readRows(from, 'session_id IN (SELECT value FROM json_each(?))', [ids]));
+  }
+
+  // These are the resume point, the alert's settings and the like.
   for (const { key, value } of await from.all<{ key: string; value: string }>(
     'SELECT * FROM device_values',
   )) {
-    await tx.run('INSERT OR IGNORE INTO device_values VALUES (?, ?)', [key, value]);
+    await tx.run('INSERT OR REPLACE INTO device_values VALUES (?, ?)', [key, value]);
   }
 }

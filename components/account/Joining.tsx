@@ -1,20 +1,16 @@
 import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { inputsText } from '@/components/settings/PlanSection';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/constants/theme';
-import type { PlanInputs } from '@/core/model/profile';
 import { useJoin, useSignOut } from '@/hooks/account';
 
 import { CallProblem } from './CallProblem';
 import { Masthead } from './Masthead';
-
-function planSummary({ goal, daysPerWeek, sessionMinutes, location }: PlanInputs): string {
-  return `${goal} · ${daysPerWeek} days · ${sessionMinutes} min · ${location}`;
-}
 
 /** Moves this phone's training into the account, asking which plan to use if each has one. */
 export function Joining(): ReactElement {
@@ -36,13 +32,13 @@ export function Joining(): ReactElement {
             <Row
               icon="cloud"
               label="My account’s plan"
-              helper={planSummary(plans.account.profile)}
+              helper={inputsText(plans.account)}
               onPress={() => mutate('account')}
             />
             <Row
               icon="smartphone"
               label="This phone’s plan"
-              helper={planSummary(plans.phone.profile)}
+              helper={inputsText(plans.phone)}
               onPress={() => mutate('phone')}
             />
           </RowGroup>
