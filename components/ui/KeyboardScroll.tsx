@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
 
 import { KeyboardEvents } from './keyboard';
@@ -8,9 +8,20 @@ import { announceScroll } from '@/components/figure/scrolls';
 /** Room kept above the field being edited, for its label. */
 const HEADROOM = 72;
 
+interface KeyboardScrollProps extends ScrollViewProps {
+  /** For a screen that also scrolls it. */
+  readonly scrollRef?: RefObject<ScrollView | null>;
+}
+
 /** Scrolls the field being edited into view when the keyboard opens, and lets one tap reach a button. */
-export function KeyboardScroll({ children, contentContainerStyle, ...rest }: ScrollViewProps): ReactElement {
-  const scroll = useRef<ScrollView>(null);
+export function KeyboardScroll({
+  children,
+  contentContainerStyle,
+  scrollRef,
+  ...rest
+}: KeyboardScrollProps): ReactElement {
+  const ownRef = useRef<ScrollView>(null);
+  const scroll = scrollRef ?? ownRef;
   const content = useRef<View>(null);
 
   useEffect(() => {
@@ -24,7 +35,7 @@ export function KeyboardScroll({ children, contentContainerStyle, ...rest }: Scr
       );
     });
     return () => shown.remove();
-  }, []);
+  }, [scroll]);
 
   return (
     <ScrollView
