@@ -6,7 +6,7 @@ import { nextSlotOf } from '../plan/templates';
 import { sameWeight } from '../weights/units';
 
 import { atCeiling, bridgeEnds } from './ceiling';
-import { isStalled } from './evidence';
+import { stallOf } from './evidence';
 import { othersBeside } from './finish';
 import { recallAll, withOutings, type LiftName, type Recalled } from './recall';
 import { inRange } from './restate';
@@ -31,7 +31,7 @@ export interface Change {
   /** On a bridge that ends at its present top, the weight that follows. */
   readonly thenKg?: number;
   readonly doubtedKg?: number;
-  readonly stalled: boolean;
+  readonly stalled?: 'flat' | 'short';
 }
 
 export interface Offer {
@@ -55,6 +55,7 @@ function nextOf(
 function causeOf({ evidence }: Recalled, outing: Outing, next: Next, isCeiling: boolean): Cause | undefined {
   if (evidence.decided !== 'hold') return evidence.decided === 'harder' ? 'easy' : 'hard';
   if (isCeiling) return 'ceiling';
+  if (next.exerciseId !== outing.exerciseId) return outing.asked?.isGuess ? 'found' : 'hard';
   if (
     sameWeight(next.weightKg, outing.asked?.usual?.weightKg ?? outing.asked?.targetWeightKg ?? next.weightKg)
   )
@@ -92,7 +93,7 @@ export function changeFrom(state: TrainingState, outing: Outing): Change | undef
     addWeight,
     thenKg: isLast ? today.scale.harder(next.weightKg) : undefined,
     doubtedKg: evidence.doubtedKg,
-    stalled: isNew && !addWeight && isStalled(evidence),
+    stalled: isNew && !addWeight ? stallOf(evidence) : undefined,
   };
 }
 
@@ -121,7 +122,8 @@ function isOpen(
 ): boolean {
   const isRated = cause === 'easy' || cause === 'hard' || addWeight;
   if (option === 'lifted') return doubtedKg !== undefined;
-  if (option === 'deload') return stalled;
+  if (option === 'deload') return stalled !== undefined;
+  if (option === 'variation' && stalled === 'short') return true;
   if (option === 'leap') return addWeight;
   const isPlainStep =
     cause === 'ceiling' &&

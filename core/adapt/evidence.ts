@@ -22,6 +22,8 @@ export interface Evidence {
   readonly decided: 'hold' | 'harder' | 'easier';
   /** `best` is one set that may be far from the range. `aim` was not done, and is asked for as it stands. `carried` is an aim that came over from format 1. */
   readonly kind: 'sets' | 'best' | 'aim' | 'carried';
+  /** For a best set, how many of its reps were spare and not done. */
+  readonly spare?: number;
   /** The fewest reps of all the prescribed sets, if all were done. */
   readonly everySet?: number;
   /** What was asked. `usual` is the goal's range or the user's own, which a bridge or fewer reps had changed. */
@@ -39,8 +41,23 @@ export interface Evidence {
   readonly option?: Option;
 }
 
-export function isStalled({ flatOutings = 0, decided }: Evidence): boolean {
-  return decided === 'hold' && flatOutings >= STALL_OUTINGS - 1;
+/** The lift was too hard, by its rating or by its reps. */
+export function goesDown({ decided, reps, asked }: Evidence): boolean {
+  return decided === 'easier' || (decided === 'hold' && reps < (asked?.repMin ?? 0));
+}
+
+/** Why a lift that was not rated too hard may want easing all the same. */
+export function stallOf({
+  flatOutings = 0,
+  decided,
+  kind,
+  reps,
+  asked,
+  option,
+}: Evidence): 'flat' | 'short' | undefined {
+  if (decided !== 'hold' || kind !== 'sets' || option) return undefined;
+  if (reps < (asked?.repMin ?? 0) / 2) return 'short';
+  return flatOutings >= STALL_OUTINGS - 1 ? 'flat' : undefined;
 }
 
 type Asked = NonNullable<Outing['asked']>;
@@ -74,7 +91,11 @@ function asAsked(outing: Outing, asked: Asked): Evidence {
 
 function bestSet(sets: readonly DoneSet[], { weightFor, isHarder }: Effort): DoneSet | undefined {
   const single = (set: DoneSet): number => weightFor(set.weightKg, capacityOf(set), 0);
-  const lifted = sets.filter((set) => set.reps > 0);
+  // A large count of spare reps is rough, so a heavier set that came after it is believed first.
+  const isOutdated = ({ spare = 0, weightKg }: DoneSet, index: number): boolean =>
+    spare >= STILL_FINDING_SPARE &&
+    sets.slice(index).some((later) => later.reps > 0 && isHarder(later.weightKg, weightKg));
+  const lifted = sets.filter((set, index) => set.reps > 0 && !isOutdated(set, index));
   return lifted.reduce<DoneSet | undefined>(
     (best, set) => (best && isHarder(single(best), single(set)) ? best : set),
     undefined,
@@ -115,7 +136,7 @@ function fromSets(outing: Outing, asked: Asked, effort: Effort): Evidence {
 /** A first outing goes by its best set, with the reps that the user said were left in it. */
 function fromFirstOuting(outing: Outing, asked: Asked, effort: Effort): Evidence {
   const shown = fromSets(outing, asked, effort);
-  const best = bestSet(outing.sets.slice(0, Math.max(asked.sets, outing.sets.length)), effort);
+  const best = bestSet(outing.sets, effort);
   const isGuess = (outing.sets.findLast((set) => set.spare !== undefined)?.spare ?? 0) >= STILL_FINDING_SPARE;
   // The user said that this was not the hard one, so it keeps the weight that they lifted.
   const keepsWeight =
@@ -132,7 +153,7 @@ function fromFirstOuting(outing: Outing, asked: Asked, effort: Effort): Evidence
     isGuess,
   };
   const isFar = capacityOf(best) < asked.repMin || capacityOf(best) >= asked.repMax + 3 * effort.rep;
-  return isFar ? { ...found, kind: 'best', reps: capacityOf(best) } : found;
+  return isFar ? { ...found, kind: 'best', reps: capacityOf(best), spare: best.spare } : found;
 }
 
 function isSlip(kg: number, asked: Asked, exercise: Exercise, effort: Effort): boolean {

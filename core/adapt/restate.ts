@@ -6,15 +6,18 @@ import { fits, withinRange } from './sets';
 
 /** A found weight may be rounded up by this much, which is about one rep. */
 export const ROUNDING_UP = 1.035;
+/** What "10+" to spare stands for. It says only that the weight is far too light, so the weight rises by a third. */
+export const MANY_SPARE = 16;
+export const BIGGEST_RISE = 4 / 3;
 
 /** One set is all that was shown, and later sets come out shorter, so the weight is fitted to the top of the range. */
 function fromBestSet(shown: Evidence, { scale, range }: Today): Evidence {
-  const { weightKg, reps, decided, everySet = 0 } = shown;
+  const { weightKg, reps, decided, spare = 0, everySet = 0 } = shown;
   if (fits({ weightKg, reps }, range, scale)) return shown;
   const stepFollows = decided !== 'hold' || everySet >= range.repMax;
-  const fitted = scale.roundDown(
-    scale.times(scale.weightFor(weightKg, reps, range.repMax), stepFollows ? 1 : ROUNDING_UP),
-  );
+  const converted = scale.weightFor(weightKg, reps, range.repMax);
+  const rise = Math.max(scale.ratio(weightKg, converted), spare >= MANY_SPARE ? BIGGEST_RISE : 0);
+  const fitted = scale.roundDown(scale.times(weightKg, rise * (stepFollows ? 1 : ROUNDING_UP)));
   // Where no weight is as far off as the reps ask for, the reps stay with the weight that was lifted.
   const isStuck = reps > range.repMax ? !scale.isHarder(fitted, weightKg) : !scale.isHarder(weightKg, fitted);
   if (isStuck) return shown;

@@ -5,7 +5,7 @@ import { kitAt, type TrainingState } from '../model/state';
 import { needsWeight } from '../model/vocabulary';
 import { sameWeight } from '../weights/units';
 
-import { ROUNDING_UP } from './restate';
+import { BIGGEST_RISE, MANY_SPARE, ROUNDING_UP } from './restate';
 import { scaleOf, type Scale } from './scale';
 import { capacityOf, fits, withinRange } from './sets';
 
@@ -15,10 +15,9 @@ export const SPARE_ANSWERS = [
   { label: '1–2', spare: 2 },
   { label: '3–5', spare: 4 },
   { label: '6–9', spare: 8 },
-  { label: '10+', spare: 16 },
+  { label: '10+', spare: MANY_SPARE },
 ] as const;
 
-const BIGGEST_RISE = 4 / 3;
 /** Each set leaves about this share of the reps for the next. */
 const NEXT_SET_SHARE = 0.94;
 
@@ -47,9 +46,8 @@ function fittedKg(set: DoneSet, lift: Prescription, scale: Scale): number {
   const reps = (capacityOf(set) * NEXT_SET_SHARE) / scale.rep;
   const isUp = capacityOf(set) > lift.repMax;
   const aim = (isUp ? lift.repMax : (lift.repMin + lift.repMax) / 2) / scale.rep;
-  const fitted = scale.roundDown(
-    scale.times(weightKg, Math.min(BIGGEST_RISE, (ROUNDING_UP * (30 + reps)) / (30 + aim))),
-  );
+  const rise = (set.spare ?? 0) >= MANY_SPARE ? Infinity : (ROUNDING_UP * (30 + reps)) / (30 + aim);
+  const fitted = scale.roundDown(scale.times(weightKg, Math.min(BIGGEST_RISE, rise)));
   if (!isUp) return scale.isHarder(fitted, weightKg) ? weightKg : fitted;
   if (scale.isHarder(fitted, weightKg)) return fitted;
   const stepKg = scale.harder(weightKg) ?? weightKg;

@@ -5,7 +5,7 @@ import { defaultRange } from '../plan/dose';
 import { nextSlotOf } from '../plan/templates';
 import { sameWeight } from '../weights/units';
 
-import type { Evidence } from './evidence';
+import { goesDown, type Evidence } from './evidence';
 import { convertedKg, guessKg } from './guess';
 import { newest, recallAll, type LiftName, type Recalled } from './recall';
 import { inRange } from './restate';
@@ -39,10 +39,9 @@ export function equalKg(
 ): number | undefined {
   const from = todayFor(state, { place, exerciseId }, to.range);
   const { weightKg, reps } = inRange(evidence, from);
-  const managedKg =
-    evidence.decided === 'easier'
-      ? from.scale.weightFor(weightKg, Math.min(reps, to.range.repMin), to.range.repMin)
-      : weightKg;
+  const managedKg = goesDown(evidence)
+    ? from.scale.weightFor(weightKg, Math.min(reps, to.range.repMin), to.range.repMin)
+    : weightKg;
   return convertedKg(managedKg, from.exercise, to.exercise);
 }
 
@@ -51,7 +50,7 @@ export function arrivalKg(state: TrainingState, from: Recalled, to: Today): numb
   const { scale, exercise, range } = to;
   const kg = equalKg(state, from, to);
   if (kg === undefined) return scale.roundDown(guessKg(state, from.place, exercise, range));
-  if (from.evidence.decided === 'easier') return scale.roundDown(kg * 0.9);
+  if (goesDown(from.evidence)) return scale.roundDown(kg * 0.9);
   return scale.canLoad(kg) ? scale.nearest(kg) : (scale.harder(kg) ?? scale.roundDown(kg));
 }
 
@@ -106,7 +105,9 @@ export function targetFor(
     };
 
   const step = nextStep(
-    known === own ? evidence : { ...evidence, kind: evidence.kind === 'sets' ? 'aim' : evidence.kind },
+    known === own
+      ? evidence
+      : { ...evidence, kind: evidence.kind === 'best' ? 'best' : 'aim', weightsKey: '' },
     today,
   );
   const isGuess =

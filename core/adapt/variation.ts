@@ -5,6 +5,7 @@ import { alternativesFor } from '../plan/alternatives';
 import { canReplace } from '../plan/replace';
 
 import { atCeiling, topOf } from './ceiling';
+import { goesDown } from './evidence';
 import { typicalKg } from './guess';
 import type { Recalled } from './recall';
 import { inRange } from './restate';
@@ -25,7 +26,7 @@ function loads(state: TrainingState, lift: Recalled, to: Exercise, from: Today):
   if (kg === undefined)
     return !needsWeight(to.load) || startKg <= 2 * to.startWeightKg[state.profile.experience];
   const share = there.scale.ratio(kg, startKg);
-  if (lift.evidence.decided === 'easier') return share <= 1 + 1e-9;
+  if (goesDown(lift.evidence)) return share <= 1 + 1e-9;
   const { weightKg } = lift.evidence;
   const ownStep = from.scale.ratio(weightKg, from.scale.harder(weightKg) ?? weightKg);
   return share >= 1 - 1e-9 && share <= Math.max(BIGGEST_ROUNDING, Math.min(1.5, ownStep)) + 1e-9;
@@ -50,7 +51,7 @@ export function variationFor(
   const { place, exerciseId, evidence, latest } = lift;
   const today = todayFor(state, lift);
   const { exercise, scale } = today;
-  const isDown = evidence.decided === 'easier';
+  const isDown = goesDown(evidence);
   const isUp = evidence.decided === 'harder' || atCeiling(inRange(evidence, today), today);
   const needsHelp = isUp && exercise.load === 'assisted' && evidence.weightKg > LITTLE_HELP_KG;
   if (latest?.standsIn || needsHelp || !(isDown || isUp)) return undefined;
@@ -66,12 +67,16 @@ export function variationFor(
   return [...inChain, ...relatives].find((to) => loads(state, lift, to, today))?.id;
 }
 
-/** A rating takes the variation if there is one. A ceiling takes it only where weight is not the way up. */
+/**
+ * A rating takes the variation if there is one. A ceiling takes it only where weight is not the way up, and a
+ * first outing only where the lightest weight was out of reach.
+ */
 export function prefersVariation(state: TrainingState, lift: Recalled): boolean {
   if (lift.evidence.decided !== 'hold') return true;
   const today = todayFor(state, lift);
   const { exercise, scale } = today;
   const shown = inRange(lift.evidence, today);
+  if (goesDown(shown)) return shown.kind === 'best' && shown.reps < today.range.repMin / 2;
   const { held } = afterCeiling(shown, today);
   if (exercise.load === 'assisted') return held === 'heaviest';
   if (exercise.load === 'bodyweight') {

@@ -54,15 +54,17 @@ function lineFor(change: Change, { catalogue, preferences: { units } }: Training
   const aim = aimText(next, exercise, units);
   if (next.exerciseId !== outing.exerciseId) return `→ ${exercise.name}, ${aim}`;
   if (takesStrongerBand(change, exercise)) return `A stronger band, ${aim}`;
+  // On a bridge, the note says which weight to stay at.
+  const isPlainAim = isUnloaded(fromKg, exercise) || (change.cause && change.thenKg !== undefined);
   if (sameWeight(fromKg, next.weightKg))
-    return isUnloaded(fromKg, exercise) ? `Aim for ${aim}` : `Stay at ${aim}`;
+    return isPlainAim ? `Aim for ${countText(next.targetReps, exercise)}` : `Stay at ${aim}`;
   if (exercise.load !== 'bodyweight') return `${weightNumber(fromKg, units)} → ${aim}`;
   return `Move to ${loadText(next.weightKg, exercise, units)}, ${countText(next.targetReps, exercise)}`;
 }
 
 function variationNote({ next, fromKg, cause }: Change, from: Exercise, to: Exercise): string | undefined {
   if (!needsWeight(from.load) || !needsWeight(to.load)) return undefined;
-  if (cause === 'hard') {
+  if (cause === 'hard' || cause === 'found') {
     if (next.weightKg <= fromKg) return undefined;
     return takesTwoDumbbells(from) && !takesTwoDumbbells(to)
       ? 'One weight takes the place of two, so it is less in all.'
@@ -80,6 +82,7 @@ function noteFor(change: Change, { catalogue, preferences: { units } }: Training
   const weight = (kg: number): string => loadText(kg, exercise, units);
   const top = countText(next.repMax, exercise);
   if (doubtedKg !== undefined) return `You logged ${weight(doubtedKg)}. Use that from now on?`;
+  if (stalled === 'short') return 'That was well under the range. Go easier next time?';
   if (stalled) return 'The same for four outings. Take 10% off and build back, or swap it for another.';
   if (next.exerciseId !== outing.exerciseId)
     return variationNote(change, exercise, catalogue.get(next.exerciseId));
