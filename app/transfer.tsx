@@ -40,7 +40,7 @@ export default function Transfer(): ReactElement {
     return <DoneScreen title="Restored" text="Your training is back on this phone." onDone={goOn} />;
   if (importing.imported) {
     const { added, importedAt } = importing.imported;
-    const text = `Added ${counted(added.sets, 'set')} from ${counted(added.sessions, 'session')}. The last six months set your starting weights.`;
+    const text = `Added ${counted(added.sets, 'set')} from ${counted(added.sessions, 'session')}. Sets from the last six months decide your starting weights.`;
     return (
       <DoneScreen title="Imported" text={text} onDone={goBack}>
         <SaveFailure error={undo.error} />

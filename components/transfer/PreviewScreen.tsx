@@ -37,15 +37,19 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
   const { history, answers, byHand, adds, dates, heldSets } = preview;
   const [matching, setMatching] = useState<UnknownName>();
   const isSaving = progress !== undefined;
+  const unanswered = isSettled(history, answers)
+    ? undefined
+    : history.unitless && !answers.units
+      ? 'Choose the unit first'
+      : 'Choose the date order first';
 
   const action =
     adds.sets === 0 ? (
       <Button label="Done" onPress={onClose} />
     ) : (
       <Button
-        label="Import"
-        icon="download"
-        disabled={!isSettled(history, answers)}
+        label={unanswered ?? 'Import'}
+        disabled={unanswered !== undefined}
         busy={isReading}
         onPress={onSave}
       />
@@ -59,8 +63,8 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
       <FileProblem error={error} />
       <StatTiles
         tiles={[
-          { value: groupedNumber(adds.sessions), label: 'Sessions' },
-          { value: groupedNumber(adds.sets), label: 'Sets' },
+          { value: groupedNumber(adds.sessions), label: heldSets > 0 ? 'New sessions' : 'Sessions' },
+          { value: groupedNumber(adds.sets), label: heldSets > 0 ? 'New sets' : 'Sets' },
         ]}
       />
       {dates && (
