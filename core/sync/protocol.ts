@@ -80,6 +80,8 @@ export interface SyncReply {
 export interface PushReply extends SyncReply {
   /** One for each change, in the same order. */
   readonly results: readonly PushResult[];
+  /** The cursors before and after this push. A device that was at the first need not pull its own writes back. */
+  readonly cursors: readonly [string, string];
 }
 
 export interface PageQuery {

@@ -58,5 +58,5 @@ export async function push(tx: Db, { caller, items, checkpoint, limitBytes }: Pu
   const results = items.map((item, index) =>
     'status' in item ? item : resultFor(item, held.get(keys[index]!)),
   );
-  return { results, ...replyAt(head) };
+  return { results, cursors: [String(account.counter), String(head.counter)], ...replyAt(head) };
 }

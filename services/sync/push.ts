@@ -13,9 +13,11 @@ async function pushBatch(db: DeviceDb, link: Link, changes: readonly RecordVersi
   // The stamps are noted first, because the server may take them even though its reply is lost.
   await db.write((tx) => noteStamps(tx, changes));
   const position = await db.read(syncPosition.read);
-  const { results, checkpoint } = await link.call((api) =>
-    api.push({ changes, checkpoint: position?.checkpoint }),
-  );
+  const {
+    results,
+    cursors: [before, after],
+    checkpoint,
+  } = await link.call((api) => api.push({ changes, checkpoint: position?.checkpoint }));
   const rejection = results.find((result) => result.status === 'rejected');
   const settled = new Set(results.flatMap((result) => (result.status === 'rejected' ? [] : result.writeId)));
   const winners = results.flatMap((result) => (result.status === 'stale' ? result.winner : []));
@@ -31,7 +33,8 @@ async function pushBatch(db: DeviceDb, link: Link, changes: readonly RecordVersi
     );
     await tx.receive(winners);
     await noteStamps(tx, winners);
-    await syncPosition.write(tx, { ...position, checkpoint });
+    const since = (position?.since ?? '0') === before ? after : position?.since;
+    await syncPosition.write(tx, { ...position, since, checkpoint });
     tx.announce('queue');
   });
 }

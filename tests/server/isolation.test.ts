@@ -37,7 +37,7 @@ onEachDatabase((server) => {
   });
 
   test('a link sign-in, a new password and a deletion touch only their own account', async () => {
-    const linked = device(server.app, (await signInByLink(server, 'bo@example.com')).body.token);
+    const linked = device(server.app, (await signInByLink(server, 'bo@example.com', 'reset')).body.token);
     await linked.push([secret]);
     expect((await linked.setPassword('a new password')).status).toBe(204);
     expect((await linked.deleteAccount()).status).toBe(204);

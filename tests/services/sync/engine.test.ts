@@ -99,7 +99,7 @@ test('a 401 ends syncing and keeps all 12 queued writes', async () => {
 
 test('a refused record is offered again only on a retry', async () => {
   await sync.catchUp();
-  await phone.write('squat', 'x'.repeat(5000));
+  await phone.writeFaulty('squat');
   const push = jest.spyOn(phone.api, 'push');
   await pass(20);
   expect(push).toHaveBeenCalledTimes(1);

@@ -68,7 +68,7 @@ test('on a 409 the later write wins, on the phone that lost as well', async () =
 
 test('a refused record is held, blocks no other, and goes once it is put right', async () => {
   const phone = await newPhone();
-  await phone.write('squat', 'x'.repeat(5000));
+  await phone.writeFaulty('squat');
   await phone.write('row');
   await phone.sync();
   expect(await phone.queue()).toEqual({ pending: 1, held: 1 });
@@ -81,7 +81,7 @@ test('a refused record is held, blocks no other, and goes once it is put right',
 
 test('a held record leaves the queue when another phone replaces it', async () => {
   const [first, second] = [await newPhone({ now: () => 1000 }), await newPhone()];
-  await first.write('squat', 'x'.repeat(5000));
+  await first.writeFaulty('squat');
   await second.write('squat', 'short');
   for (const phone of [first, second, first]) await phone.sync();
   expect(await first.queue()).toEqual(EMPTY);

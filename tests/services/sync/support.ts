@@ -26,6 +26,12 @@ export async function newPhone(sources = {}, config = {}) {
     api: createApi({ baseURL: server.url, ...config }, token),
     sync: (onPage = (_progress) => {}, pacing = {}) => exchange(phone.db, phone.api, onPage, pacing),
     write: (id: string, text = 'seat at 4') => phone.db.write((tx) => tx.save('note', [{ id, text }])),
+    /** The phone would not write this, and the server refuses it. */
+    writeFaulty: (id: string) =>
+      phone.db.write(async (tx) => {
+        await tx.save('note', [{ id, text: '' }]);
+        await tx.run(`UPDATE records SET payload = json_set(payload, '$.text', 7) WHERE id = ?`, [id]);
+      }),
     writeMany: (count: number) =>
       phone.db.write((tx) =>
         tx.save(
