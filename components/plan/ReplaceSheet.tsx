@@ -9,7 +9,8 @@ import type { Exercise } from '@/core/model/exercise';
 import type { PlanSlot } from '@/core/model/plan';
 import type { TrainingState } from '@/core/model/state';
 import { alternativesFor } from '@/core/plan/alternatives';
-import { templatesReached, type Replacement } from '@/core/plan/replace';
+import type { Replacement } from '@/core/plan/replace';
+import { templateSlots } from '@/core/plan/templates';
 import { prescriptionText } from '@/utils/liftText';
 
 import { AlternativeList } from './AlternativeList';
@@ -37,11 +38,11 @@ export function ReplaceSheet({
 }: ReplaceSheetProps): ReactElement {
   const [isNarrowed, setNarrowed] = useState(false);
   const { place, exerciseId: fromId, templateIndex } = slot;
-  const holders = templatesReached(state.plan, { place, fromId }).length;
-  const scope = { place, fromId, ...(isNarrowed && { templateIndex }) };
-  const exclude = templatesReached(state.plan, scope).flatMap((slots) =>
-    slots.map((other) => other.exerciseId),
-  );
+  const holders = state.plan.slots.filter(
+    (other) => other.place === place && other.exerciseId === fromId,
+  ).length;
+  const scope = { place, fromId, seenIn: templateIndex, ...(isNarrowed && { templateIndex }) };
+  const exclude = templateSlots(state.plan, place, templateIndex).map((other) => other.exerciseId);
 
   function targetText(exercise: Exercise): string {
     const lift = prescribe(state, { ...slot, exerciseId: exercise.id });

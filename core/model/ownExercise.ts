@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { FAMILIES, type Family } from '../catalogue/families';
 import type { Exercise } from './exercise';
 import { identifier } from './fields';
 import { kitSchema } from './profile';
@@ -12,6 +13,8 @@ export const ownExerciseSchema = z.object({
   id: identifier,
   name: z.string().check(z.minLength(1), z.maxLength(MAX_NAME_LENGTH)),
   pattern: z.enum(PATTERNS),
+  /** The job that it does, such as "row". It gives the muscles and the areas that it loads. An import may have none. */
+  family: z.optional(identifier),
   equipment: kitSchema,
   load: z.enum(LOADS),
   countedIn: z.enum(['reps', 'seconds']),
@@ -20,17 +23,18 @@ export const ownExerciseSchema = z.object({
 });
 export type OwnExercise = Readonly<z.infer<typeof ownExerciseSchema>>;
 
-export function asExercise({ hidden, ...own }: OwnExercise): Exercise {
+export function asExercise({ hidden, family = '', ...own }: OwnExercise): Exercise {
+  const traits = Object.hasOwn(FAMILIES, family) ? FAMILIES[family as Family] : undefined;
   return {
     difficulty: 2,
-    isCompound: false,
-    defaultRestSec: 90,
-    family: '',
+    isCompound: traits?.isCompound ?? false,
+    defaultRestSec: traits?.isCompound === false ? 60 : 90,
+    family,
     stapleFor: [],
     cues: [],
     oneSided: false,
-    muscles: [],
-    strains: [],
+    muscles: [...(traits?.muscles ?? [])],
+    strains: [...(traits?.strains ?? [])],
     aliases: [],
     startWeightKg: { new: 0, some: 0, experienced: 0 },
     ...own,

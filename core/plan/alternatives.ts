@@ -1,7 +1,7 @@
-import { fitsKit, type Exercise } from '../model/exercise';
-import { kitAt, type TrainingState } from '../model/state';
-import { needsWeight, type Place } from '../model/vocabulary';
+import type { Exercise } from '../model/exercise';
+import { needsWeight, type Pattern, type Place } from '../model/vocabulary';
 import { rankBy } from './ranking';
+import { isUsable, suitsDumbbells, type Known } from './usable';
 
 interface Wanted {
   readonly exerciseId: string;
@@ -9,23 +9,31 @@ interface Wanted {
   readonly exclude: readonly string[];
 }
 
-/** Exercises of the same pattern that fit the kit at a place, the closest first. */
-export function alternativesFor(
-  state: Pick<TrainingState, 'catalogue' | 'profile' | 'preferences'>,
-  { exerciseId, place, exclude }: Wanted,
-): Exercise[] {
-  const { catalogue } = state;
-  const current = catalogue.get(exerciseId);
-  const fitting = catalogue.exercises.filter(
+/** Within these patterns, any exercise will do for any other. */
+const TRUNK: readonly Pattern[] = ['core', 'carry'];
+
+/** A pattern also holds small lifts for other muscles: calf raises are filed with squats, and curls with pull-ups. */
+function doesSameJob(other: Exercise, current: Exercise): boolean {
+  if (other.pattern !== current.pattern) return false;
+  if (TRUNK.includes(current.pattern) || !other.family || !current.family) return true;
+  return other.family === current.family || (other.isCompound && current.isCompound);
+}
+
+/** Exercises that do the same job, fit the kit at a place and are neither barred nor sore, the closest first. */
+export function alternativesFor(known: Known, { exerciseId, place, exclude }: Wanted): Exercise[] {
+  const current = known.catalogue.get(exerciseId);
+  const fitting = known.catalogue.exercises.filter(
     (other) =>
-      other.pattern === current.pattern &&
+      doesSameJob(other, current) &&
       other.id !== exerciseId &&
       !exclude.includes(other.id) &&
-      fitsKit(other, kitAt(state, place)),
+      isUsable(known, place, other),
   );
   return rankBy(fitting, (other) => [
-    other.isCompound !== current.isCompound,
+    !suitsDumbbells(known, place, other),
     other.family !== current.family,
+    !other.own,
+    other.countedIn !== current.countedIn,
     needsWeight(other.load) !== needsWeight(current.load),
     other.id !== current.easierId && other.id !== current.harderId,
     Math.abs(other.difficulty - current.difficulty) > 1,

@@ -1,15 +1,17 @@
 import { FAMILIES, type Family } from '../catalogue/families';
-import type { Exercise } from '../model/exercise';
-import { needsWeight, type Experience } from '../model/vocabulary';
+import { fitsKit, type Catalogue, type Exercise } from '../model/exercise';
+import { needsWeight, type Equipment, type Experience } from '../model/vocabulary';
 import { rankBy } from './ranking';
 
 /** What one person can do at one place. */
 export interface Pool {
   readonly exercises: readonly Exercise[];
   readonly experience: Experience;
+  /** Each job's candidates, best first, once they have been asked for. */
+  readonly ranked: Partial<Record<Family, readonly Exercise[]>>;
 }
 
-const HARDEST: Readonly<Record<Experience, number>> = { new: 2, some: 3, experienced: 4 };
+export const HARDEST: Readonly<Record<Experience, number>> = { new: 2, some: 3, experienced: 4 };
 
 /** Where to look next when a family has no staple for this kit. */
 const NEXT_BEST: Readonly<Partial<Record<Family, Family>>> = {
@@ -17,11 +19,24 @@ const NEXT_BEST: Readonly<Partial<Record<Family, Family>>> = {
   incline: 'close_press',
 };
 
-function candidates({ exercises, experience }: Pool, job: Family, taken: readonly Exercise[]): Exercise[] {
+const pools = new WeakMap<Catalogue, Record<string, Pool>>();
+
+/** The plan is worked out on every read, so a pool is kept for as long as its catalogue. */
+export function poolFor(catalogue: Catalogue, kit: readonly Equipment[], experience: Experience): Pool {
+  const known = pools.get(catalogue) ?? {};
+  pools.set(catalogue, known);
+  return (known[`${experience} ${kit.join()}`] ??= {
+    experience,
+    exercises: catalogue.exercises.filter((exercise) => !exercise.own && fitsKit(exercise, kit)),
+    ranked: {},
+  });
+}
+
+function candidates({ exercises, experience }: Pool, job: Family): Exercise[] {
   const { pattern, isCompound } = FAMILIES[job];
   const hardest = HARDEST[experience];
-  const free = exercises.filter((exercise) => exercise.pattern === pattern && !taken.includes(exercise));
-  return rankBy(free, (exercise) => {
+  const alike = exercises.filter((exercise) => exercise.pattern === pattern);
+  return rankBy(alike, (exercise) => {
     const isStaple = exercise.stapleFor.includes(experience);
     return [
       exercise.difficulty > hardest,
@@ -50,10 +65,11 @@ export function choose(
   taken: readonly Exercise[],
   seen: readonly Exercise[] = [],
 ): Exercise {
-  const ranked = candidates(pool, job, taken);
-  const best = ranked[0];
+  const ranked = (pool.ranked[job] ??= candidates(pool, job));
+  const best = ranked.find((exercise) => !taken.includes(exercise));
   if (!best)
     throw new Error(`The exercise catalogue has too few ${FAMILIES[job].pattern} exercises for this plan.`);
   if (!seen.includes(best)) return best;
-  return ranked.find((other) => !seen.includes(other) && isAsGood(other, best, pool.experience)) ?? best;
+  const isFresh = (other: Exercise): boolean => !taken.includes(other) && !seen.includes(other);
+  return ranked.find((other) => isAsGood(other, best, pool.experience) && isFresh(other)) ?? best;
 }

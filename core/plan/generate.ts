@@ -1,16 +1,14 @@
 import type { Family } from '../catalogue/families';
-import { fitsKit, type Catalogue, type Exercise } from '../model/exercise';
+import type { Catalogue, Exercise } from '../model/exercise';
 import type { PlanInputs } from '../model/profile';
 import { placesOf, type UsualPlace } from '../model/vocabulary';
-import { choose, type Pool } from './choose';
+import { choose, poolFor, type Pool } from './choose';
 import { fullBody, SPLITS, type Outline } from './splits';
 import { exerciseCount } from './time';
 
-function poolAt(catalogue: Catalogue, { equipment, experience }: PlanInputs, place: UsualPlace): Pool {
-  return {
-    experience,
-    exercises: catalogue.exercises.filter((exercise) => !exercise.own && fitsKit(exercise, equipment[place])),
-  };
+export interface FilledJob {
+  readonly job: Family;
+  readonly exercise: Exercise;
 }
 
 /** True of someone with only a pull-up bar, whose best pull is the vertical one. */
@@ -19,16 +17,17 @@ function pullsBestVertically(pool: Pool): boolean {
   return isEquipped('pulldown') && !isEquipped('row');
 }
 
-function fullBodyTemplates(pool: Pool, inputs: PlanInputs, verticalFirst: boolean): Exercise[][] {
+function fullBodyTemplates(pool: Pool, inputs: PlanInputs, verticalFirst: boolean): FilledJob[][] {
   const exchanged: Partial<Record<Family, Family>> = verticalFirst
     ? { row: 'pulldown', pulldown: 'row' }
     : {};
   const taken: Exercise[] = [];
-  const fill = (outline: Outline): Exercise[] =>
-    outline.map((job) => {
-      const exercise = choose(pool, exchanged[job] ?? job, taken);
+  const fill = (outline: Outline): FilledJob[] =>
+    outline.map((outlined) => {
+      const job = exchanged[outlined] ?? outlined;
+      const exercise = choose(pool, job, taken);
       taken.push(exercise);
-      return exercise;
+      return { job, exercise };
     });
   const { shared, endings } = fullBody(inputs.goal, exerciseCount(inputs.sessionMinutes));
   const leading = fill(shared);
@@ -36,28 +35,36 @@ function fullBodyTemplates(pool: Pool, inputs: PlanInputs, verticalFirst: boolea
 }
 
 /** Each day opens with the best lift for its job, even if another day has it. The rest vary where the kit allows. */
-function splitTemplates(pool: Pool, inputs: PlanInputs, outlines: readonly Outline[]): Exercise[][] {
+function splitTemplates(pool: Pool, inputs: PlanInputs, outlines: readonly Outline[]): FilledJob[][] {
   // Deadlifts from the floor don't suit sets of 10–15.
   const exchanged: Partial<Record<Family, Family>> =
     inputs.goal === 'general' ? { deadlift: 'romanian' } : {};
   const seen: Exercise[] = [];
   return outlines.map((outline) => {
-    const template: Exercise[] = [];
-    for (const job of outline.slice(0, exerciseCount(inputs.sessionMinutes))) {
-      template.push(choose(pool, exchanged[job] ?? job, template, template.length === 0 ? [] : seen));
-    }
-    seen.push(...template);
+    const taken: Exercise[] = [];
+    const template = outline.slice(0, exerciseCount(inputs.sessionMinutes)).map((outlined, order) => {
+      const job = exchanged[outlined] ?? outlined;
+      const exercise = choose(pool, job, taken, order === 0 ? [] : seen);
+      taken.push(exercise);
+      return { job, exercise };
+    });
+    seen.push(...taken);
     return template;
   });
 }
 
-/** The exercises of each template at one place. The same inputs always give the same answer. */
-export function generateTemplates(catalogue: Catalogue, inputs: PlanInputs, place: UsualPlace): Exercise[][] {
-  const pool = poolAt(catalogue, inputs, place);
+/** The jobs of each template at one place, with their exercises. The same inputs always give the same answer. */
+export function generateJobs(catalogue: Catalogue, inputs: PlanInputs, place: UsualPlace): FilledJob[][] {
+  const poolAt = (at: UsualPlace): Pool => poolFor(catalogue, inputs.equipment[at], inputs.experience);
   const outlines = SPLITS[inputs.daysPerWeek]?.map((day) => day.outline);
-  if (outlines) return splitTemplates(pool, inputs, outlines);
-  const verticalFirst = placesOf(inputs.location).some((at) =>
-    pullsBestVertically(poolAt(catalogue, inputs, at)),
+  if (outlines) return splitTemplates(poolAt(place), inputs, outlines);
+  return fullBodyTemplates(
+    poolAt(place),
+    inputs,
+    placesOf(inputs.location).map(poolAt).some(pullsBestVertically),
   );
-  return fullBodyTemplates(pool, inputs, verticalFirst);
+}
+
+export function generateTemplates(catalogue: Catalogue, inputs: PlanInputs, place: UsualPlace): Exercise[][] {
+  return generateJobs(catalogue, inputs, place).map((jobs) => jobs.map(({ exercise }) => exercise));
 }

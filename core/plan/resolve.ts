@@ -1,70 +1,97 @@
-import { fitsKit } from '../model/exercise';
-import { choiceId, type Plan, type PlanSlot } from '../model/plan';
-import type { TrainingState } from '../model/state';
+import type { Plan, PlanSlot } from '../model/plan';
 import { placesOf, type UsualPlace } from '../model/vocabulary';
 
+import { openSlots, settled, type OpenSlot } from './candidates';
+import { choicesBySlot } from './choices';
 import { defaultRange, SETS_BY_EXPERIENCE } from './dose';
-import { generateTemplates } from './generate';
-import { generatedTemplates } from './templates';
-import { withFittedRests } from './time';
+import { generatedSlots } from './fill';
+import { ownDoseOf } from './ownDose';
+import { rankBy } from './ranking';
+import { generatedTemplates, type TemplateAddress } from './templates';
+import { fitRests } from './time';
+import type { Known } from './usable';
 
-type Known = Omit<TrainingState, 'plan'>;
-type Placement = Pick<PlanSlot, 'generatedId' | 'exerciseId'>;
+/** The generated slots less the removed ones, then the added ones, in the user's order. A session is never empty. */
+function arranged(known: Known, at: TemplateAddress, generated: readonly OpenSlot[]): OpenSlot[] {
+  const { records, profile } = known;
+  const isHere = (record: TemplateAddress): boolean =>
+    record.place === at.place && record.templateKey === at.templateKey;
+  const removed = records.removedSlot.filter(isHere).map(({ slotKey }) => slotKey);
+  const added = records.addedSlot
+    .filter(isHere)
+    .sort((a, b) => a.addedAt - b.addedAt || (a.id < b.id ? -1 : 1))
+    .map(({ slotKey, exerciseId, previousId }): OpenSlot => ({
+      key: slotKey,
+      sets: SETS_BY_EXPERIENCE[profile.experience],
+      candidates: [{ claim: 'added', exerciseId, generatedId: exerciseId, previousId }],
+    }));
+  const kept = settled(known, at.place, [...generated.filter(({ key }) => !removed.includes(key)), ...added]);
+  const slots = kept.length > 0 ? kept : settled(known, at.place, generated);
+  const order = records.slotOrder.find(isHere)?.slotKeys;
+  return order ? rankBy(slots, ({ key }) => [!order.includes(key), order.indexOf(key)]) : slots;
+}
 
-/** The user's choice for a generated exercise, if there is one and it fits the kit. */
-function chosenId(
-  { catalogue, profile, records }: Known,
-  place: UsualPlace,
-  generatedId: string,
-  key: string,
-): string {
-  const [own, general] = [key, null].map((templateKey) => {
-    const id = choiceId({ place, generatedId, templateKey });
-    return records.exerciseChoice.find((choice) => choice.id === id)?.exerciseId;
+/** Rests are fitted to the generated work alone, so what the user adds lengthens the session and shortens no rest. */
+function dosed(
+  known: Known,
+  at: TemplateAddress,
+  templateIndex: number,
+  slots: readonly OpenSlot[],
+): PlanSlot[] {
+  const { catalogue, profile } = known;
+  const usual = slots.map(({ key, sets, candidates: [held] }) => {
+    const exercise = catalogue.get(held!.exerciseId);
+    const { repMin, repMax } = defaultRange(profile, exercise);
+    return { key, held: held!, exercise, sets, repMin, repMax, restSec: exercise.defaultRestSec };
   });
-  return (
-    [own, general].find((id) => id && fitsKit(catalogue.get(id), profile.equipment[place])) ?? generatedId
-  );
+  const generated = usual.filter(({ held }) => held.claim !== 'added');
+  const isFilled = generated.some(({ sets }) => sets > SETS_BY_EXPERIENCE[profile.experience]);
+  const fitted = isFilled ? generated : fitRests(generated, profile.sessionMinutes);
+  return usual.map((slot, order) => {
+    const { key, held } = slot;
+    const own = ownDoseOf(known, { ...at, slotKey: key }, held);
+    return {
+      place: at.place,
+      templateIndex,
+      order,
+      key,
+      exerciseId: held.exerciseId,
+      generatedId: held.generatedId,
+      choice: held.choice,
+      previousId: held.previousId,
+      standsInForId: held.standsInForId,
+      isAdded: held.claim === 'added',
+      own,
+      sets: own.sets ?? slot.sets,
+      repMin: (own.range ?? slot).repMin,
+      repMax: (own.range ?? slot).repMax,
+      restSec: own.restSec ?? (fitted.find((lift) => lift.key === key) ?? slot).restSec,
+    };
+  });
 }
 
-/** A chosen exercise that would be in the template twice gives way to the generated one. */
-function withoutRepeats(template: readonly Placement[]): readonly Placement[] {
-  const repeat = template.findLast(
-    (slot) =>
-      slot.exerciseId !== slot.generatedId &&
-      template.some((other) => other !== slot && other.exerciseId === slot.exerciseId),
+function slotsAt(known: Known, place: UsualPlace, templateKeys: readonly string[]): PlanSlot[] {
+  const templates = generatedSlots(known, place).map((slots, index) =>
+    slots.map((slot) => ({ ...slot, templateKey: templateKeys[index]! })),
   );
-  if (!repeat) return template;
-  return withoutRepeats(
-    template.map((slot) => (slot === repeat ? { ...slot, exerciseId: slot.generatedId } : slot)),
-  );
+  const choices = choicesBySlot(known, place, templates.flat());
+  return templates.flatMap((template, index) => {
+    const at = { place, templateKey: templateKeys[index]! };
+    return dosed(known, at, index, arranged(known, at, openSlots(known, place, template, choices)));
+  });
 }
 
-/** The generated plan with the user's choices in it. */
+/** The generated plan with the user's edits in it. */
 export function resolvePlan(known: Known): Plan {
-  const { catalogue, profile, records } = known;
-  const templates = generatedTemplates(profile.daysPerWeek);
-  const slots = placesOf(profile.location).flatMap((place) =>
-    generateTemplates(catalogue, profile, place).flatMap((generated, templateIndex) => {
-      const { key } = templates[templateIndex]!;
-      const placements = generated.map(({ id }) => ({
-        generatedId: id,
-        exerciseId: chosenId(known, place, id, key),
-      }));
-      const dosed = withoutRepeats(placements).map((slot, order) => ({
-        ...slot,
-        ...defaultRange(profile, catalogue.get(slot.exerciseId)),
-        place,
-        templateIndex,
-        order,
-        sets: SETS_BY_EXPERIENCE[profile.experience],
-      }));
-      return withFittedRests(catalogue, dosed, profile.sessionMinutes);
-    }),
-  );
+  const { profile, records } = known;
+  const templates = generatedTemplates(profile.daysPerWeek).map((template) => ({
+    ...template,
+    name: records.templateName.find(({ id }) => id === template.key)?.name ?? template.name,
+  }));
+  const keys = templates.map(({ key }) => key);
   return {
     templates,
-    slots,
+    slots: placesOf(profile.location).flatMap((place) => slotsAt(known, place, keys)),
     nextTemplateIndex: (records.rotation[0]?.nextTemplateIndex ?? 0) % templates.length,
   };
 }

@@ -1,20 +1,27 @@
 import { openCatalogue } from '../catalogue/lookup';
-import type { Edit } from '../model/edits';
+import { sameValue, type Edit } from '../model/edits';
 import type { TrainingRecords } from '../model/entities';
 import type { Catalogue, CatalogueData } from '../model/exercise';
-import { asExercise } from '../model/ownExercise';
+import { asExercise, type OwnExercise } from '../model/ownExercise';
 import { preferencesOf } from '../model/preferences';
 import { profileOf } from '../model/profile';
 import type { TrainingState } from '../model/state';
 
 import { resolvePlan } from './resolve';
 
+const merged = new WeakMap<object, { readonly own: readonly OwnExercise[]; readonly catalogue: Catalogue }>();
+
+/** It gives the same object until the user's exercises change, since plans and search keep their work beside it. */
 export function withOwnExercises(
-  { version, exercises }: CatalogueData | Catalogue,
-  records: Pick<TrainingRecords, 'ownExercise'>,
+  from: CatalogueData | Catalogue,
+  { ownExercise: own }: Pick<TrainingRecords, 'ownExercise'>,
 ): Catalogue {
-  const shipped = exercises.filter(({ own }) => !own);
-  return openCatalogue({ version, exercises: [...shipped, ...records.ownExercise.map(asExercise)] });
+  const last = merged.get(from);
+  if (last && (last.own === own || sameValue(last.own, own))) return last.catalogue;
+  const shipped = from.exercises.filter((exercise) => !exercise.own);
+  const catalogue = openCatalogue({ version: from.version, exercises: [...shipped, ...own.map(asExercise)] });
+  merged.set(from, { own, catalogue }).set(catalogue, { own, catalogue });
+  return catalogue;
 }
 
 /** Undefined until the plan's questions are answered. */

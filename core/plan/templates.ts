@@ -2,9 +2,26 @@ import { saving, type Edit } from '../model/edits';
 import type { Plan, PlanSlot, Template } from '../model/plan';
 import type { Prescription } from '../model/prescription';
 import { SINGLE_ID } from '../model/profile';
-import type { Place } from '../model/vocabulary';
+import type { Place, UsualPlace } from '../model/vocabulary';
 
 import { SPLITS } from './splits';
+
+/** How records name a template's form at one place, and a slot in it. */
+export interface TemplateAddress {
+  readonly place: UsualPlace;
+  readonly templateKey: string;
+}
+export interface SlotAddress extends TemplateAddress {
+  readonly slotKey: string;
+}
+
+export function addressOf({ templates }: Plan, { place, templateIndex, key }: PlanSlot): SlotAddress {
+  return { place, templateKey: templates[templateIndex]!.key, slotKey: key };
+}
+
+export function slotId({ place, templateKey, slotKey }: SlotAddress): string {
+  return `${place}:${templateKey}:${slotKey}`;
+}
 
 export function generatedTemplates(daysPerWeek: number): Template[] {
   return Array.from({ length: daysPerWeek }, (_, index) => {
@@ -34,4 +51,15 @@ export function nextSlotOf(
 
 export function makeNext(plan: Plan, templateIndex: number): Edit[] {
   return saving('rotation', [{ id: SINGLE_ID, nextTemplateIndex: templateIndex % plan.templates.length }]);
+}
+
+/** The exercise that does a lift's job in the same session at the other place. An added lift may have none. */
+export function counterpartId(
+  plan: Plan,
+  templateIndex: number,
+  { place, exerciseId }: Pick<Prescription, 'place' | 'exerciseId'>,
+  to: Place,
+): string | undefined {
+  const key = templateSlots(plan, place, templateIndex).find((slot) => slot.exerciseId === exerciseId)?.key;
+  return templateSlots(plan, to, templateIndex).find((slot) => slot.key === key)?.exerciseId;
 }

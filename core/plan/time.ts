@@ -1,69 +1,53 @@
-import type { Catalogue } from '../model/exercise';
-import type { PlanSlot } from '../model/plan';
+import type { Exercise } from '../model/exercise';
+import type { RepRange } from '../model/vocabulary';
 
-type Timed = Pick<PlanSlot, 'sets' | 'repMin' | 'repMax' | 'restSec'>;
+/** All that decides how long a lift takes. */
+export interface Timed extends RepRange {
+  readonly exercise: Exercise;
+  readonly sets: number;
+  readonly restSec: number;
+}
 
 const WARM_UP_SEC = 300;
 const SET_UP_SEC = 60;
 const REP_SEC = 3;
 const REST_STEP_SEC = 15;
 const SHORTEST_REST_SEC = 60;
-const FEWEST_SETS = 2;
-const FEWEST_EXERCISES = 3;
+export const FEWEST_EXERCISES = 3;
 const MOST_EXERCISES = 8;
 
 export function exerciseCount(sessionMinutes: number): number {
   return Math.min(MOST_EXERCISES, Math.max(FEWEST_EXERCISES, Math.floor((sessionMinutes - 5) / 8)));
 }
 
-function durationSec({ sets, repMin, repMax, restSec }: Timed): number {
-  return SET_UP_SEC + (sets * REP_SEC * (repMin + repMax)) / 2 + (sets - 1) * restSec;
+/** One set of this many reps, or of a hold of this many seconds, on both sides where it has two. */
+export function setSec({ countedIn, oneSided }: Exercise, count: number): number {
+  return count * (countedIn === 'seconds' ? 1 : REP_SEC) * (oneSided ? 2 : 1);
 }
 
-export function estimateMinutes(exercises: readonly Timed[]): number {
-  return Math.ceil(exercises.reduce((sum, exercise) => sum + durationSec(exercise), WARM_UP_SEC) / 60);
+/** The next exercise is set up during the rest that follows a lift's last set. `pace` is the user's own. */
+export function estimateMinutes(lifts: readonly Timed[], pace = 1): number {
+  const liftingSec = lifts.reduce((sum, { exercise, sets, repMin, repMax, restSec }, index) => {
+    const beforeSec = Math.max(SET_UP_SEC, lifts[index - 1]?.restSec ?? 0);
+    return sum + beforeSec + sets * setSec(exercise, (repMin + repMax) / 2) + (sets - 1) * restSec;
+  }, 0);
+  return Math.ceil((WARM_UP_SEC + liftingSec * pace) / 60);
+}
+
+/** Every rest a step shorter, down to a minute or to `floorSec`. Undefined when none can be. */
+export function withShorterRests<T extends Timed>(
+  lifts: readonly T[],
+  floorSec: (lift: T) => number | undefined = () => undefined,
+): T[] | undefined {
+  const shorter = lifts.map((lift) => {
+    const restSec = Math.max(floorSec(lift) ?? SHORTEST_REST_SEC, lift.restSec - REST_STEP_SEC);
+    return restSec < lift.restSec ? { ...lift, restSec } : lift;
+  });
+  return shorter.some((lift, index) => lift !== lifts[index]) ? shorter : undefined;
 }
 
 /** Shortens every rest a step at a time until the session fits, or no rest is over a minute. */
-export function fitRests<T extends Timed>(exercises: readonly T[], minutes: number): readonly T[] {
-  const canShorten = ({ restSec }: T): boolean => restSec > SHORTEST_REST_SEC;
-  if (estimateMinutes(exercises) <= minutes || !exercises.some(canShorten)) return exercises;
-  const shorter = exercises.map((exercise) =>
-    canShorten(exercise)
-      ? { ...exercise, restSec: Math.max(SHORTEST_REST_SEC, exercise.restSec - REST_STEP_SEC) }
-      : exercise,
-  );
-  return fitRests(shorter, minutes);
-}
-
-/** Gives one template's slots their exercises' own rests, shortened to fit. */
-export function withFittedRests(
-  catalogue: Catalogue,
-  slots: readonly Omit<PlanSlot, 'restSec'>[],
-  minutes: number,
-): readonly PlanSlot[] {
-  return fitRests(
-    slots.map((slot) => ({ ...slot, restSec: catalogue.get(slot.exerciseId).defaultRestSec })),
-    minutes,
-  );
-}
-
-/** Takes one set at a time from the exercise with the most, the later of equals, so the first lift keeps most. */
-function fitSets<T extends Timed>(exercises: readonly T[], minutes: number): readonly T[] {
-  const counts = exercises.map(({ sets }) => sets);
-  const most = Math.max(...counts);
-  if (estimateMinutes(exercises) <= minutes || most <= FEWEST_SETS) return exercises;
-  const trimmed = counts.lastIndexOf(most);
-  return fitSets(
-    exercises.map((exercise, index) => (index === trimmed ? { ...exercise, sets: most - 1 } : exercise)),
-    minutes,
-  );
-}
-
-/** For a day that is short on time: drops exercises from the end, then rests, then sets. */
-export function shorten<T extends Timed>(exercises: readonly T[], minutes: number): readonly T[] {
-  if (estimateMinutes(exercises) > minutes && exercises.length > FEWEST_EXERCISES) {
-    return shorten(exercises.slice(0, -1), minutes);
-  }
-  return fitSets(fitRests(exercises, minutes), minutes);
+export function fitRests<T extends Timed>(lifts: readonly T[], minutes: number): readonly T[] {
+  const shorter = estimateMinutes(lifts) > minutes && withShorterRests(lifts);
+  return shorter ? fitRests(shorter, minutes) : lifts;
 }
