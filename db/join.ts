@@ -32,7 +32,8 @@ const expiryOf = (payload: string): number => (JSON.parse(payload) as Entitlemen
 
 /** Settles a record that both hold. Units and listed weights go with the plan, and the longer Premium stays. */
 function replaces(row: Row, held: Held | undefined, withPlan: boolean): boolean {
-  if (!held?.payload) return true;
+  // An account that keeps its plan keeps its units too, also when they are the default and so have no record.
+  if (!held?.payload) return withPlan || keyOf(row) !== 'preference/units';
   if (row.entity === 'preference') return withPlan;
   if (row.entity === 'entitlement') return expiryOf(row.payload) > expiryOf(held.payload);
   return row.updatedAt > held.updatedAt;
