@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
+import { useExerciseSheet } from '@/components/exercise/useExerciseSheet';
+import { ExerciseRow } from '@/components/library/ExerciseRow';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Wrap } from '@/components/ui/Wrap';
 import { EQUIPMENT_LABELS } from '@/constants/planWording';
@@ -20,6 +21,7 @@ interface AlternativeListProps {
 
 export function AlternativeList({ alternatives, helperFor, onPick }: AlternativeListProps): ReactElement {
   const [shown, setShown] = useState(FIRST_SHOWN);
+  const { show, sheet } = useExerciseSheet();
   if (alternatives.length === 0) {
     return (
       <Notice title="No alternative fits" text="Add equipment under Edit plan in Settings to see more." />
@@ -29,9 +31,10 @@ export function AlternativeList({ alternatives, helperFor, onPick }: Alternative
     <>
       <RowGroup>
         {alternatives.slice(0, shown).map((exercise) => (
-          <Row
+          <ExerciseRow
             key={exercise.id}
-            label={exercise.name}
+            exercise={exercise}
+            onShow={show}
             helper={helperFor(exercise)}
             onPress={() => onPick(exercise)}
           >
@@ -41,12 +44,13 @@ export function AlternativeList({ alternatives, helperFor, onPick }: Alternative
                 <Chip key={item} label={EQUIPMENT_LABELS[item]} />
               ))}
             </Wrap>
-          </Row>
+          </ExerciseRow>
         ))}
       </RowGroup>
       {alternatives.length > shown && (
         <Button kind="link" label={`Show all ${alternatives.length}`} onPress={() => setShown(Infinity)} />
       )}
+      {sheet}
     </>
   );
 }

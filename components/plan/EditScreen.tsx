@@ -3,12 +3,12 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Dialog } from '@/components/ui/Dialog';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { goBack } from '@/utils/goBack';
+
+import { LeaveQuestion } from './LeaveQuestion';
 
 interface EditScreenProps {
   readonly title: string;
@@ -17,6 +17,8 @@ interface EditScreenProps {
   readonly onSave: () => void;
   /** Why Save did nothing, shown beside it. */
   readonly problem?: ReactNode;
+  /** Stays in view under the title. */
+  readonly pinned?: ReactNode;
   readonly children: ReactNode;
 }
 
@@ -28,11 +30,11 @@ export function EditScreen({
   saving,
   onSave,
   problem,
+  pinned,
   children,
 }: EditScreenProps): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  const stay = (): void => setLeaving(undefined);
 
   usePreventRemove(isChanged && !saving.isSuccess, ({ data }) => setLeaving(data.action));
   useEffect(() => {
@@ -52,21 +54,18 @@ export function EditScreen({
     </>
   );
   return (
-    <Screen header={<TopBar title={title} onBack={goBack} />} footer={footer}>
+    <Screen
+      header={
+        <>
+          <TopBar title={title} onBack={goBack} />
+          {pinned}
+        </>
+      }
+      footer={footer}
+    >
       {children}
       {leaving && (
-        <Dialog
-          icon="edit-3"
-          tone="notice"
-          title="Leave without saving?"
-          text="Your changes here are not saved yet."
-          onClose={stay}
-        >
-          <ButtonRow>
-            <Button small kind="quiet" label="Leave" onPress={() => navigation.dispatch(leaving)} />
-            <Button small label="Keep editing" onPress={stay} />
-          </ButtonRow>
-        </Dialog>
+        <LeaveQuestion onLeave={() => navigation.dispatch(leaving)} onStay={() => setLeaving(undefined)} />
       )}
     </Screen>
   );

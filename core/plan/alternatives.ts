@@ -1,7 +1,8 @@
 import type { Exercise } from '../model/exercise';
 import { needsWeight, type Pattern, type Place } from '../model/vocabulary';
 import { rankBy } from './ranking';
-import { isUsable, suitsDumbbells, type Known } from './usable';
+import { standInsFor } from './standIn';
+import { isAvoided, isUsable, suitsDumbbells, type Known } from './usable';
 
 interface Wanted {
   readonly exerciseId: string;
@@ -9,6 +10,7 @@ interface Wanted {
   readonly exclude: readonly string[];
 }
 
+const STAND_INS_OFFERED = 4;
 /** Within these patterns, any exercise will do for any other. */
 const TRUNK: readonly Pattern[] = ['core', 'carry'];
 
@@ -19,7 +21,10 @@ function doesSameJob(other: Exercise, current: Exercise): boolean {
   return other.family === current.family || (other.isCompound && current.isCompound);
 }
 
-/** Exercises that do the same job, fit the kit at a place and are neither barred nor sore, the closest first. */
+/**
+ * Exercises that do the same job, fit the kit at a place and are neither barred nor sore, the closest first. For one
+ * that hurts there may be none, so the stand-ins that a plan would take come first.
+ */
 export function alternativesFor(known: Known, { exerciseId, place, exclude }: Wanted): Exercise[] {
   const current = known.catalogue.get(exerciseId);
   const fitting = known.catalogue.exercises.filter(
@@ -29,7 +34,7 @@ export function alternativesFor(known: Known, { exerciseId, place, exclude }: Wa
       !exclude.includes(other.id) &&
       isUsable(known, place, other),
   );
-  return rankBy(fitting, (other) => [
+  const closest = rankBy(fitting, (other) => [
     !suitsDumbbells(known, place, other),
     other.family !== current.family,
     !other.own,
@@ -39,4 +44,7 @@ export function alternativesFor(known: Known, { exerciseId, place, exclude }: Wa
     Math.abs(other.difficulty - current.difficulty) > 1,
     other.load !== current.load,
   ]);
+  if (!isAvoided(known, current)) return closest;
+  const standIns = standInsFor(known, place, current).filter(({ id }) => !exclude.includes(id));
+  return [...new Set([...standIns.slice(0, STAND_INS_OFFERED), ...closest])];
 }

@@ -1,3 +1,4 @@
+import { tidyName } from '../library/ownDraft';
 import { removing, saving, type Edit } from '../model/edits';
 import { MAX_SLOTS, type PlanSlot } from '../model/plan';
 import type { TrainingState } from '../model/state';
@@ -74,7 +75,7 @@ export function moving({ plan, records }: TrainingState, slot: PlanSlot, by: -1 
 /** A blank name gives the generated one back. */
 export function renaming({ plan }: TrainingState, templateIndex: number, typed: string): Edit[] {
   const { key: id, name: generated } = generatedTemplates(plan.templates.length)[templateIndex]!;
-  const name = typed.replace(/\s+/g, ' ').trim();
+  const name = tidyName(typed);
   return name && name !== generated ? saving('templateName', [{ id, name }]) : removing('templateName', [id]);
 }
 
