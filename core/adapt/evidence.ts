@@ -11,6 +11,7 @@ const STILL_FINDING_SPARE = 6;
 /** A weight under or over these shares of the one asked for is more likely a light day or a slip of the thumb. */
 const DOUBTED_UNDER = 0.85;
 const DOUBTED_OVER = 1.5;
+const SMALL_STEP_KG = 2.5;
 const STALL_OUTINGS = 4;
 
 /** What the user last showed on a lift and what was decided, whatever today's weights, units and range are. */
@@ -158,7 +159,7 @@ function fromFirstOuting(outing: Outing, asked: Asked, effort: Effort): Evidence
 
 function isSlip(kg: number, asked: Asked, exercise: Exercise, effort: Effort): boolean {
   // A guess can be far out, so there the test is a weight that hardly anyone lifts.
-  const limitKg = asked.isGuess ? 4 * exercise.startWeightKg.experienced || Infinity : 0;
+  const limitKg = asked.isGuess ? 4 * exercise.startWeightKg.experienced || Infinity : usualKg(asked) + SMALL_STEP_KG;
   return kg > limitKg && effort.ratio(usualKg(asked), kg) > DOUBTED_OVER + 1e-9;
 }
 

@@ -23,7 +23,7 @@ export interface Effort {
   readonly times: (kg: number, factor: number) => number;
   /** By Epley's formula, the weight that is as hard for `toReps` as `kg` is for `reps`. */
   readonly weightFor: (kg: number, reps: number, toReps: number) => number;
-  /** By Epley's formula, the reps at `toKg` that are as hard as `reps` at `kg`. */
+  /** By Epley's formula, the whole reps at `toKg` that are no harder than `reps` at `kg`. */
   readonly repsAt: (kg: number, reps: number, toKg: number) => number;
   readonly isHarder: (kg: number, thanKg: number) => boolean;
 }
@@ -44,7 +44,7 @@ export function effortOf({ load, countedIn }: Exercise): Effort {
     ratio,
     times,
     weightFor: (kg, reps, toReps) => times(kg, epley(reps) / epley(toReps)),
-    repsAt: (kg, reps, toKg) => (epley(reps) / ratio(kg, toKg) - 30) * rep,
+    repsAt: (kg, reps, toKg) => Math.max(0, Math.floor((epley(reps) / ratio(kg, toKg) - 30) * rep + 1e-9)),
     isHarder: (kg, thanKg) => sign * (kg - thanKg) > TOLERANCE_KG,
   };
 }
