@@ -159,7 +159,9 @@ function fromFirstOuting(outing: Outing, asked: Asked, effort: Effort): Evidence
 
 function isSlip(kg: number, asked: Asked, exercise: Exercise, effort: Effort): boolean {
   // A guess can be far out, so there the test is a weight that hardly anyone lifts.
-  const limitKg = asked.isGuess ? 4 * exercise.startWeightKg.experienced || Infinity : usualKg(asked) + SMALL_STEP_KG;
+  const limitKg = asked.isGuess
+    ? 4 * exercise.startWeightKg.experienced || Infinity
+    : usualKg(asked) + SMALL_STEP_KG;
   return kg > limitKg && effort.ratio(usualKg(asked), kg) > DOUBTED_OVER + 1e-9;
 }
 

@@ -70,7 +70,8 @@ function holding(shown: Evidence, today: Today): Step {
 export function moreReps(shown: Evidence, today: Today): Step | undefined {
   const { rep } = today.scale;
   const now = holding(shown, today);
-  if (today.scale.isHarder(shown.weightKg, now.weightKg) && today.scale.harder(shown.weightKg) !== undefined) return undefined;
+  if (today.scale.isHarder(shown.weightKg, now.weightKg) && today.scale.harder(shown.weightKg) !== undefined)
+    return undefined;
   const doneReps = Math.max(shown.reps, shown.asked?.reps ?? 0);
   const reps = doneReps + (shown.decided === 'harder' ? 2 : 1) * rep;
   if (doneReps < now.repMax) return { ...now, targetReps: Math.max(now.targetReps, withinRange(reps, now)) };
@@ -93,7 +94,11 @@ function withoutMoreWeight(shown: Evidence, today: Today): Step {
 
 export function afterCeiling(shown: Evidence, today: Today): Step {
   const waits = obstacle(shown, today) && !bridgeEnds(shown, topOf(shown, today), today);
-  return (waits ? moreReps(shown, today) : undefined) ?? oneWeightUp(shown, today) ?? withoutMoreWeight(shown, today);
+  return (
+    (waits ? moreReps(shown, today) : undefined) ??
+    oneWeightUp(shown, today) ??
+    withoutMoreWeight(shown, today)
+  );
 }
 
 /** 5% more, and one weight at least. */

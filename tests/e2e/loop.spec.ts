@@ -97,6 +97,7 @@ test('Start, a tick and Done tapped twice give one session, one set and one adju
 
   await button(page, 'Finish').click();
   await button(page, 'Too easy').click();
+  await button(page, 'Goblet squat: Other options').click();
   await page.getByRole('button', { name: /^Goblet squat: Use/ }).click();
   await button(page, 'Done').dblclick({ delay: 40 });
   await expect(heading(page, 'Session A done')).toBeVisible();
@@ -150,18 +151,23 @@ test('Finish with nothing ticked discards, and Stop keeps the sets without advan
   await expect(shown(page, 'Stopped')).toHaveCount(1);
 });
 
-test('lifting another weight than the suggested one offers My weights, once', async ({ page }) => {
+test('lifting another weight than the suggested one offers My weights, until that is declined', async ({
+  page,
+}) => {
   await newUser(page);
   for (const [weight, offers] of [
     [6, 1],
-    [8, 0],
+    [7, 0],
   ]) {
     await start(page);
     await tick(page, 1, { weight });
     await button(page, 'Finish').click();
     await rate(page);
-    await expect(shown(page, 'It follows the weight you lifted')).toBeVisible();
+    await expect(
+      shown(page, offers ? 'From what your sets showed' : 'It follows the weight you lifted'),
+    ).toBeVisible();
     await expect(button(page, 'List my weights')).toHaveCount(offers);
+    if (offers) await button(page, 'No thanks').click();
     await leaveSummary(page);
   }
 });

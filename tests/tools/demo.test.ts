@@ -33,11 +33,11 @@ test('a phone that signs in to the demo finds its sessions and the plan that the
     await exchange(db, createApi({ baseURL: server.url }, token), () => undefined);
 
     const { sessions } = await loadHistoryPage(db, null);
-    const { plan, progress } = await loadTrainingState(db);
+    const { plan, outings } = await loadTrainingState(db);
     expect(sessions).toHaveLength(25);
     expect(sessions.filter(({ rating }) => rating === null)).toHaveLength(1);
-    expect(plan.nextTemplateIndex).toBe(24 % plan.templateCount);
-    expect(new Set(Object.values(progress).map(({ place }) => place))).toEqual(new Set(['gym', 'home']));
+    expect(plan.nextTemplateIndex).toBe(24 % plan.templates.length);
+    expect(new Set(Object.values(outings).map(([{ place }]) => place))).toEqual(new Set(['gym', 'home']));
   } finally {
     await server.close();
   }

@@ -133,6 +133,7 @@ export async function liveHistory(seed, sessions, watch) {
         { places: places() },
         { places: places() },
         { goal: goal() },
+        { goal: goal() },
         { daysPerWeek: 1 + chance.below(6) },
       ]);
       profile = { ...profile, ...change };
