@@ -32,6 +32,13 @@ export interface DoneSet {
   readonly spare?: number;
 }
 
+/** How long a lift's sets took to come round. */
+export interface Timing {
+  /** For each set, the time since the session's tick before it. */
+  readonly gapsSec: readonly number[];
+  readonly restSec: number;
+}
+
 /** One lift in one session. This is all the evidence that adaptation has. */
 export interface Outing {
   /** The lift's id in its session. */
@@ -55,6 +62,8 @@ export interface Outing {
   /** The session's, or null when it was stopped or has none. */
   readonly rating: Rating | null;
   readonly decision?: Decision;
+  /** Only a session that was logged as it went has this. */
+  readonly timing?: Timing;
 }
 
 /** A weight and reps that the user gave for a lift. Its id is the `liftId`, and a later outing takes its place. */
