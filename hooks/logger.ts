@@ -1,12 +1,21 @@
-import { useState } from 'react';
-
-import { entriesOf, faultsOf, rowKey, type Entry, type Table, type Typing } from '@/core/session/entries';
+import type { Exercise } from '@/core/model/exercise';
+import type { SessionExercise } from '@/core/model/session';
+import { entriesOf, faultsOf, warmUpEntriesOf, type Entry } from '@/core/session/entries';
 import { untickSet } from '@/core/session/logging';
-import type { Slot } from '@/core/session/slots';
+import { rowKey, type Rest } from '@/core/session/openSession';
+import { heldSec } from '@/core/session/rest';
+import { isDone, type Slot } from '@/core/session/slots';
 import { feelTick } from '@/utils/haptics';
 
 import { useSessionActions, useSessionState } from './session';
 import { useTraining } from './training';
+
+/** One lift's rows, with the warm-ups first. */
+export interface Table {
+  readonly lift: SessionExercise;
+  readonly exercise: Exercise;
+  readonly entries: readonly Entry[];
+}
 
 export interface Logger {
   readonly table: Table;
@@ -16,48 +25,49 @@ export interface Logger {
   readonly current: Entry | undefined;
   /** The row that the main button ticks. */
   readonly due: Entry | undefined;
-  readonly onFocus: (entry: Entry) => void;
-  readonly onType: (entry: Entry, typing: Typing) => void;
-  readonly onToggle: (entry: Entry) => void;
 }
 
-/** The rows of one slot, and what typing in them and ticking them does. */
+/** The rows of one slot. */
 export function useLogger(slot: Slot): Logger {
   const training = useTraining();
   const typings = useSessionState((state) => state.typings);
-  const actions = useSessionActions();
-  const [touched, setTouched] = useState<string>();
-
-  const tables = [...slot.earlier, slot].map((lift) => {
-    const exercise = training.catalogue.get(lift.exercise.exerciseId);
-    return {
-      id: lift.exercise.id,
-      exercise,
-      place: lift.exercise.place,
-      entries: entriesOf(training, lift, typings),
-    };
-  });
-  const table = tables.pop()!;
+  const touched = useSessionState((state) => state.touched);
+  const tables = [...slot.earlier, slot].map((lift) => ({
+    lift: lift.exercise,
+    exercise: training.catalogue.get(lift.exercise.exerciseId),
+    entries: [...warmUpEntriesOf(training, lift, typings), ...entriesOf(training, lift, typings)],
+  }));
+  const table = tables.at(-1)!;
+  // A warm-up that was passed over is not asked for again.
+  const begun = slot.rows.some(isDone);
   const waiting = table.entries.filter(
-    (entry) => entry.status === 'edited' || (entry.status === 'open' && !slot.exercise.skipped),
+    ({ status, warmUp }) => status === 'edited' || (status === 'open' && !slot.skipped && !(warmUp && begun)),
   );
   const current = table.entries.find((entry) => rowKey(entry) === touched) ?? waiting[0];
-
-  async function toggle(entry: Entry): Promise<void> {
-    if (entry.status === 'done') await actions.edit((open) => untickSet(open, entry));
-    else if (faultsOf(entry).length === 0 && (await actions.tick(entry, entry.set))) {
-      feelTick();
-      setTouched(undefined);
-    }
-  }
-
   return {
     table,
-    earlier: tables,
+    earlier: tables.slice(0, -1),
     current,
-    due: waiting.find((entry) => entry === current) ?? waiting[0],
-    onFocus: (entry) => setTouched(rowKey(entry)),
-    onType: actions.type,
-    onToggle: (entry) => void toggle(entry),
+    due: current && current.status !== 'done' ? current : waiting[0],
+  };
+}
+
+/** A hold that is ticked while its countdown runs lasted as long as the countdown has. */
+function countOf(entry: Entry, rest: Rest | null | undefined, now: number): number {
+  const isTimed = rest?.row && rest.endsAt > now && rowKey(rest.row) === rowKey(entry);
+  return (isTimed && heldSec(rest, now)) || entry.set.reps;
+}
+
+/** Gives what a tap on a row's tick does. */
+export function useToggleSet(): (entry: Entry) => void {
+  const { edit, tick, pointAt } = useSessionActions();
+  const hold = useSessionState(({ open }) => (open?.resume.rest?.holdSec ? open.resume.rest : undefined));
+  return (entry) => {
+    if (entry.status === 'done') void edit((open) => untickSet(open, entry));
+    else if (faultsOf(entry).length > 0) pointAt(entry);
+    else
+      void tick(entry, { ...entry.set, reps: countOf(entry, hold, Date.now()) }).then(
+        (saved) => saved && feelTick(),
+      );
   };
 }

@@ -19,13 +19,13 @@ export interface SessionFlow {
 }
 
 export function useSessionFlow(): SessionFlow {
-  const { commit } = useSessionActions();
+  const { commit, pointAt } = useSessionActions();
   return {
     start: (options) => commit((db) => startSession(db, options)),
     reopen: (sessionId) => commit((db) => reopenSession(db, sessionId)),
     swap: (choice) => commit((db) => swapInSession(db, choice)),
     move: (place) => commit((db) => moveSession(db, place)),
-    finish: () => commit(requestRating),
+    finish: () => commit((db) => requestRating(db, pointAt)),
     complete: (sessionId, feedback) => commit((db) => completeSession(db, sessionId, feedback)),
     stop: (sessionId) => commit((db) => stopSession(db, sessionId)),
   };

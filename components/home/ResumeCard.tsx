@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { PausedChoices } from '@/components/session/PausedChoices';
 import { Button } from '@/components/ui/Button';
 import { StatTiles } from '@/components/ui/StatTiles';
 import type { OpenSession } from '@/core/session/openSession';
-import { doneSetsOf, setsLeft, slotsOf } from '@/core/session/slots';
-import { timeText } from '@/utils/dateText';
+import { tallyOf } from '@/core/session/pause';
+import { setsLeft, slotsOf } from '@/core/session/slots';
+import { dayText, timeText } from '@/utils/dateText';
 
 import { HeroCard } from './HeroCard';
 
@@ -15,22 +17,27 @@ interface ResumeCardProps {
 
 export function ResumeCard({ open, onResume }: ResumeCardProps): ReactElement {
   const { session, resume } = open;
-  const done = doneSetsOf(open).length;
+  const { done } = tallyOf(open);
+  const paused = resume.pausedAt !== undefined && resume.finishedAt === null;
   return (
     <HeroCard
-      label={resume.finishedAt === null ? 'In progress' : 'Ready to rate'}
+      label={paused ? 'Paused' : resume.finishedAt === null ? 'In progress' : 'Ready to rate'}
       name={session.name}
       focus={session.focus}
     >
       <StatTiles
         inset
         tiles={[
-          { value: String(done), label: 'Sets done' },
+          { value: String(done), label: done === 1 ? 'Set done' : 'Sets done' },
           { value: String(setsLeft(slotsOf(open))), label: 'To go' },
-          { value: timeText(session.startedAt), label: 'Started' },
+          { value: timeText(session.startedAt), label: paused ? dayText(session.startedAt) : 'Started' },
         ]}
       />
-      <Button kind="white" icon="play" label="Resume" onPress={onResume} />
+      {paused ? (
+        <PausedChoices open={open} onShowSession={onResume} />
+      ) : (
+        <Button kind="white" icon="play" label="Resume" onPress={onResume} />
+      )}
     </HeroCard>
   );
 }

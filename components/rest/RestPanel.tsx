@@ -1,33 +1,36 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Disc } from '@/components/ui/Disc';
-import { Tap } from '@/components/ui/Tap';
-import { colors, radius, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { Rest } from '@/core/session/openSession';
 import { clockText } from '@/utils/format';
 import { useNow } from '@/utils/now';
 import { useTextScale } from '@/utils/textScale';
 
+import { RestControls } from './RestControls';
 import { RestRing } from './RestRing';
 
-const STEP_SEC = 15;
 /** "Rest is over" is no longer news after this long. */
 const OVER_SHOWN_SEC = 600;
+/** On a screen shorter than this, the rows need the height that the ring would take. */
+const RING_NEEDS_HEIGHT = 800;
 
 interface RestPanelProps {
   readonly rest: Rest;
   readonly upNext: string;
-  readonly onAdjust: (bySec: number) => void;
-  readonly onSkip: () => void;
+  /** With undefined the countdown ends. */
+  readonly onAdjust: (bySec: number | undefined) => void;
 }
 
-/** Shows the stored deadline minus now, so it is right after any pause. */
-export function RestPanel({ rest, upNext, onAdjust, onSkip }: RestPanelProps): ReactElement | null {
-  const leftSec = Math.ceil((rest.endsAt - useNow(rest.endsAt)) / 1000);
-  // Large digits do not fit in the ring, and the rows need the height.
+/** The rest, or a hold's countdown. It shows the stored deadline minus now, so it is right after any pause. */
+export function RestPanel({ rest, upNext, onAdjust }: RestPanelProps): ReactElement | null {
+  const { endsAt, totalSec, holdSec } = rest;
+  const leftSec = Math.min(totalSec, Math.ceil((endsAt - useNow(endsAt)) / 1000));
   const large = useTextScale() > 1.3;
+  const ringed = useWindowDimensions().height >= RING_NEEDS_HEIGHT && !large;
+  const isHold = holdSec !== undefined;
   if (leftSec < -OVER_SHOWN_SEC) return null;
   if (leftSec <= 0) {
     return (
@@ -35,11 +38,11 @@ export function RestPanel({ rest, upNext, onAdjust, onSkip }: RestPanelProps): R
         <Disc icon="bell" tone="inverse" size={44} />
         <View style={styles.over}>
           <AppText as="button" tone="accent" role="alert">
-            Rest is over
+            {isHold ? 'Hold is over' : 'Rest is over'}
           </AppText>
           {!large && (
             <AppText as="caption" tone="muted">
-              {upNext}
+              {isHold ? 'Tick the set to log it.' : upNext}
             </AppText>
           )}
         </View>
@@ -47,49 +50,31 @@ export function RestPanel({ rest, upNext, onAdjust, onSkip }: RestPanelProps): R
     );
   }
 
+  const gettingSet = isHold && leftSec > holdSec;
+  const name = gettingSet ? 'Get set' : isHold ? 'Hold' : 'Rest';
+  const time = gettingSet ? String(leftSec - holdSec) : clockText(leftSec);
   const digits = (
     <AppText
       as={large || leftSec >= 600 ? 'section' : 'title'}
       role="timer"
-      aria-label={`Rest, ${clockText(leftSec)} left`}
+      aria-label={`${name}, ${time} left`}
       center
     >
-      {clockText(leftSec)}
+      {time}
     </AppText>
   );
-  const controls = [
-    {
-      label: `−${STEP_SEC} s`,
-      name: `${STEP_SEC} seconds less`,
-      onPress: () => onAdjust(-STEP_SEC),
-      repeats: true,
-    },
-    { label: 'Skip', name: 'Skip rest', onPress: onSkip },
-    {
-      label: `+${STEP_SEC} s`,
-      name: `${STEP_SEC} seconds more`,
-      onPress: () => onAdjust(STEP_SEC),
-      repeats: true,
-    },
-  ];
+  const words = (isHold || ringed) && !large && (
+    <AppText as="caption" tone="muted" numberOfLines={2}>
+      {gettingSet ? name : isHold ? 'Hold. Tick when you stop.' : upNext}
+    </AppText>
+  );
   return (
-    <View style={styles.panel}>
-      {!large && <RestRing share={Math.min(1, leftSec / rest.totalSec)}>{digits}</RestRing>}
-      <View style={styles.side}>
-        {large ? (
-          digits
-        ) : (
-          <AppText as="caption" tone="muted" numberOfLines={2}>
-            {upNext}
-          </AppText>
-        )}
-        <View style={styles.controls}>
-          {controls.map(({ label, name, ...press }) => (
-            <Tap key={label} aria-label={name} {...press} style={styles.control}>
-              <AppText as={large ? 'tag' : 'row'}>{label}</AppText>
-            </Tap>
-          ))}
-        </View>
+    <View style={!large && styles.panel}>
+      {ringed ? <RestRing share={leftSec / totalSec}>{digits}</RestRing> : digits}
+      {!ringed && words && <View style={styles.over}>{words}</View>}
+      <View style={!large && styles.side}>
+        {ringed && words}
+        <RestControls isHold={isHold} large={large} onAdjust={onAdjust} />
       </View>
     </View>
   );
@@ -99,12 +84,4 @@ const styles = StyleSheet.create({
   panel: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   over: { flex: 1 },
   side: { flex: 1, gap: space.sm },
-  controls: { flexDirection: 'row', gap: space.sm },
-  control: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.xl,
-    backgroundColor: colors.row,
-  },
 });

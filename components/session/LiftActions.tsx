@@ -2,43 +2,57 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Notice } from '@/components/ui/Notice';
+import { addRow, MAX_ROWS, setSkipped } from '@/core/session/logging';
+import { useSessionActions } from '@/hooks/session';
+
+import type { OverlayName } from './SessionOverlays';
 
 interface LiftActionsProps {
+  readonly liftId: string;
   readonly finished: boolean;
-  readonly canAdd: boolean;
-  readonly canDrop: boolean;
-  readonly onSwap: () => void;
-  readonly onSkip: () => void;
-  readonly onAddRow: () => void;
-  readonly onDropRow: () => void;
+  readonly rows: number;
+  readonly onOverlay: (name: OverlayName) => void;
 }
 
-export function LiftActions({
-  finished,
-  canAdd,
-  canDrop,
-  onSwap,
-  onSkip,
-  onAddRow,
-  onDropRow,
-}: LiftActionsProps): ReactElement {
+export function LiftActions({ liftId, finished, rows, onOverlay }: LiftActionsProps): ReactElement {
+  const { edit } = useSessionActions();
+  const skip = (): void => void edit((open) => setSkipped(open, liftId, true));
+  const add = (): void => void edit((open) => addRow(open, liftId));
   return (
     <>
       <ButtonRow>
-        <Button small kind="quiet" icon="repeat" label="Swap" disabled={finished} onPress={onSwap} />
+        <Button
+          small
+          kind="quiet"
+          icon="repeat"
+          label="Swap"
+          disabled={finished}
+          onPress={() => onOverlay('swap')}
+        />
         <Button
           small
           kind="quiet"
           icon="skip-forward"
           label="Skip exercise"
           disabled={finished}
-          onPress={onSkip}
+          onPress={skip}
         />
       </ButtonRow>
       <ButtonRow>
-        <Button kind="link" icon="plus" label="Add a set" disabled={!canAdd} onPress={onAddRow} />
-        <Button kind="link" icon="minus" label="Remove a set" disabled={!canDrop} onPress={onDropRow} />
+        <Button kind="link" icon="plus" label="Add a set" disabled={rows >= MAX_ROWS} onPress={add} />
+        <Button kind="link" icon="more-horizontal" label="More" onPress={() => onOverlay('more')} />
       </ButtonRow>
     </>
+  );
+}
+
+export function SkippedNotice({ liftId }: Pick<LiftActionsProps, 'liftId'>): ReactElement {
+  const { edit } = useSessionActions();
+  const takeBack = (): void => void edit((open) => setSkipped(open, liftId, false));
+  return (
+    <Notice tone="muted" icon="skip-forward" title="Skipped" text="Sets already ticked still count.">
+      <Button small kind="quiet" label="Do it after all" onPress={takeBack} />
+    </Notice>
   );
 }

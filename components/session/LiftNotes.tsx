@@ -6,26 +6,21 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Sheet } from '@/components/ui/Sheet';
-import { guideFor } from '@/core/catalogue/guideFor';
 import type { Exercise } from '@/core/model/exercise';
 import { MAX_NOTE_LENGTH } from '@/core/model/extras';
+import { useExerciseNote } from '@/hooks/exerciseNote';
+import { useSaveNote } from '@/hooks/sessionQueries';
 
-interface LiftNotesProps {
-  readonly exercise: Exercise;
-  readonly note: string;
-  readonly error: Error | null;
-  readonly onSave: (text: string) => void;
-}
-
-/** The user's own note and the form cues. The note is saved as it is typed. */
-export function LiftNotes({ exercise, note, error, onSave }: LiftNotesProps): ReactElement {
+/** The user's own note. It is saved as it is typed. */
+export function LiftNotes({ exercise }: { readonly exercise: Exercise }): ReactElement {
   const [text, setText] = useState<string>();
-  const { cues } = guideFor(exercise);
+  const note = useExerciseNote(exercise.id).data ?? '';
+  const { mutate, error } = useSaveNote();
   const close = (): void => setText(undefined);
 
   function write(typed: string): void {
     setText(typed);
-    onSave(typed);
+    mutate({ id: exercise.id, text: typed });
   }
 
   return (
@@ -37,7 +32,6 @@ export function LiftNotes({ exercise, note, error, onSave }: LiftNotesProps): Re
           helper={note || 'Seat height, grip. It comes back next time.'}
           onPress={() => setText(note)}
         />
-        {cues.length > 0 && <Row icon="info" label="Form" helper={cues.join('\n')} />}
       </RowGroup>
       {text !== undefined && (
         <Sheet title={exercise.name} onClose={close}>
@@ -51,7 +45,7 @@ export function LiftNotes({ exercise, note, error, onSave }: LiftNotesProps): Re
             onSubmitEditing={close}
           />
           <SaveFailure error={error} />
-          <Button label={error ? 'Try again' : 'Done'} onPress={error ? () => onSave(text) : close} />
+          <Button label={error ? 'Try again' : 'Done'} onPress={error ? () => write(text) : close} />
         </Sheet>
       )}
     </>

@@ -1,58 +1,106 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FindingPrompt } from '@/components/finding/FindingPrompt';
 import { RestPanel } from '@/components/rest/RestPanel';
 import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { SaveFailure } from '@/components/ui/SaveFailure';
 import { space } from '@/constants/theme';
+import type { SessionExercise } from '@/core/model/session';
 import type { Entry } from '@/core/session/entries';
-import type { Rest } from '@/core/session/openSession';
+import { answerSpare, goToSlot } from '@/core/session/logging';
+import type { OpenSession } from '@/core/session/openSession';
+import { adjustRest, endRest, startHold } from '@/core/session/rest';
+import type { Slot } from '@/core/session/slots';
+import { useToggleSet, type Logger } from '@/hooks/logger';
+import { useSessionActions, useSessionState } from '@/hooks/session';
+import { useSessionFlow } from '@/hooks/sessionFlow';
+import { useTraining } from '@/hooks/training';
 import { useCramped } from '@/utils/cramped';
 
+import { EntrySteppers } from './EntrySteppers';
+import { rowName } from './rowName';
+import type { OverlayName } from './SessionOverlays';
+
 interface SessionFooterProps {
-  readonly rest: Rest | null;
-  /** The row to tick next, while this exercise has one. */
-  readonly due: Entry | undefined;
+  readonly open: OpenSession;
+  readonly slot: Slot;
+  readonly logger: Logger;
   /** The next exercise with sets left. */
-  readonly nextName: string | undefined;
-  readonly onAdjustRest: (bySec: number) => void;
-  readonly onSkipRest: () => void;
-  readonly onList: () => void;
-  readonly onTick: (entry: Entry) => void;
-  readonly onNext: () => void;
+  readonly next: SessionExercise | undefined;
+  readonly onOverlay: (name: OverlayName) => void;
   readonly onFinish: () => void;
 }
 
-/** The rest panel and one main button, which is always the next thing to do. */
+function TimeHold({ entry }: { readonly entry: Entry }): ReactElement {
+  const { edit } = useSessionActions();
+  const start = (): void => void edit((open, { now }) => startHold(open, entry, entry.set.reps, now));
+  return (
+    <Button
+      small
+      kind="tinted"
+      label="Time it"
+      disabled={!entry.reps.ok || entry.set.reps === 0}
+      onPress={start}
+    />
+  );
+}
+
+/** The rest, the steppers, and one main button, which is always the next thing to do. */
 export function SessionFooter({
-  rest,
-  due,
-  nextName,
-  onAdjustRest,
-  onSkipRest,
-  onList,
-  onTick,
-  onNext,
+  open,
+  slot,
+  logger,
+  next,
+  onOverlay,
   onFinish,
 }: SessionFooterProps): ReactElement {
+  const training = useTraining();
   const cramped = useCramped();
+  const { edit, type } = useSessionActions();
+  const { swap } = useSessionFlow();
+  const toggle = useToggleSet();
+  const saveError = useSessionState((state) => state.saveError);
+  const { table, current, due } = logger;
+  const { rest } = open.resume;
+  const dueName = due && rowName(due).toLowerCase();
+  const nextName = next && training.catalogue.get(next.exerciseId).name;
+  const timeHold = due?.status === 'open' && table.exercise.countedIn === 'seconds' && (
+    <TimeHold entry={due} />
+  );
+  const goOn = (): void => (next ? void edit((held) => goToSlot(held, next.order)) : onFinish());
+  const adjust = (bySec: number | undefined): void =>
+    void edit((held, { now }) => (bySec ? adjustRest(held, bySec, now) : endRest(held)));
   const main = due
-    ? ({
-        label: `${due.status === 'edited' ? 'Save' : 'Tick'} set ${due.number}`,
-        icon: 'check',
-        onPress: () => onTick(due),
-      } as const)
-    : nextName === undefined
-      ? ({ label: cramped ? 'Rate it' : 'Finish and rate', icon: 'flag', onPress: onFinish } as const)
-      : ({ label: cramped ? 'Next' : 'Next exercise', icon: 'arrow-right', onPress: onNext } as const);
-  const upNext = `Up next: ${due ? `set ${due.number}` : (nextName ?? 'your rating')}`;
+    ? ({ label: `${due.status === 'edited' ? 'Save' : 'Tick'} ${dueName}`, icon: 'check' } as const)
+    : next
+      ? ({ label: cramped ? 'Next' : 'Next exercise', icon: 'arrow-right' } as const)
+      : ({ label: cramped ? 'Rate it' : 'Finish and rate', icon: 'flag' } as const);
   return (
     <>
-      {rest && <RestPanel rest={rest} upNext={upNext} onAdjust={onAdjustRest} onSkip={onSkipRest} />}
+      <SaveFailure error={saveError} />
+      {rest && (
+        <RestPanel
+          rest={rest}
+          upNext={`Up next: ${dueName ?? nextName ?? 'your rating'}`}
+          onAdjust={adjust}
+        />
+      )}
+      <FindingPrompt
+        training={training}
+        open={open}
+        slot={slot}
+        onSpare={(setId, spare) => void edit((held) => answerSpare(held, setId, spare))}
+        onWeight={(kg) => due && type(due, { weight: { kg } })}
+        onSwap={(exerciseId) => void swap({ sessionExerciseId: table.lift.id, exerciseId, keepInPlan: true })}
+      />
+      {cramped ? timeHold : current && <EntrySteppers entry={current} table={table} />}
       <View style={styles.actions}>
-        <RoundButton icon="list" name="All exercises" onPress={onList} />
+        <RoundButton icon="list" name="All exercises" onPress={() => onOverlay('list')} />
+        {!cramped && timeHold}
         <View style={styles.main}>
-          <Button {...main} />
+          <Button {...main} onPress={due ? () => toggle(due) : goOn} />
         </View>
       </View>
     </>
@@ -60,6 +108,6 @@ export function SessionFooter({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   main: { flex: 1 },
 });

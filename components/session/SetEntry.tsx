@@ -1,12 +1,17 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactElement, type Ref } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
-import { colors, radius, space, tones, TOUCH, type } from '@/constants/theme';
+import { colors, radius, space, tones, TOUCH } from '@/constants/theme';
+import type { Parsed } from '@/core/input/number';
+import type { Exercise } from '@/core/model/exercise';
 import type { Units } from '@/core/model/vocabulary';
-import { faultsOf, type Entry, type Typing } from '@/core/session/entries';
+import type { Entry } from '@/core/session/entries';
+import { useSessionActions } from '@/hooks/session';
+
+import { SetField } from './SetField';
 
 /** Shared with the table's headings, so that the columns line up. */
 export const columns = StyleSheet.create({
@@ -18,89 +23,87 @@ export const columns = StyleSheet.create({
 });
 
 interface SetEntryProps {
+  readonly ref?: Ref<View>;
   readonly entry: Entry;
   /** "Set 2", with the exercise before it when the screen shows more than one. */
   readonly name: string;
   readonly units: Units;
+  readonly exercise: Exercise;
   /** The row that the steppers and the main button act on. */
   readonly current: boolean;
   readonly hint?: string;
-  readonly onFocus: () => void;
-  readonly onType: (typing: Typing) => void;
-  readonly onToggle: () => void;
+  readonly onToggle: (entry: Entry) => void;
 }
 
-const INPUT: TextInputProps = {
-  selectTextOnFocus: true,
-  keyboardAppearance: 'dark',
-  maxFontSizeMultiplier: 2,
-  maxLength: 12,
-};
+/** A field is empty or 0 on the way to most numbers, so that is a fault only once the user has left it. */
+function faultIn(parsed: Parsed, text: string, isTyping: boolean): string | undefined {
+  return parsed.ok || (isTyping && /^(0?[.,]?0?|\d+:\d?)$/.test(text)) ? undefined : parsed.message;
+}
 
 export function SetEntry({
+  ref,
   entry,
   name,
   units,
+  exercise,
   current,
   hint,
-  onFocus,
-  onType,
   onToggle,
 }: SetEntryProps): ReactElement {
-  const [typing, setTyping] = useState(false);
-  const done = entry.status === 'done';
-  // A field is empty or 0 on the way to most numbers, so that is a fault only once the user has left it.
-  const halfway = typing && [entry.weightText, entry.repsText].some((text) => /^0?[.,]?$/.test(text));
-  const faults = halfway ? [] : faultsOf(entry);
-  const remark = entry.status === 'edited' ? (hint ?? 'Changed. Tick it to save the change.') : hint;
-  const editing: TextInputProps = {
-    ...INPUT,
-    onFocus: () => {
-      setTyping(true);
-      onFocus();
-    },
-    onBlur: () => setTyping(false),
-  };
+  const { type, touch } = useSessionActions();
+  const [typingIn, setTypingIn] = useState<'weight' | 'reps'>();
+  const { sessionExerciseId, number, warmUp, weightText, repsText, status } = entry;
+  // Built from plain values, so that the fields are not drawn again when another row changes.
+  const at = { sessionExerciseId, number, warmUp };
+  const done = status === 'done';
+  const weightFault = faultIn(entry.weight, weightText, typingIn === 'weight');
+  const repsFault = faultIn(entry.reps, repsText, typingIn === 'reps');
+  const fault = [weightFault, repsFault].filter(Boolean).join(' ');
+  const remark = fault || (hint ?? (status === 'edited' ? 'Changed. Tick it to save the change.' : ''));
+
+  function focus(field: 'weight' | 'reps'): void {
+    setTypingIn(field);
+    touch(at);
+  }
 
   function toggle(): void {
     Keyboard.dismiss();
-    setTyping(false);
-    onToggle();
+    setTypingIn(undefined);
+    onToggle(entry);
   }
 
   return (
-    <View style={[styles.row, done && styles.done, current && styles.current]}>
+    <View ref={ref} style={[styles.row, done && styles.done, current && styles.current]}>
       <View style={columns.line}>
-        <AppText as="row" tone={done || current ? 'accent' : 'muted'} center style={columns.number}>
-          {entry.number}
+        <AppText
+          as={warmUp ? 'tag' : 'row'}
+          tone={warmUp ? 'notice' : done || current ? 'accent' : 'muted'}
+          center
+          style={columns.number}
+        >
+          {warmUp ? `W${number}` : number}
         </AppText>
-        <TextInput
-          {...editing}
-          aria-label={`${name} weight in ${units}`}
-          aria-invalid={!entry.weight.ok}
+        <SetField
+          name={`${name} ${exercise.load === 'assisted' ? 'help' : 'weight'} in ${units}`}
           inputMode="decimal"
-          value={entry.weightText}
-          onChangeText={(text) => onType({ weight: { text, units } })}
-          style={[
-            styles.input,
-            columns.weight,
-            done && styles.settled,
-            faults.length > 0 && !entry.weight.ok && styles.invalid,
-          ]}
+          value={weightText}
+          settled={done}
+          invalid={weightFault !== undefined}
+          onChangeText={(text) => type(at, { weight: { text, units } })}
+          onFocus={() => focus('weight')}
+          onBlur={() => setTypingIn(undefined)}
+          style={columns.weight}
         />
-        <TextInput
-          {...editing}
-          aria-label={`${name} reps`}
-          aria-invalid={!entry.reps.ok}
+        <SetField
+          name={`${name} ${exercise.countedIn}`}
           inputMode="numeric"
-          value={entry.repsText}
-          onChangeText={(reps) => onType({ reps })}
-          style={[
-            styles.input,
-            columns.reps,
-            done && styles.settled,
-            faults.length > 0 && !entry.reps.ok && styles.invalid,
-          ]}
+          value={repsText}
+          settled={done}
+          invalid={repsFault !== undefined}
+          onChangeText={(reps) => type(at, { reps })}
+          onFocus={() => focus('reps')}
+          onBlur={() => setTypingIn(undefined)}
+          style={columns.reps}
         />
         <Tap
           role="checkbox"
@@ -112,13 +115,13 @@ export function SetEntry({
           {done && <Icon name="check" size={24} tone="inverse" />}
         </Tap>
       </View>
-      {faults.map((fault) => (
-        <AppText key={fault} as="caption" tone="danger" role="alert" style={styles.remark}>
-          {fault}
-        </AppText>
-      ))}
-      {faults.length === 0 && remark !== undefined && (
-        <AppText as="caption" tone="notice" style={styles.remark}>
+      {remark !== '' && (
+        <AppText
+          as="caption"
+          tone={fault ? 'danger' : 'notice'}
+          role={fault ? 'alert' : undefined}
+          style={styles.remark}
+        >
           {remark}
         </AppText>
       )}
@@ -128,7 +131,7 @@ export function SetEntry({
 
 const styles = StyleSheet.create({
   row: {
-    paddingVertical: 5,
+    paddingVertical: 3,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: 'transparent',
@@ -136,19 +139,6 @@ const styles = StyleSheet.create({
   },
   done: { backgroundColor: tones.accent.fill },
   current: { borderColor: colors.accent },
-  input: {
-    ...type.button,
-    minHeight: TOUCH,
-    padding: 0,
-    textAlign: 'center',
-    color: colors.white,
-    borderRadius: radius.sm,
-    borderWidth: 1,
-    borderColor: 'transparent',
-    backgroundColor: colors.inset,
-  },
-  settled: { backgroundColor: 'transparent' },
-  invalid: { borderColor: colors.danger },
   tick: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,72 +1,73 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import type { Exercise } from '@/core/model/exercise';
 import type { DoneSet } from '@/core/model/outing';
 import type { Units } from '@/core/model/vocabulary';
-import { rowKey, suspiciousMultiple, type Entry, type Table, type Typing } from '@/core/session/entries';
+import { faultsOf, type Entry } from '@/core/session/entries';
+import { rowKey } from '@/core/session/openSession';
+import { slipHint } from '@/core/session/slips';
+import { useToggleSet, type Table } from '@/hooks/logger';
+import { useSessionState } from '@/hooks/session';
+import { useTraining } from '@/hooks/training';
 import { useCramped } from '@/utils/cramped';
 import { weightHeading } from '@/utils/liftText';
 
+import { rowName } from './rowName';
 import { columns, SetEntry } from './SetEntry';
 
-export interface RowEvents {
-  readonly onFocus: (entry: Entry) => void;
-  readonly onType: (entry: Entry, typing: Typing) => void;
-  readonly onToggle: (entry: Entry) => void;
-}
-
-interface SetTableProps extends RowEvents {
+interface SetTableProps {
   readonly table: Table;
-  readonly units: Units;
-  readonly current: Entry | undefined;
+  readonly current?: Entry;
   readonly lastTime?: readonly DoneSet[];
+  /** Goes to the row that is to be kept in view. */
+  readonly rowRef: Ref<View>;
   /** Names the rows after the exercise, when it is not the screen's own. */
   readonly named?: boolean;
 }
 
-export function SetTable({
-  table: { exercise, entries },
-  units,
-  current,
-  lastTime = [],
-  named,
-  onFocus,
-  onType,
-  onToggle,
-}: SetTableProps): ReactElement {
+function Headings({ exercise, units }: { readonly exercise: Exercise; readonly units: Units }): ReactElement {
   const cramped = useCramped();
   const heading = { as: cramped ? 'tag' : 'label', tone: 'muted', center: true } as const;
-  const slip = entries.find((entry) => suspiciousMultiple(entry, lastTime));
+  return (
+    <View aria-hidden style={columns.line}>
+      <AppText {...heading} style={columns.number}>
+        {cramped ? '' : 'Set'}
+      </AppText>
+      <AppText {...heading} style={columns.weight}>
+        {weightHeading(exercise, units)}
+      </AppText>
+      <AppText {...heading} style={columns.reps}>
+        {cramped && exercise.countedIn === 'seconds' ? 's' : exercise.countedIn}
+      </AppText>
+      <View style={columns.tick} />
+    </View>
+  );
+}
+
+export function SetTable({ table, current, lastTime, rowRef, named }: SetTableProps): ReactElement {
+  const { lift, exercise, entries } = table;
+  const { units } = useTraining().preferences;
+  const toggle = useToggleSet();
+  const touched = useSessionState((state) => state.touched);
+  const inView = current ?? entries.find((entry) => rowKey(entry) === touched && faultsOf(entry).length > 0);
+  const hints = entries.map(({ set }) => slipHint(set, lift, exercise, lastTime ?? []));
   return (
     <View style={styles.table}>
-      <View aria-hidden style={columns.line}>
-        <AppText {...heading} style={columns.number}>
-          {cramped ? '' : 'Set'}
-        </AppText>
-        <AppText {...heading} style={columns.weight}>
-          {weightHeading(exercise, units)}
-        </AppText>
-        <AppText {...heading} style={columns.reps}>
-          reps
-        </AppText>
-        <View style={columns.tick} />
-      </View>
-      {entries.map((entry) => (
+      <Headings exercise={exercise} units={units} />
+      {entries.map((entry, index) => (
         <SetEntry
           key={rowKey(entry)}
+          ref={entry === inView ? rowRef : undefined}
           entry={entry}
-          name={named ? `${exercise.name} set ${entry.number}` : `Set ${entry.number}`}
+          name={named ? `${exercise.name} ${rowName(entry).toLowerCase()}` : rowName(entry)}
           units={units}
+          exercise={exercise}
           current={entry === current}
-          hint={
-            entry === slip
-              ? `That is ${suspiciousMultiple(entry, lastTime)} times last time’s weight.`
-              : undefined
-          }
-          onFocus={() => onFocus(entry)}
-          onType={(typing) => onType(entry, typing)}
-          onToggle={() => onToggle(entry)}
+          // A typed weight carries down, and one hint about it is enough.
+          hint={hints.indexOf(hints[index]) === index ? hints[index] : undefined}
+          onToggle={toggle}
         />
       ))}
     </View>

@@ -1,56 +1,73 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useExerciseSheet } from '@/components/exercise/useExerciseSheet';
+import { StillButton } from '@/components/figure/StillButton';
+import { PlaceSwitch } from '@/components/plan/PlaceSwitch';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import type { TrainingState } from '@/core/model/state';
-import type { Slot } from '@/core/session/slots';
+import { space } from '@/constants/theme';
+import { goToSlot } from '@/core/session/logging';
+import { canChangePlace, placeNow } from '@/core/session/place';
+import { slotsOf } from '@/core/session/slots';
+import { useSessionActions } from '@/hooks/session';
+import { useSessionFlow } from '@/hooks/sessionFlow';
+import { useTraining } from '@/hooks/training';
+import { useCramped } from '@/utils/cramped';
 import { prescriptionText } from '@/utils/liftText';
 
-interface SlotSheetProps {
-  readonly training: TrainingState;
-  readonly slots: readonly Slot[];
-  readonly order: number;
-  /** The Gym/Home switch, for someone who has one. */
-  readonly children: ReactNode;
-  readonly onPick: (order: number) => void;
-  readonly onStop: () => void;
-  readonly onClose: () => void;
-}
+import type { OverlayProps } from './SessionOverlays';
 
 /** What is left of the session. Any exercise can be done next, as when a machine is taken. */
-export function SlotSheet({
-  training,
-  slots,
-  order,
-  children,
-  onPick,
-  onStop,
-  onClose,
-}: SlotSheetProps): ReactElement {
+export function SlotSheet({ open, slot, onChange }: OverlayProps): ReactElement {
+  const training = useTraining();
+  const cramped = useCramped();
+  const { edit } = useSessionActions();
+  const { move } = useSessionFlow();
+  const { show, sheet } = useExerciseSheet();
+  const close = (): void => onChange(undefined);
   return (
-    <Sheet title="Exercises" onClose={onClose}>
-      {children}
+    <Sheet title="Exercises" onClose={close}>
+      {canChangePlace(training, open) && (
+        <PlaceSwitch
+          location="both"
+          place={placeNow(open) === 'home' ? 'home' : 'gym'}
+          onChange={(place) => void move(place)}
+        />
+      )}
       <RowGroup>
-        {slots.map(({ exercise: lift, left }) => {
+        {slotsOf(open).map(({ exercise: lift, left, skipped }) => {
           const exercise = training.catalogue.get(lift.exerciseId);
-          const { name } = exercise;
-          const here = lift.order === order;
+          const status = skipped ? 'Skipped' : left === 0 ? 'Done' : `${left} left`;
+          const here = lift.order === slot.exercise.order;
           return (
-            <Row
-              key={lift.id}
-              icon={lift.skipped ? 'skip-forward' : left === 0 ? 'check' : here ? 'play' : 'circle'}
-              tone={here ? 'inverse' : left === 0 && !lift.skipped ? 'accent' : 'muted'}
-              label={name}
-              helper={prescriptionText(lift, exercise, training.preferences.units)}
-              value={lift.skipped ? 'Skipped' : left === 0 ? 'Done' : `${left} left`}
-              onPress={() => onPick(lift.order)}
-            />
+            <View key={lift.id} style={!cramped && styles.line}>
+              {!cramped && <StillButton exercise={exercise} onPress={show} />}
+              <View style={!cramped && styles.row}>
+                <Row
+                  label={exercise.name}
+                  helper={prescriptionText(lift, exercise, training.preferences.units)}
+                  badge={
+                    <Chip label={status} tone={here ? 'inverse' : status === 'Done' ? 'accent' : 'muted'} />
+                  }
+                  onPress={() => void edit((held) => goToSlot(held, lift.order)).then(close)}
+                />
+              </View>
+            </View>
           );
         })}
       </RowGroup>
-      <Button small kind="quiet" icon="square" label="Stop session" onPress={onStop} />
+      <Button small kind="quiet" icon="plus" label="Add an exercise" onPress={() => onChange('add')} />
+      <Button small kind="quiet" icon="square" label="Stop session" onPress={() => onChange('stop')} />
+      {sheet}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.sm },
+  row: { flex: 1 },
+});

@@ -33,7 +33,7 @@ export function Stepper({ label, lessName, moreName, onLess, onMore }: StepperPr
   return (
     <View style={styles.stepper}>
       {stepButton('minus', lessName, onLess)}
-      <AppText as="tag" tone="muted" center>
+      <AppText as="tag" center>
         {label}
       </AppText>
       {stepButton('plus', moreName, onMore)}

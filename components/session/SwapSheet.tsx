@@ -3,32 +3,38 @@ import { useState, type ReactElement } from 'react';
 import { AlternativeList } from '@/components/plan/AlternativeList';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Sheet } from '@/components/ui/Sheet';
-import type { TrainingState } from '@/core/model/state';
-import { swapOptions, type SwapChoice } from '@/core/session/swap';
-import type { OpenSession } from '@/core/session/openSession';
-import type { Slot } from '@/core/session/slots';
+import type { Exercise } from '@/core/model/exercise';
+import { keeping, plannedId, sessionsChanged } from '@/core/session/keep';
+import { swapIds, swapPreview } from '@/core/session/swap';
+import { useSessionFlow } from '@/hooks/sessionFlow';
+import { useTraining } from '@/hooks/training';
 import { prescriptionText } from '@/utils/liftText';
 
-interface SwapSheetProps {
-  readonly training: TrainingState;
-  readonly open: OpenSession;
-  readonly slot: Slot;
-  readonly onSwap: (choice: SwapChoice) => void;
-  readonly onClose: () => void;
-}
+import type { OverlayProps } from './SessionOverlays';
 
-export function SwapSheet({ training, open, slot, onSwap, onClose }: SwapSheetProps): ReactElement {
+export function SwapSheet({ open, slot, onChange }: OverlayProps): ReactElement {
+  const training = useTraining();
   const { catalogue, preferences } = training;
-  const [options] = useState(() => swapOptions(training, open, slot));
+  const { swap } = useSessionFlow();
   const [keepInPlan, setKeepInPlan] = useState(false);
-  const listed = new Map(
-    options
-      .filter(({ keepable }) => keepable || !keepInPlan)
-      .map(({ prescription }) => [prescription.exerciseId, prescription]),
-  );
+  const close = (): void => onChange(undefined);
+  const ids = swapIds(training, open, slot);
+  const canKeep = (id: string): boolean => keeping(training, open, slot, id).length > 0;
+
+  function helperFor(exercise: Exercise): string {
+    const target = prescriptionText(
+      swapPreview(training, open, slot, exercise.id),
+      exercise,
+      preferences.units,
+    );
+    if (!keepInPlan) return target;
+    const names = sessionsChanged(training, slot, keeping(training, open, slot, exercise.id));
+    return `${target}\n${names.length > 0 ? `Changes ${names.join(', ')}` : 'Already in the plan'}`;
+  }
+
   return (
-    <Sheet title={`Instead of ${catalogue.get(slot.exercise.exerciseId).name}`} onClose={onClose}>
-      {options.some(({ keepable }) => keepable) && (
+    <Sheet title={`Instead of ${catalogue.get(slot.exercise.exerciseId).name}`} onClose={close}>
+      {ids.some(canKeep) && (
         <ChoiceCard
           role="checkbox"
           label="Keep in plan"
@@ -38,9 +44,13 @@ export function SwapSheet({ training, open, slot, onSwap, onClose }: SwapSheetPr
         />
       )}
       <AlternativeList
-        alternatives={[...listed.keys()].map(catalogue.get)}
-        helperFor={(exercise) => prescriptionText(listed.get(exercise.id)!, exercise, preferences.units)}
-        onPick={({ id }) => onSwap({ sessionExerciseId: slot.exercise.id, exerciseId: id, keepInPlan })}
+        alternatives={ids
+          .filter((id) => !keepInPlan || id === plannedId(slot) || canKeep(id))
+          .map(catalogue.get)}
+        helperFor={helperFor}
+        onPick={({ id }) =>
+          void swap({ sessionExerciseId: slot.exercise.id, exerciseId: id, keepInPlan }).then(close)
+        }
       />
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { Exercise } from './exercise';
-import { identifier, instant, kilograms, repCount, smallCount, wholeNumber } from './fields';
+import { identifier, instant, kilograms, repCount, seconds, smallCount, wholeNumber } from './fields';
 import { decisionSchema, type DoneSet } from './outing';
 import { prescriptionSchema } from './prescription';
 import { PLACES, RATINGS } from './vocabulary';
@@ -68,19 +68,29 @@ export type Session = SessionRecord &
     readonly correctedSec?: number;
   };
 
-/** Its exercise never changes: a swap or a change of place adds a record with the same `order`. */
+/**
+ * Its exercise never changes. A swap or a change of place adds a record with the same `order`, or goes back to one
+ * that the slot already has.
+ */
 const sessionExerciseSchema = z.extend(prescriptionSchema, {
   id: identifier,
   sessionId: identifier,
   order: smallCount,
   /** Rises with each swap or change of place within one `order`. The highest is the lift now being done. */
   swapNumber: smallCount,
+  /** It came into its slot after another lift. Without this field, a `swapNumber` over 0 says so. */
+  tookOver: z.optional(z.boolean()),
+  /** The user added its slot to this session. */
+  added: z.optional(z.object({ inPlan: z.boolean() })),
+  /** The user's default rest when `restSec` was set, if they had one. */
+  defaultRestSec: z.optional(seconds),
   /** The plan's exercise that this one stands in for, for this session alone. */
   swappedFromId: z.nullable(identifier),
-  /** Prescribed sets that passed to a swap or to the other place. They do not count as skipped. */
+  /** Prescribed sets that were done on other lifts while this one was swapped out. They do not count as skipped. */
   swappedOutSets: smallCount,
   /** Rows on the screen, after the user added or removed some. */
   rowCount: smallCount,
+  warmUpCount: z.optional(smallCount),
   skipped: z.boolean(),
 });
 export type SessionExercise = Readonly<z.infer<typeof sessionExerciseSchema>>;
@@ -90,6 +100,7 @@ const setLogSchema = z.object({
   id: identifier,
   sessionId: identifier,
   sessionExerciseId: identifier,
+  /** Warm-ups are numbered on their own. */
   setNumber: smallCount,
   weightKg: kilograms,
   reps: repCount,

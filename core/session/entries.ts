@@ -1,16 +1,16 @@
 import { nextRow } from '../adapt/rows';
 import type { Parsed } from '../input/number';
-import { parseReps, parseWeightKg } from '../input/set';
-import type { Exercise } from '../model/exercise';
+import { parseCount, parseWeightKg } from '../input/set';
 import type { DoneSet } from '../model/outing';
 import { asShown } from '../model/session';
 import type { TrainingState } from '../model/state';
-import { MAX_REPS, type Load, type Place, type Units } from '../model/vocabulary';
-import type { Loadable } from '../weights/loadable';
+import type { Load, Units } from '../model/vocabulary';
 import { sameWeight, weightNumber } from '../weights/units';
-import type { RowAddress } from './logging';
+
+import { rowKey, type RowAddress } from './openSession';
 import { shownSets } from './outings';
-import { isDone, type Lift } from './slots';
+import { isDone, type Lift, type SetRow } from './slots';
+import { warmUpRow } from './warmUps';
 
 /** What the user has typed or stepped in a row and not yet ticked. A stepped weight is exact, so it is in kg. */
 export interface Typing {
@@ -21,11 +21,7 @@ export interface Typing {
 /** By `rowKey`. */
 export type Typings = Readonly<Record<string, Typing>>;
 
-export function rowKey({ sessionExerciseId, number }: RowAddress): string {
-  return `${sessionExerciseId}:${number}`;
-}
-
-/** A row as the screen shows it. */
+/** A row as the screen shows it. A hold's reps are its seconds, and an assisted lift's weight is the help. */
 export interface Entry extends RowAddress {
   readonly weightText: string;
   readonly repsText: string;
@@ -35,14 +31,6 @@ export interface Entry extends RowAddress {
   readonly set: DoneSet;
   /** `edited`: it is logged, and the row now shows other values that are not saved yet. */
   readonly status: 'open' | 'done' | 'edited';
-}
-
-/** One exercise's rows. Its id is the exercise's in the session. */
-export interface Table {
-  readonly id: string;
-  readonly exercise: Exercise;
-  readonly place: Place;
-  readonly entries: readonly Entry[];
 }
 
 function weightOf(
@@ -58,56 +46,65 @@ function weightOf(
   return weightOf(weight.ok ? { kg: weight.value } : { text: typed.text, units }, units, load);
 }
 
-/** Fills each row: what was typed, else what was logged, else a weight typed above it, else what the rules suggest. */
-export function entriesOf(state: TrainingState, { exercise, rows }: Lift, typings: Typings): Entry[] {
-  const { units } = state.preferences;
-  const { load } = state.catalogue.get(exercise.exerciseId);
+/** A row's text and numbers: what was typed, else what was logged, else what is suggested. */
+function filledRow(
+  { catalogue, preferences }: TrainingState,
+  lift: Lift,
+  row: SetRow,
+  typed: Typing | undefined,
+  suggested: DoneSet,
+): Omit<Entry, keyof RowAddress> {
+  const exercise = catalogue.get(lift.exercise.exerciseId);
+  const filled = row.log ? asShown(row.log) : suggested;
+  const { weight, weightText } = weightOf(
+    typed?.weight ?? { kg: filled.weightKg },
+    preferences.units,
+    exercise.load,
+  );
+  const repsText = typed?.reps ?? String(filled.reps);
+  const reps = parseCount(repsText, exercise);
+  const set = {
+    weightKg: weight.ok ? weight.value : filled.weightKg,
+    reps: reps.ok ? reps.value : filled.reps,
+  };
+  const saved = weight.ok && reps.ok && sameWeight(set.weightKg, filled.weightKg) && set.reps === filled.reps;
+  return {
+    weightText,
+    repsText,
+    weight,
+    reps,
+    set,
+    status: !isDone(row) ? 'open' : saved ? 'done' : 'edited',
+  };
+}
+
+/** The work sets. A weight typed in one row carries to the open rows under it. */
+export function entriesOf(state: TrainingState, lift: Lift, typings: Typings): Entry[] {
+  const { exercise, rows } = lift;
   let typedKg: number | undefined;
   return rows.map((row, index) => {
     const address = { sessionExerciseId: exercise.id, number: row.number };
     const typed = typings[rowKey(address)];
-    const suggested = nextRow(state, exercise, shownSets(rows.slice(0, index)), index);
-    const filled = row.log ? asShown(row.log) : { ...suggested, weightKg: typedKg ?? suggested.weightKg };
-    const { weight, weightText } = weightOf(typed?.weight ?? { kg: filled.weightKg }, units, load);
-    const repsText = typed?.reps ?? String(filled.reps);
-    const reps = parseReps(repsText);
-    const set = {
-      weightKg: weight.ok ? weight.value : filled.weightKg,
-      reps: reps.ok ? reps.value : filled.reps,
-    };
-    const saved =
-      weight.ok && reps.ok && sameWeight(set.weightKg, filled.weightKg) && set.reps === filled.reps;
-    if (typed?.weight) typedKg = set.weightKg;
+    const { weightKg, reps } = nextRow(state, exercise, shownSets(rows.slice(0, index)), index);
+    const filled = filledRow(state, lift, row, typed, { weightKg: typedKg ?? weightKg, reps });
+    if (typed?.weight) typedKg = filled.set.weightKg;
     else if (isDone(row)) typedKg = undefined;
-    return {
-      ...address,
-      weightText,
-      repsText,
-      weight,
-      reps,
-      set,
-      status: !isDone(row) ? 'open' : saved ? 'done' : 'edited',
-    };
+    return { ...address, ...filled };
+  });
+}
+
+/** The warm-ups, which lead up to the first work set as it now stands. */
+export function warmUpEntriesOf(state: TrainingState, lift: Lift, typings: Typings): Entry[] {
+  const { exercise, warmUps } = lift;
+  if (warmUps.length === 0) return [];
+  const first = entriesOf(state, lift, typings)[0]?.set ?? nextRow(state, exercise, []);
+  return warmUps.map((row, index) => {
+    const address = { sessionExerciseId: exercise.id, number: row.number, warmUp: true };
+    const suggested = warmUpRow(state, exercise, first, index);
+    return { ...address, ...filledRow(state, lift, row, typings[rowKey(address)], suggested) };
   });
 }
 
 export function faultsOf({ weight, reps }: Entry): string[] {
   return [weight, reps].flatMap((parsed) => (parsed.ok ? [] : [parsed.message]));
-}
-
-/** One loadable weight up or down. Undefined at either end. */
-export function steppedWeight({ set }: Entry, loadable: Loadable, by: 1 | -1): Typing | undefined {
-  const kg = by > 0 ? loadable.above(set.weightKg) : loadable.below(set.weightKg);
-  return kg === undefined ? undefined : { weight: { kg } };
-}
-
-export function steppedReps({ set }: Entry, by: 1 | -1): Typing | undefined {
-  const reps = set.reps + by;
-  return reps < 0 || reps > MAX_REPS ? undefined : { reps: String(reps) };
-}
-
-/** How many times last time's weight this is, when that is enough to look like a slip of the thumb. */
-export function suspiciousMultiple({ set }: Entry, lastTime: readonly DoneSet[]): number | undefined {
-  const heaviestKg = Math.max(0, ...lastTime.map((last) => last.weightKg));
-  return heaviestKg > 0 && set.weightKg >= 3 * heaviestKg ? Math.round(set.weightKg / heaviestKg) : undefined;
 }

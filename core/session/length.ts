@@ -4,7 +4,7 @@ import { doneSetsOf } from './slots';
 
 const MINUTE_MS = 60_000;
 /** No set and its rest take this long, so the user was doing something else. */
-export const IDLE_MS = 30 * MINUTE_MS;
+const IDLE_MS = 30 * MINUTE_MS;
 /** What the set that ends an idle gap is taken to have lasted. */
 const SET_MS = MINUTE_MS;
 const LONGEST_SEC = 86_400;
@@ -65,4 +65,14 @@ export function redated(session: Session, startedAt: number): Session {
     sequence: startedAt,
     firstStartedAt: session.firstStartedAt ?? session.startedAt,
   };
+}
+
+/** The session as begun later than it was opened. It never goes back in the order of sessions. */
+export function startedLater(session: Session, startedAt: number): Session {
+  return { ...session, startedAt, sequence: Math.max(session.sequence, startedAt) };
+}
+
+/** When the set ticked at `now` began, if the session lay idle since `since`. */
+export function afterIdleGap(since: number, now: number): number | undefined {
+  return now - since > IDLE_MS ? now - SET_MS : undefined;
 }

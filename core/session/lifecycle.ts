@@ -1,6 +1,8 @@
 import type { Prescription } from '../model/prescription';
 import type { Session, SessionExercise, SessionLog } from '../model/session';
+import { startedLater, trainedAt, trainedSec } from './length';
 import { firstResumePoint, type Moment, type OpenSession } from './openSession';
+import { isCutShort, pausesOf } from './pause';
 import type { PlannedSession } from './planned';
 import { UNDER_WAY } from './records';
 import { doneSetsOf } from './slots';
@@ -67,13 +69,36 @@ export function lastSetAt(log: SessionLog): number {
   return Math.max(log.session.startedAt, ...doneSetsOf(log).map((set) => set.loggedAt));
 }
 
-export function wasLeftOpen(open: OpenSession, now: number): boolean {
-  return now - Math.max(lastSetAt(open), open.resume.resumedAt) > LEFT_OPEN_MS;
+/** The last sign of the user. */
+export function lastSeenAt(open: OpenSession): number {
+  return Math.max(lastSetAt(open), open.resume.resumedAt);
 }
 
-/** The session's record once it has ended. One that was reopened keeps its first end. */
-export function endedSession(log: SessionLog, status: 'completed' | 'abandoned', at: number): Session {
+export function wasLeftOpen(open: OpenSession, now: number): boolean {
+  return now - lastSeenAt(open) > LEFT_OPEN_MS;
+}
+
+/** A completed session takes the date on which most of it was done. */
+function dated(log: SessionLog): Session {
+  const { session } = log;
+  const at = trainedAt(log);
+  if (at === session.startedAt || session.firstStartedAt !== undefined) return session;
+  return { ...startedLater(session, at), firstStartedAt: session.startedAt };
+}
+
+/** The session's record once it has ended. One that has ended before keeps its date, its end and its length. */
+export function endedSession(
+  log: SessionLog | OpenSession,
+  status: 'completed' | 'abandoned',
+  at: number,
+): Session {
+  if (log.session.endedAt !== null) return { ...log.session, status };
   const last = lastSetAt(log);
-  const endedAt = log.session.endedAt ?? (at - last > WIND_DOWN_MS ? last : Math.max(at, last));
-  return { ...log.session, status, endedAt };
+  return {
+    ...(status === 'completed' ? dated(log) : log.session),
+    status,
+    endedAt: at - last > WIND_DOWN_MS ? last : Math.max(at, last),
+    activeSec: trainedSec(log, at, 'resume' in log ? pausesOf(log.resume, at) : []),
+    ...(isCutShort(log) && { cutShort: true }),
+  };
 }

@@ -1,16 +1,29 @@
 import type { SessionExercise, SetValues } from '../model/session';
-import { withResumePoint, withRecord, type Moment, type OpenSession } from './openSession';
-import { isDone, liftsOf, setsLeft, slotAfter, slotsOf, type Lift } from './slots';
+
+import { afterIdleGap, startedLater } from './length';
+import {
+  rowKey,
+  withResumePoint,
+  withRecord,
+  type Moment,
+  type OpenSession,
+  type RowAddress,
+} from './openSession';
+import { countdown, endRest } from './rest';
+import { isDone, liftsOf, setsLeft, slotAfter, slotsOf, type Lift, type SetRow } from './slots';
 
 export const MAX_ROWS = 12;
 
-export interface RowAddress {
-  readonly sessionExerciseId: string;
-  readonly number: number;
+export function findLift(open: OpenSession, id: string): Lift | undefined {
+  return liftsOf(slotsOf(open)).find(({ exercise }) => exercise.id === id);
 }
 
-function findLift(open: OpenSession, id: string): Lift | undefined {
-  return liftsOf(slotsOf(open)).find(({ exercise }) => exercise.id === id);
+function rowsOf(lift: Lift, warmUp: boolean | undefined): readonly SetRow[] {
+  return warmUp ? lift.warmUps : lift.rows;
+}
+
+function findRow(lift: Lift | undefined, at: RowAddress): SetRow | undefined {
+  return lift && rowsOf(lift, at.warmUp).find(({ number }) => number === at.number);
 }
 
 function amended(
@@ -21,32 +34,46 @@ function amended(
   return { ...open, exercises: withRecord(open.exercises, { ...exercise, ...change }) };
 }
 
-/** Logs a row, or corrects one that is logged. A repeat changes nothing. A new set starts the rest. */
-export function tickSet(open: OpenSession, at: RowAddress, values: SetValues, moment: Moment): OpenSession {
+/** Logs a row, or corrects one that is logged. A repeat changes nothing. A new set starts a rest, unless that is 0. */
+export function tickSet(
+  open: OpenSession,
+  at: RowAddress,
+  values: SetValues,
+  moment: Moment,
+  restSec = 0,
+): OpenSession {
   const lift = findLift(open, at.sessionExerciseId);
-  const row = lift?.rows.find(({ number }) => number === at.number);
+  const row = findRow(lift, at);
   if (!lift || !row) throw new Error('That set is no longer in the session.');
+  const { session } = open;
   const held = row.log ?? {
     id: moment.newId(),
-    sessionId: open.session.id,
+    sessionId: session.id,
     sessionExerciseId: at.sessionExerciseId,
     setNumber: at.number,
     loggedAt: moment.now,
+    ...(at.warmUp && { warmUp: true }),
   };
   const logged = { ...open, sets: withRecord(open.sets, { ...held, ...values, done: true }) };
-  // Mending a set, in this session or a reopened one, is not training.
-  if (isDone(row) || open.session.endedAt !== null) return logged;
-  const { restSec } = lift.exercise;
-  const more = setsLeft(slotsOf(logged)) > 0;
-  return withResumePoint(logged, {
-    rest: more ? { endsAt: moment.now + restSec * 1000, totalSec: restSec } : null,
+  if (isDone(row)) return logged;
+  const taken = lift.exercise.skipped ? amended(logged, lift.exercise, { skipped: false }) : logged;
+  // Mending a reopened session is not training.
+  if (session.endedAt !== null) return taken;
+  const startedAt = open.sets.length === 0 ? afterIdleGap(session.startedAt, moment.now) : undefined;
+  const rests = restSec > 0 && setsLeft(slotsOf(taken)) > 0;
+  return withResumePoint(startedAt ? { ...taken, session: startedLater(session, startedAt) } : taken, {
+    rest: rests ? countdown(at, restSec, moment.now) : null,
+    calledAway: undefined,
   });
 }
 
+/** Ends the rest only if this is the set that began it. */
 export function untickSet(open: OpenSession, at: RowAddress): OpenSession {
-  const log = findLift(open, at.sessionExerciseId)?.rows.find(({ number }) => number === at.number)?.log;
+  const log = findRow(findLift(open, at.sessionExerciseId), at)?.log;
   if (!log?.done) return open;
-  return withResumePoint({ ...open, sets: withRecord(open.sets, { ...log, done: false }) }, { rest: null });
+  const unticked = { ...open, sets: withRecord(open.sets, { ...log, done: false }) };
+  const began = open.resume.rest?.row;
+  return began && rowKey(began) === rowKey(at) ? endRest(unticked) : unticked;
 }
 
 /** Notes how many more reps a logged set had in it. */
@@ -55,22 +82,34 @@ export function answerSpare(open: OpenSession, setId: string, spare: number): Op
   return log ? { ...open, sets: withRecord(open.sets, { ...log, spare }) } : open;
 }
 
-export function addRow(open: OpenSession, sessionExerciseId: string): OpenSession {
-  const lift = findLift(open, sessionExerciseId);
-  if (!lift || lift.rows.length >= MAX_ROWS) return open;
-  return amended(open, lift.exercise, { rowCount: (lift.rows.at(-1)?.number ?? 0) + 1 });
+function withRows(open: OpenSession, lift: Lift, warmUp: boolean, count: number): OpenSession {
+  return amended(open, lift.exercise, warmUp ? { warmUpCount: count } : { rowCount: count });
 }
 
-/** Only the last row can go, and never a ticked one or the only one. */
-export function canDropRow({ rows }: Lift): boolean {
-  return rows.length > 1 && !isDone(rows.at(-1)!);
+export function canAddRow(lift: Lift, warmUp = false): boolean {
+  return rowsOf(lift, warmUp).length < MAX_ROWS;
 }
 
-export function dropRow(open: OpenSession, sessionExerciseId: string): OpenSession {
+export function addRow(open: OpenSession, sessionExerciseId: string, warmUp = false): OpenSession {
   const lift = findLift(open, sessionExerciseId);
-  return lift && canDropRow(lift)
-    ? amended(open, lift.exercise, { rowCount: lift.exercise.rowCount - 1 })
-    : open;
+  if (!lift || !canAddRow(lift, warmUp)) return open;
+  // A ticked row can lie beyond the count, after a swap or a merge, so the new row takes the first free number.
+  const numbers = rowsOf(lift, warmUp).map((row) => row.number);
+  let number = 1;
+  while (numbers.includes(number)) number++;
+  return withRows(open, lift, warmUp, number);
+}
+
+/** Only the last row can go, and never a ticked one or the only work set. */
+export function canDropRow(lift: Lift, warmUp = false): boolean {
+  const rows = rowsOf(lift, warmUp);
+  return rows.length > (warmUp ? 0 : 1) && !isDone(rows.at(-1)!);
+}
+
+export function dropRow(open: OpenSession, sessionExerciseId: string, warmUp = false): OpenSession {
+  const lift = findLift(open, sessionExerciseId);
+  if (!lift || !canDropRow(lift, warmUp)) return open;
+  return withRows(open, lift, warmUp, rowsOf(lift, warmUp).at(-1)!.number - 1);
 }
 
 /** Skipping moves on to the next exercise with sets left. Sets already done stay. */
@@ -80,15 +119,11 @@ export function setSkipped(open: OpenSession, sessionExerciseId: string, skipped
   const changed = amended(open, lift.exercise, { skipped });
   if (!skipped) return changed;
   const next = slotAfter(slotsOf(changed), lift.exercise.order);
-  return withResumePoint(changed, next ? { order: next.exercise.order } : { rest: null });
+  return next ? goToSlot(changed, next.exercise.order) : endRest(changed);
 }
 
-export function adjustRest(open: OpenSession, bySec: number, now: number): OpenSession {
-  const { rest } = open.resume;
-  if (!rest) return open;
-  const endsAt = Math.max(rest.endsAt, now) + bySec * 1000;
-  if (endsAt <= now) return withResumePoint(open, { rest: null });
-  return withResumePoint(open, {
-    rest: { endsAt, totalSec: Math.max(rest.totalSec, Math.ceil((endsAt - now) / 1000)) },
-  });
+/** A rest runs on from one exercise to the next, but a hold's countdown ends with its exercise. */
+export function goToSlot(open: OpenSession, order: number): OpenSession {
+  const leavesHold = order !== open.resume.order && open.resume.rest?.holdSec !== undefined;
+  return withResumePoint(leavesHold ? endRest(open) : open, { order });
 }

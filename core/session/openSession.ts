@@ -1,9 +1,33 @@
 import type { Feedback } from '../model/outing';
 import type { SessionLog } from '../model/session';
+import type { Place } from '../model/vocabulary';
 
+import type { Pause } from './length';
+
+export interface RowAddress {
+  readonly sessionExerciseId: string;
+  readonly number: number;
+  readonly warmUp?: boolean;
+}
+
+export function rowKey({ sessionExerciseId, number, warmUp }: RowAddress): string {
+  return `${sessionExerciseId}:${warmUp ? 'w' : ''}${number}`;
+}
+
+/** The one countdown that can run: the rest after a set, or a hold that is being timed. */
 export interface Rest {
   readonly endsAt: number;
   readonly totalSec: number;
+  /** The row whose tick began the rest, or whose hold is timed. */
+  readonly row?: RowAddress;
+  /** The length of the hold. The rest of `totalSec` is time to get into position. */
+  readonly holdSec?: number;
+}
+
+/** A swap that the user kept in the plan. */
+export interface KeptSwap {
+  readonly fromId: string;
+  readonly toId: string;
 }
 
 /** Where this device is in the open session. It never syncs. */
@@ -20,6 +44,14 @@ export interface ResumePoint {
   readonly feedback: Feedback | null;
   /** When the user started, reopened or chose to continue. */
   readonly resumedAt: number;
+  /** Set while the session is paused. */
+  readonly pausedAt?: number;
+  readonly pauses?: readonly Pause[];
+  /** The user was called away, and has ticked no set on this phone since. */
+  readonly calledAway?: boolean;
+  /** The last choice on the Gym/Home switch. */
+  readonly place?: Place;
+  readonly kept?: readonly KeptSwap[];
 }
 
 export interface OpenSession extends SessionLog {

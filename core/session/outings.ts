@@ -2,11 +2,12 @@ import type { DoneSet, Outing } from '../model/outing';
 import { liftId } from '../model/prescription';
 import { asShown, type Session, type SessionExercise, type SessionLog } from '../model/session';
 
+import { isCutShort } from './pause';
 import { liftsOf, slotsOf, type Lift, type SetRow } from './slots';
 
-/** The work sets that are done in these rows. */
+/** The sets that are done in these rows. */
 export function shownSets(rows: readonly SetRow[]): DoneSet[] {
-  return rows.flatMap(({ log }) => (log?.done && !log.warmUp ? [asShown(log)] : []));
+  return rows.flatMap(({ log }) => (log?.done ? [asShown(log)] : []));
 }
 
 function askedOf(lift: SessionExercise): Outing['asked'] {
@@ -15,7 +16,15 @@ function askedOf(lift: SessionExercise): Outing['asked'] {
   return { sets, repMin, repMax, targetReps, targetWeightKg, rampKg, isGuess, usual, weightsKey, tooHardKg };
 }
 
-export function outingOf(session: Session, { exercise, rows }: Lift): Outing {
+/** Sets that passed to another lift, or that the user was called away from, were never due. */
+function setsDue({ exercise, rows, current }: Lift, cutShort: boolean): number {
+  const due = exercise.sets - exercise.swappedOutSets;
+  const reached = current && (exercise.skipped ? !exercise.added : !cutShort);
+  return reached ? due : Math.min(due, shownSets(rows).length);
+}
+
+export function outingOf(session: Session, lift: Lift, cutShort = false): Outing {
+  const { exercise, rows } = lift;
   const { id, sessionId, order, exerciseId, place } = exercise;
   return {
     id,
@@ -26,9 +35,9 @@ export function outingOf(session: Session, { exercise, rows }: Lift): Outing {
     place,
     lighter: session.lighter,
     asked: session.source === 'plan' && exercise.repMax > 0 ? askedOf(exercise) : undefined,
-    tookOver: exercise.swapNumber > 0,
-    standsIn: exercise.swappedFromId !== null,
-    setsDue: exercise.sets - exercise.swappedOutSets,
+    tookOver: exercise.tookOver ?? exercise.swapNumber > 0,
+    standsIn: exercise.swappedFromId !== null || exercise.added?.inPlan === false,
+    setsDue: setsDue(lift, cutShort),
     sets: shownSets(rows),
     rating: session.rating,
     decision: session.decisions[id],
@@ -41,7 +50,7 @@ export function outingOf(session: Session, { exercise, rows }: Lift): Outing {
  */
 export function outingsOf(log: SessionLog): Outing[] {
   const outings = new Map<string, Outing>();
-  for (const outing of liftsOf(slotsOf(log)).map((lift) => outingOf(log.session, lift))) {
+  for (const outing of liftsOf(slotsOf(log)).map((lift) => outingOf(log.session, lift, isCutShort(log)))) {
     const first = outings.get(liftId(outing));
     const sets = [...(first?.sets ?? []), ...outing.sets];
     outings.set(liftId(outing), {

@@ -7,11 +7,29 @@ import type { TrainingState } from '../model/state';
 import { outingsOf } from './outings';
 import { slotsOf } from './slots';
 
+/** Keeps the last result for each key, for as long as `inputs` are the same objects. */
+function remembered<T>(): (key: object, inputs: readonly unknown[], work: () => T) => T {
+  const kept = new WeakMap<object, { inputs: readonly unknown[]; result: T }>();
+  return (key, inputs, work) => {
+    const last = kept.get(key);
+    if (last?.inputs.every((input, index) => input === inputs[index])) return last.result;
+    const result = work();
+    kept.set(key, { inputs, result });
+    return result;
+  };
+}
+
+// The screen and each write ask for these, and a tick changes neither unless a weight is still being found.
+const rememberKnown = remembered<TrainingState>();
+const rememberLift = remembered<SessionExercise>();
+
 /** The state with what this session has found so far, which scales the guesses that remain. */
 export function withSetsSoFar(state: TrainingState, log: SessionLog): TrainingState {
-  return withOutings(
-    state,
-    outingsOf(log).filter(({ sets, asked }) => sets.length > 0 && asked?.isGuess),
+  return rememberKnown(state, [log.sets, log.exercises], () =>
+    withOutings(
+      state,
+      outingsOf(log).filter(({ sets, asked }) => sets.length > 0 && asked?.isGuess),
+    ),
   );
 }
 
@@ -23,13 +41,29 @@ export function refitted<Log extends SessionLog>(state: TrainingState, log: Log)
   if (log.session.source !== 'plan' || log.session.reopened) return log;
   const known = withSetsSoFar(state, log);
   const waiting = slotsOf(log).filter(({ rows }) => rows.every((row) => !row.log));
-  const exercises = log.exercises.map((lift): SessionExercise => {
+  const exercises = log.exercises.map((lift) => {
     if (!waiting.some(({ exercise }) => exercise === lift)) return lift;
-    const fresh = {
-      ...lift,
-      ...prescribe(known, { ...lift, range: lift.usual ?? lift, lighter: log.session.lighter }),
-    };
-    return sameValue(fresh, lift) ? lift : fresh;
+    return rememberLift(lift, [known], () => {
+      const request = { ...lift, range: lift.usual ?? lift, lighter: log.session.lighter };
+      const fresh = { ...lift, ...prescribe(known, request) };
+      return sameValue(fresh, lift) ? lift : fresh;
+    });
   });
-  return { ...log, exercises };
+  return exercises.every((lift, index) => lift === log.exercises[index]) ? log : { ...log, exercises };
+}
+
+/**
+ * Takes the refit back out of the lifts that an edit did not touch. Only what the user did is then written, and a
+ * phone that is out of date cannot overwrite what another phone asked of them.
+ */
+export function withoutRefit<Log extends SessionLog>(edited: Log, shown: SessionLog, held: SessionLog): Log {
+  const exercises = edited.exercises.map((lift) => {
+    const index = shown.exercises.indexOf(lift);
+    const begun = edited.sets.some((set) => set.sessionExerciseId === lift.id && !set.warmUp);
+    return index < 0 || begun ? lift : held.exercises[index]!;
+  });
+  const same =
+    exercises.length === held.exercises.length &&
+    exercises.every((lift, index) => lift === held.exercises[index]);
+  return { ...edited, exercises: same ? held.exercises : exercises };
 }

@@ -9,13 +9,18 @@ export interface SetRow {
 
 export interface Lift {
   readonly exercise: SessionExercise;
+  /** It is the one that its slot now holds. */
+  readonly current: boolean;
+  /** The work sets. */
   readonly rows: readonly SetRow[];
+  readonly warmUps: readonly SetRow[];
 }
 
 /** One position in the session: the exercise being done, and those it took over from that hold sets. */
 export interface Slot extends Lift {
   readonly earlier: readonly Lift[];
-  /** Rows still to tick. None when it is skipped. */
+  readonly skipped: boolean;
+  /** Work sets still to tick. None when it is skipped. */
   readonly left: number;
 }
 
@@ -23,10 +28,9 @@ export function isDone(row: SetRow): boolean {
   return row.log?.done === true;
 }
 
-function liftOf(exercise: SessionExercise, sets: readonly SetLog[], current: boolean): Lift {
-  const logs = sets.filter((set) => set.sessionExerciseId === exercise.id);
+function rowsOf(logs: readonly SetLog[], count: number, current: boolean): SetRow[] {
   const rows = new Map<number, SetRow>();
-  for (let number = 1; current && number <= exercise.rowCount; number++) rows.set(number, { number });
+  for (let number = 1; current && number <= count; number++) rows.set(number, { number });
   for (const log of logs.filter((set) => set.done)) {
     // Two phones can each log "set 2". Both are kept, the later on the next free row.
     let number = log.setNumber;
@@ -37,23 +41,45 @@ function liftOf(exercise: SessionExercise, sets: readonly SetLog[], current: boo
     const row = rows.get(log.setNumber);
     if (row ? !row.log : !current) rows.set(log.setNumber, { number: log.setNumber, log });
   }
-  return { exercise, rows: [...rows.values()].sort((a, b) => a.number - b.number) };
+  return [...rows.values()].sort((a, b) => a.number - b.number);
 }
 
-export function slotsOf({ exercises, sets }: SessionLog): Slot[] {
-  const orders = [...new Set(exercises.map((exercise) => exercise.order))].sort((a, b) => a - b);
+/** A lift that is not the current one in its slot has only the rows that were ticked. */
+export function liftOf(exercise: SessionExercise, sets: readonly SetLog[], current: boolean): Lift {
+  const logs = sets.filter((set) => set.sessionExerciseId === exercise.id);
+  const work = logs.filter((set) => !set.warmUp);
+  const warmUps = logs.filter((set) => set.warmUp);
+  return {
+    exercise,
+    current,
+    rows: rowsOf(work, exercise.rowCount, current),
+    warmUps: rowsOf(warmUps, exercise.warmUpCount ?? 0, current),
+  };
+}
+
+/** Every lift that a slot has held, the current one last. */
+export function versionsAt({ exercises }: SessionLog, order: number): SessionExercise[] {
+  return exercises.filter((exercise) => exercise.order === order).sort((a, b) => a.swapNumber - b.swapNumber);
+}
+
+export function openRows({ rows }: Lift): number {
+  return rows.filter((row) => !isDone(row)).length;
+}
+
+export function slotsOf(log: SessionLog): Slot[] {
+  const orders = [...new Set(log.exercises.map((exercise) => exercise.order))].sort((a, b) => a - b);
   return orders.map((order) => {
-    const versions = exercises
-      .filter((exercise) => exercise.order === order)
-      .sort((a, b) => a.swapNumber - b.swapNumber);
-    const lift = liftOf(versions.pop()!, sets, true);
-    return {
-      ...lift,
-      earlier: versions
-        .map((exercise) => liftOf(exercise, sets, false))
-        .filter(({ rows }) => rows.length > 0),
-      left: lift.exercise.skipped ? 0 : lift.rows.filter((row) => !isDone(row)).length,
-    };
+    const versions = versionsAt(log, order);
+    const lift = liftOf(versions.pop()!, log.sets, true);
+    const skipped = lift.exercise.skipped && openRows(lift) > 0;
+    // A lift that was rated stays in the session, even if a phone that never saw the finish swaps it out.
+    const earlier = versions
+      .map((exercise) => liftOf(exercise, log.sets, false))
+      .filter(
+        ({ exercise, rows, warmUps }) =>
+          rows.length + warmUps.length > 0 || log.session.decisions[exercise.id],
+      );
+    return { ...lift, earlier, skipped, left: skipped ? 0 : openRows(lift) };
   });
 }
 

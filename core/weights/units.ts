@@ -18,10 +18,11 @@ export function fromKg(kg: number, units: Units): number {
   return Math.round((kg / KG_PER_UNIT[units]) * 100) / 100;
 }
 
-/** Quarters, as plates are marked, are shown whole (61.25). Anything else gets one decimal (132.3). */
+/** A weight is shown as it was typed or marked (22.55, 61.25). One from the other unit gets one decimal (132.3). */
 export function weightNumber(kg: number, units: Units): string {
   const value = fromKg(kg, units);
-  return String(Number.isInteger(value * 4) ? value : Math.round((kg / KG_PER_UNIT[units]) * 10) / 10);
+  const isExact = Number.isInteger(value * 4) || sameWeight(toKg(value, units), kg);
+  return String(isExact ? value : Math.round((kg / KG_PER_UNIT[units]) * 10) / 10);
 }
 
 export function weightText(kg: number, units: Units): string {

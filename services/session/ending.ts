@@ -2,11 +2,12 @@ import type { Feedback } from '@/core/model/outing';
 import type { SessionLog } from '@/core/model/session';
 import { withCorrections } from '@/core/session/corrections';
 import { endedSession, lastSetAt } from '@/core/session/lifecycle';
-import { withResumePoint, type Moment, type OpenSession } from '@/core/session/openSession';
+import { withResumePoint, type Moment, type OpenSession, type RowAddress } from '@/core/session/openSession';
+import { carryOn } from '@/core/session/pause';
 import { logEdits } from '@/core/session/records';
 import { refitted } from '@/core/session/refit';
 import type { Sql } from '@/db/connection';
-import { readOpenSession, savedResumePoint, savedTypings } from '@/db/openSession';
+import { leaveOpenSession, readOpenSession, savedTypings } from '@/db/openSession';
 import { readRecentSessions } from '@/db/recentSessions';
 import type { DeviceDb } from '@/db/database';
 import { requireTrainingState } from '@/db/trainingState';
@@ -25,10 +26,9 @@ function end(
   return db.write(async (tx) => {
     const open = await readOpenSession(tx);
     if (open?.session.id !== sessionId) return open ?? null;
-    await write(tx, refitted(await requireTrainingState(tx), open));
+    await write(tx, open);
     await saveMilestones(tx);
-    await savedResumePoint.clear(tx);
-    await savedTypings.clear(tx);
+    await leaveOpenSession(tx);
     // Another phone may have left one open too.
     return (await readOpenSession(tx)) ?? null;
   });
@@ -53,11 +53,16 @@ async function isOvertaken(sql: Sql, log: SessionLog, now: number): Promise<bool
 }
 
 /** Finish: leads on to the rating, or else back to a ticked row whose change cannot be read. */
-export function requestRating(db: DeviceDb): Promise<OpenSession | null> {
-  return editSession(db, async (held, moment, tx) => {
-    const { open, unreadableOrder } = await corrections(tx, held, moment);
-    if (unreadableOrder !== undefined)
-      return withResumePoint(open, { order: unreadableOrder, resumedAt: moment.now });
+export function requestRating(
+  db: DeviceDb,
+  onUnreadable?: (row: RowAddress) => void,
+): Promise<OpenSession | null> {
+  return editSession(db, async (held, moment, _state, tx) => {
+    const { open, unreadable } = await corrections(tx, held, moment);
+    if (unreadable) {
+      onUnreadable?.(unreadable.row);
+      return withResumePoint(carryOn(open, moment.now), { order: unreadable.order, resumedAt: moment.now });
+    }
     const overtaken = await isOvertaken(tx, open, moment.now);
     return withResumePoint(open, { finishedAt: moment.now, rest: null, feedback: null, overtaken });
   });
@@ -69,7 +74,8 @@ export function completeSession(
   sessionId: string,
   feedback: Feedback,
 ): Promise<OpenSession | null> {
-  return end(db, sessionId, async (tx, open) => {
+  return end(db, sessionId, async (tx, held) => {
+    const open = refitted(await requireTrainingState(tx), held);
     const at = open.resume.finishedAt ?? db.now();
     if (!(await isOvertaken(tx, open, db.now()))) return applyFeedback(tx, open, feedback, at);
     await tx.apply(

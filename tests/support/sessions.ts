@@ -14,6 +14,17 @@ export function address(open, order, number) {
   return { sessionExerciseId: slotsOf(open)[order].exercise.id, number };
 }
 
-export function ticked(open, order, number, { weightKg = 10, reps = 10, now = 0 } = {}) {
-  return tickSet(open, address(open, order, number), { weightKg, reps }, { now, newId });
+export function ticked(
+  open,
+  order,
+  number,
+  { weightKg = 10, reps = 10, now = 0, restSec = 90, warmUp } = {},
+) {
+  return tickSet(
+    open,
+    { ...address(open, order, number), warmUp },
+    { weightKg, reps },
+    { now, newId },
+    restSec,
+  );
 }
