@@ -14,6 +14,11 @@ const ARROWS = {
   'components/alerts': ['components', 'hooks', ...SHARED],
   // The exercise sheet opens from any screen, and reads its own note.
   'components/exercise': ['components', 'hooks', ...SHARED],
+  // The library and the plan's editors open from several screens, and save their own edits.
+  'components/library': ['components', 'hooks', ...SHARED],
+  'components/plan': ['components', 'hooks', ...SHARED],
+  // The parts of the session screen follow the open session themselves, so that a tick redraws few of them.
+  'components/session': ['components', 'hooks', ...SHARED],
   hooks: ['contexts', 'services', ...SHARED],
   contexts: ['services', ...SHARED],
   services: ['db', ...SHARED],
