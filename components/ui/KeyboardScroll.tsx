@@ -3,7 +3,7 @@ import { ScrollView, TextInput, View, type ScrollViewProps } from 'react-native'
 
 import { KeyboardEvents } from './keyboard';
 
-import { announceScroll } from '@/components/figure/scrolls';
+import { announceScroll, ScrollFrame } from '@/components/figure/scrolls';
 
 /** Room kept above the field being edited, for its label. */
 const HEADROOM = 72;
@@ -48,7 +48,7 @@ export function KeyboardScroll({
       {...rest}
     >
       <View ref={content} collapsable={false} style={contentContainerStyle}>
-        {children}
+        <ScrollFrame value={scroll}>{children}</ScrollFrame>
       </View>
     </ScrollView>
   );

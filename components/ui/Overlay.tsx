@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 
+import { Covering } from '@/components/figure/Covering';
 import { colors } from '@/constants/theme';
 
 import { KeyboardAvoidingView } from './keyboard';
@@ -56,7 +57,7 @@ export function Overlay({ name, place, onClose, children }: OverlayProps): React
           }}
           style={StyleSheet.absoluteFill}
         />
-        {children}
+        <Covering>{children}</Covering>
       </KeyboardAvoidingView>
       <TapShield />
     </Modal>

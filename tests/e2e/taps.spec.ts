@@ -55,7 +55,7 @@ test('two taps on Back in setup go back one step, and four quick taps on a plate
   await expect(page.getByText('1 of 5')).toBeVisible();
 
   for (const name of ['Build muscle', 'Some experience', '3 day', '45 min', 'Gym']) await answer(name);
-  await page.getByRole('button', { name: /weights/i }).click();
+  await page.getByRole('button', { name: /^My weights/ }).click();
   await tapSpot(page, button(page, 'Add a pair of 20 kg'), { times: 4, gapMs: 80 });
   await expect(page.getByText('4 pairs')).toBeVisible();
 });
