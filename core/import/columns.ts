@@ -20,7 +20,6 @@ const HEADINGS = {
   seconds: ['seconds', 'durationseconds', 'time'],
   distance: ['distance', 'distancekm', 'distancemiles', 'distancemeters', 'distancem', 'km', 'mi', 'miles'],
   note: ['notes', 'exercisenotes', 'comment'],
-  sessionNote: ['workoutnotes', 'description'],
 } as const;
 
 export type Column = keyof typeof HEADINGS;
@@ -43,79 +42,6 @@ export function missingColumns(columns: Columns): string[] {
   return Object.entries(NEEDED).flatMap(([column, name]) =>
     columns[column as Column] === undefined ? name : [],
   );
-}
-
-/** Strong writes its headings in the phone's language, and keeps its columns in one of these orders. */
-const STRONG_ORDERS: readonly (readonly (Column | undefined)[])[] = [
-  [
-    'start',
-    'sessionName',
-    'duration',
-    'exercise',
-    'setKind',
-    'weight',
-    'reps',
-    'distance',
-    'seconds',
-    'note',
-    'sessionNote',
-    undefined,
-  ],
-  [
-    'sessionNumber',
-    'start',
-    'sessionName',
-    'duration',
-    'exercise',
-    'setKind',
-    'weight',
-    'reps',
-    undefined,
-    'distance',
-    'seconds',
-    'note',
-    'sessionNote',
-  ],
-  [
-    'start',
-    'sessionName',
-    'exercise',
-    'setKind',
-    'weight',
-    'unit',
-    'reps',
-    undefined,
-    'distance',
-    undefined,
-    'seconds',
-    'note',
-    'sessionNote',
-  ],
-];
-
-const NUMBER_OR_BLANK = /^[\d.,eE+-]*$/;
-const SHAPES: Partial<Record<Column, RegExp>> = {
-  start: /\d{4}|\d[/.-]\d+[/.-]\d/,
-  duration: /^(\d|$)/,
-  exercise: /^(?![\d.,]*$)/,
-  weight: NUMBER_OR_BLANK,
-  unit: /^(kg|lb|$)/i,
-  reps: NUMBER_OR_BLANK,
-  distance: NUMBER_OR_BLANK,
-  seconds: NUMBER_OR_BLANK,
-};
-
-/** The order must agree with every heading that can be read, and with the cells of a row below them. */
-export function columnsByOrder(headings: readonly string[], below: readonly string[][]): Columns | undefined {
-  const named = namedColumns(headings);
-  const isHeaded = (column: Column | undefined, at: number): boolean =>
-    /^\s*[^\d\s]/.test(headings[at] ?? '') && (!column || (named[column] ?? at) === at);
-  const holds = (cells: readonly string[]) => (column: Column | undefined, at: number) =>
-    !column || SHAPES[column]?.test(cells[at]?.trim() ?? '') !== false;
-  const order = STRONG_ORDERS.find(
-    (candidate) => candidate.every(isHeaded) && below.some((cells) => candidate.every(holds(cells))),
-  );
-  return order && Object.fromEntries(order.flatMap((column, at) => (column ? [[column, at]] : [])));
 }
 
 /** The unit that a heading or a cell names, as in "Weight (kg)", "weight_lbs" or "135 lb". */

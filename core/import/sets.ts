@@ -23,7 +23,7 @@ export interface WeightRules {
 
 /** Strong lists its rest timers and notes among the sets, with a word where the set's number would be. */
 export function isSet(cell: Cells): boolean {
-  const isWord = /^(?!normal|warm|drop|fail)\D{3}/i.test(cell('setKind'));
+  const isWord = /^(?!normal|warm|drop|fail)\D{2}/i.test(cell('setKind'));
   return !isWord || readNumber(cell('reps')) !== 0;
 }
 

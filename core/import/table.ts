@@ -1,6 +1,7 @@
 import { parse } from 'papaparse';
 
-import { columnsByOrder, missingColumns, namedColumns, type Columns } from './columns';
+import { columnsByOrder } from './columnOrder';
+import { missingColumns, namedColumns, type Columns } from './columns';
 import { FileRefusal, notUtf8 } from './refusal';
 
 const SEPARATORS = [',', ';', '\t', '|'];

@@ -164,3 +164,20 @@ test('an import that fails part of the way, or lacks its unit, saves nothing', a
   await expect(saveImport(db, await previewFile(db, { name: 'strong.csv', text }))).rejects.toThrow(/unit/);
   expect(await recordsOf(db)).toEqual([]);
 });
+
+test('exercises that an import makes stay out of a generated plan', async () => {
+  const names = ['Walking', 'Odd Row', 'Odd Pull Up', 'Odd Press', 'Odd Curl', 'Odd Raise', 'Odd Squat'];
+  for (const daysPerWeek of [1, 4, 6]) {
+    const db = await emptyPhone();
+    await importText(db, strongFile(names.map((name) => [MONDAY, name, 0, 8])));
+    await finishSetup(db, {
+      inputs: inputsFor({ home: [], daysPerWeek, sessionMinutes: 90 }),
+      units: 'kg',
+      racks: {},
+    });
+    const { plan, catalogue } = await db.read(requireTrainingState);
+    expect(plan.slots.map(({ exerciseId }) => catalogue.get(exerciseId)).filter(({ own }) => own)).toEqual(
+      [],
+    );
+  }
+});
