@@ -1,86 +1,73 @@
-import type { Measure } from '@/core/stats/lifts';
+import type { Measure } from '@/core/stats/bests';
 import { MAX_POINTS, periodsBetween, type Point } from '@/core/stats/series';
+import type { Period } from '@/core/stats/week';
 
 import type { Param, Sql } from './connection';
+import { BEST_COLUMNS } from './historyBests';
 
 interface Series {
   /** A table and a condition: one row for each session to chart. */
   readonly rows: string;
   readonly params: readonly Param[];
   readonly column: string;
-  /** One `Point` for each period of a JSON list. It takes the list, then `params`. */
-  readonly byPeriod: string;
+  /** Makes the date, the value and the place of one point out of a period's rows. */
+  readonly summary: string;
 }
 
 /** Every session while they fit on a chart, and else one point for each period that holds any. */
 async function readSeries(
   sql: Sql,
-  { rows, params, column, byPeriod }: Series,
-  from: number,
+  { rows, params, column, summary }: Series,
+  range: Period,
 ): Promise<Point[]> {
-  const inRange = `${rows} AND started_at >= ?`;
-  const [span] = await sql.all<{ first: number; last: number; crowded: number | null }>(
-    `SELECT (SELECT min(started_at) FROM ${inRange}) AS first, (SELECT max(started_at) FROM ${inRange}) AS last,
-            (SELECT 1 FROM ${inRange} LIMIT 1 OFFSET ${MAX_POINTS}) AS crowded`,
-    [...params, from, ...params, from, ...params, from],
+  const inRange = `${rows} AND started_at >= ? AND started_at < ?`;
+  const first = await sql.all<Point>(
+    `SELECT started_at AS at, ${column} AS value, place, 1 AS sessions FROM ${inRange}
+     ORDER BY started_at, session_id LIMIT ${MAX_POINTS + 1}`,
+    [...params, ...range],
   );
-  if (span?.crowded) {
-    return sql.all(byPeriod, [JSON.stringify(periodsBetween(span.first, span.last)), ...params]);
-  }
+  if (first.length <= MAX_POINTS) return first;
+  const [last] = await sql.all<{ at: number }>(`SELECT max(started_at) AS at FROM ${inRange}`, [
+    ...params,
+    ...range,
+  ]);
   return sql.all(
-    `SELECT started_at AS at, ${column} AS value, 1 AS sessions FROM ${inRange} ORDER BY started_at, session_id`,
-    [...params, from],
+    `WITH periods AS MATERIALIZED (SELECT value ->> 0 AS opens, min(value ->> 1, ?) AS closes FROM json_each(?)),
+     points AS MATERIALIZED (
+       SELECT (SELECT json_array(${summary}, count(*)) FROM ${rows} AND started_at >= opens AND started_at < closes) AS point
+       FROM periods
+     )
+     SELECT point ->> 0 AS at, point ->> 1 AS value, point ->> 2 AS place, point ->> 3 AS sessions
+     FROM points WHERE sessions > 0 ORDER BY at`,
+    [range[1], JSON.stringify(periodsBetween(first[0]!.at, last!.at)), ...params],
   );
 }
 
-const IN_PERIOD = 'started_at >= period.value ->> 0 AND started_at < period.value ->> 1';
+const WORK_COLUMNS = {
+  volumeKg: 'volume_kg',
+  bodyweightReps: 'bodyweight_reps',
+  heldSec: 'held_sec',
+} as const;
+export type WorkMeasure = keyof typeof WORK_COLUMNS;
 
-function edgeOfPeriod(order: 'ASC' | 'DESC'): string {
-  return `(SELECT rowid FROM session_totals WHERE ${IN_PERIOD}
-           ORDER BY started_at ${order}, session_id ${order} LIMIT 1)`;
+/** Each session's total. A period shows its mean. A session with no such work is no point. */
+export function readWorkSeries(sql: Sql, measure: WorkMeasure, range: Period): Promise<Point[]> {
+  const column = WORK_COLUMNS[measure];
+  const summary = `max(started_at), avg(${column}), iif(min(place) = max(place), place, NULL)`;
+  return readSeries(sql, { rows: `session_totals WHERE ${column} > 0`, params: [], column, summary }, range);
 }
 
-/** Each session's volume in kg. A period shows its mean, from the running totals at its two ends. */
-export function readVolumeSeries(sql: Sql, from: number): Promise<Point[]> {
-  const sessions = '(last.sessions_so_far - first.sessions_so_far + 1)';
-  const byPeriod = `
-    SELECT last.started_at AS at, ${sessions} AS sessions,
-           (last.volume_so_far_kg - first.volume_so_far_kg + first.volume_kg) / ${sessions} AS value
-    FROM json_each(?) AS period
-    CROSS JOIN session_totals AS first ON first.rowid = ${edgeOfPeriod('ASC')}
-    CROSS JOIN session_totals AS last ON last.rowid = ${edgeOfPeriod('DESC')}
-    ORDER BY at`;
-  return readSeries(
-    sql,
-    { rows: 'session_totals WHERE true', params: [], column: 'volume_kg', byPeriod },
-    from,
-  );
-}
-
-const COLUMNS: Readonly<Record<Measure, string>> = {
-  weightKg: 'best_weight_kg',
-  estimatedMaxKg: 'best_max_kg',
-  reps: 'best_reps',
-};
-
-/** Each session's best. A period shows its best, on the day it was lifted. Nothing lifted is no point. */
+/** Each session's best. A period shows its best, with the day and the place of it. */
 export function readExerciseSeries(
   sql: Sql,
   exerciseId: string,
   measure: Measure,
-  from: number,
+  range: Period,
 ): Promise<Point[]> {
-  const column = COLUMNS[measure];
-  const rows = `exercise_results WHERE exercise_id = ? AND ${column} > 0`;
-  const byPeriod = `
-    WITH periods AS MATERIALIZED (SELECT value ->> 0 AS opens, value ->> 1 AS closes FROM json_each(?)),
-    bests AS MATERIALIZED (
-      SELECT (SELECT json_array(started_at, max(${column}), count(*)) FROM ${rows}
-              AND started_at >= opens AND started_at < closes) AS best
-      FROM periods
-    )
-    SELECT best ->> 0 AS at, best ->> 1 AS value, best ->> 2 AS sessions FROM bests WHERE sessions > 0 ORDER BY at`;
-  return readSeries(sql, { rows, params: [exerciseId], column, byPeriod }, from);
+  const { column, pick } = BEST_COLUMNS[measure];
+  const rows = `exercise_results WHERE exercise_id = ? AND ${column} IS NOT NULL`;
+  const summary = `started_at, ${pick}(${column}), place`;
+  return readSeries(sql, { rows, params: [exerciseId], column, summary }, range);
 }
 
 export interface ChartedExercise {
@@ -88,18 +75,19 @@ export interface ChartedExercise {
   readonly lastAt: number;
 }
 
-/** Every exercise in History, the latest session's first. It hops through the index, one exercise at a time. */
-export function readChartedExercises(sql: Sql): Promise<ChartedExercise[]> {
+/** Every exercise done before `until`, the latest session's first. It hops through the index, one at a time. */
+export function readChartedExercises(sql: Sql, until: number): Promise<ChartedExercise[]> {
   return sql.all(
-    `WITH RECURSIVE lifts (id) AS (
+    `WITH RECURSIVE exercises (id) AS (
        SELECT min(exercise_id) FROM exercise_results
        UNION ALL
-       SELECT (SELECT min(exercise_id) FROM exercise_results WHERE exercise_id > id) FROM lifts WHERE id IS NOT NULL
+       SELECT (SELECT min(exercise_id) FROM exercise_results WHERE exercise_id > id) FROM exercises WHERE id IS NOT NULL
      )
      SELECT exercise_id AS exerciseId, started_at AS lastAt
-     FROM lifts CROSS JOIN exercise_results ON exercise_results.rowid = (
-       SELECT rowid FROM exercise_results WHERE exercise_id = id ORDER BY started_at DESC LIMIT 1
+     FROM exercises CROSS JOIN exercise_results ON exercise_id = id AND started_at = (
+       SELECT max(started_at) FROM exercise_results WHERE exercise_id = id AND started_at < ?
      )
-     ORDER BY started_at DESC, position`,
+     GROUP BY exercise_id ORDER BY started_at DESC, min(position)`,
+    [until],
   );
 }

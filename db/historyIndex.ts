@@ -1,10 +1,18 @@
-import { volumeKg, type SessionLog } from '@/core/model/session';
-import { doneSetsOf } from '@/core/session/slots';
-import { bestsOf, loggedLifts } from '@/core/stats/lifts';
+import type { SessionLog } from '@/core/model/session';
+import { doneSetsOf, placeDone } from '@/core/session/slots';
+import { bestsOf } from '@/core/stats/bests';
+import { loggedLifts } from '@/core/stats/lifts';
+import { workOf } from '@/core/stats/totals';
 
 import type { Param, Sql } from './connection';
 import { saveOutings } from './outings';
 import { readSessionLogs, saveOpenSessionIds } from './sessionLogs';
+
+/**
+ * All-time figures are kept for each block of this length, about 100 days. A change adds up only its own block
+ * again, so sessions cost the same in whatever order they arrive, and a read adds up only the blocks.
+ */
+export const BLOCK_MS = 2 ** 33;
 
 /**
  * Rebuilds the rows that follow from these sessions' sets. History holds every session that has ended with a
@@ -28,61 +36,50 @@ export async function refreshHistoryIndex(
   const all = await readSessionLogs(sql, ids);
   const logs = all.filter((log) => log.session.status !== 'in_progress' && doneSetsOf(log).length > 0);
   await saveOpenSessionIds(sql, ids, all);
-  if (logs.length === 0 && affected.every((row) => row.listedAt === null)) return false;
+  const listedAt = affected.flatMap((row) => row.listedAt ?? []);
+  if (logs.length === 0 && listedAt.length === 0) return false;
+
   await saveOutings(sql, ids, logs);
-  for (const table of ['session_totals', 'exercise_results']) {
+  for (const table of listedAt.length > 0 ? ['session_totals', 'exercise_results'] : []) {
     await sql.run(`DELETE FROM ${table} WHERE session_id IN (SELECT value FROM json_each(?))`, [
       JSON.stringify(ids),
     ]);
   }
-  await sql.run(
-    `INSERT INTO session_totals (session_id, started_at, set_count, volume_kg, sequence)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
-    [JSON.stringify(logs.map(totalsRow))],
-  );
-  await sql.run(
-    `INSERT INTO exercise_results
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
-     FROM json_each(?)`,
-    [JSON.stringify(logs.flatMap(liftRows))],
-  );
-  const times = [
-    ...affected.flatMap((row) => row.listedAt ?? []),
-    ...logs.map((log) => log.session.startedAt),
-  ];
-  if (times.length > 0) await carryTotalsForward(sql, Math.min(...times));
+  await insertRows(sql, 'session_totals', logs.map(totalsRow));
+  await insertRows(sql, 'exercise_results', logs.flatMap(resultRows));
+  await addUpBlocks(sql, [...listedAt, ...logs.map((log) => log.session.startedAt)]);
   return true;
 }
 
-function totalsRow(log: SessionLog): Param[] {
-  const done = doneSetsOf(log);
-  return [log.session.id, log.session.startedAt, done.length, volumeKg(done), log.session.sequence];
+async function insertRows(sql: Sql, table: string, rows: readonly Param[][]): Promise<void> {
+  const columns = rows[0]?.map((_, index) => `value ->> ${index}`);
+  if (columns)
+    await sql.run(`INSERT INTO ${table} SELECT ${columns.join()} FROM json_each(?)`, [JSON.stringify(rows)]);
 }
 
-function liftRows(log: SessionLog): Param[][] {
+function totalsRow(log: SessionLog): Param[] {
+  const { id, startedAt, sequence } = log.session;
+  const { sets, volumeKg, bodyweightSets, bodyweightReps, heldSec } = workOf(doneSetsOf(log));
+  return [id, startedAt, sequence, placeDone(log), sets, volumeKg, bodyweightSets, bodyweightReps, heldSec];
+}
+
+function resultRows(log: SessionLog): Param[][] {
   const { id, startedAt } = log.session;
-  return loggedLifts(log).map(({ exerciseId, sets }, position) => {
-    const best = bestsOf(sets);
-    return [id, exerciseId, startedAt, position, best.weightKg, best.estimatedMaxKg, best.reps];
+  return loggedLifts(log).flatMap(({ exerciseId, place, sets }, position) => {
+    const { weightKg, estimatedMaxKg, reps, seconds, assistKg } = bestsOf(sets);
+    if (reps === null && seconds === null) return [];
+    return [[id, exerciseId, startedAt, position, place, weightKg, estimatedMaxKg, reps, seconds, assistKg]];
   });
 }
 
-/** Rewrites the all-time totals of the sessions from this instant on: one row, when a new session ends. */
-function carryTotalsForward(sql: Sql, from: number): Promise<void> {
+function addUpBlocks(sql: Sql, instants: readonly number[]): Promise<void> {
+  const openings = new Set(instants.map((at) => at - (at % BLOCK_MS)));
   return sql.run(
-    `UPDATE session_totals SET
-       sessions_so_far = coalesce(earlier.sessions_so_far, 0) + since.sessions,
-       sets_so_far = coalesce(earlier.sets_so_far, 0) + since.sets,
-       volume_so_far_kg = coalesce(earlier.volume_so_far_kg, 0) + since.volume_kg
-     FROM (
-       SELECT session_id, count(*) OVER upto AS sessions, sum(set_count) OVER upto AS sets,
-              sum(volume_kg) OVER upto AS volume_kg
-       FROM session_totals WHERE started_at >= ? WINDOW upto AS (ORDER BY started_at, session_id)
-     ) AS since
-     LEFT JOIN (
-       SELECT * FROM session_totals WHERE started_at < ? ORDER BY started_at DESC, session_id DESC LIMIT 1
-     ) AS earlier
-     WHERE session_totals.session_id = since.session_id`,
-    [from, from],
+    `INSERT OR REPLACE INTO block_totals
+     SELECT value, count(session_id), total(set_count), total(volume_kg), total(bodyweight_sets),
+            total(bodyweight_reps), total(held_sec)
+     FROM json_each(?) LEFT JOIN session_totals ON started_at >= value AND started_at < value + ${BLOCK_MS}
+     GROUP BY value`,
+    [JSON.stringify([...openings])],
   );
 }

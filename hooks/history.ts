@@ -4,52 +4,63 @@ import {
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { SessionLog } from '@/core/model/session';
-import type { Point } from '@/core/stats/series';
-import { loadExerciseCharts, loadVolumeChart, type ExerciseChartSet } from '@/services/history/charts';
+import type { PersonalBest } from '@/core/stats/bests';
+import type { Period } from '@/core/stats/week';
+import type { DeviceDb } from '@/db/database';
+import { personalBestsOf } from '@/services/history/bests';
+import {
+  loadExerciseCharts,
+  loadWorkCharts,
+  type Chart,
+  type ExerciseChartSet,
+  type WorkMeasure,
+} from '@/services/history/charts';
 import { loadOverview, type Overview } from '@/services/history/overview';
 import {
-  deleteSession,
   loadEndedSession,
   loadHistoryPage,
   type HistoryPage,
   type ListCursor,
 } from '@/services/history/sessions';
-import type { DeviceDb } from '@/db/database';
 
-import { localQueryOptions, useLocalMutation, useLocalQuery } from './localQueries';
+import { localQueryOptions, useLocalQuery } from './localQueries';
 import { useTraining } from './training';
 
-/** A tab that is out of view reads again when it is next shown, and not while a session is being saved. */
-function useWhileInView(): ReturnType<typeof localQueryOptions> & { subscribed: boolean } {
-  return { ...localQueryOptions(['history']), subscribed: useIsFocused() };
-}
-
+/**
+ * The pages stay loaded and up to date while History is the chosen tab, also under a session's detail, so that the
+ * list keeps its place. On another tab they are not read again while a session is being saved.
+ */
 export function useHistoryPages(): UseInfiniteQueryResult<InfiniteData<HistoryPage>> {
   const { db } = useAccount();
+  const isChosenTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'history');
   return useInfiniteQuery({
     queryKey: ['history', 'pages'],
     queryFn: ({ pageParam }) => loadHistoryPage(db, pageParam),
     initialPageParam: null as ListCursor | null,
     getNextPageParam: (page) => page.next,
-    ...useWhileInView(),
+    ...localQueryOptions(['history']),
+    subscribed: isChosenTab,
+    gcTime: Infinity,
   });
 }
 
-/** What is on screen stays there while another range or exercise loads. */
-function useHistoryQuery<T>(key: readonly unknown[], load: (db: DeviceDb) => Promise<T>): UseQueryResult<T> {
+/** It reads only while its screen is in view. What is shown stays there while another range or exercise loads. */
+function useProgressQuery<T>(key: readonly unknown[], load: (db: DeviceDb) => Promise<T>): UseQueryResult<T> {
   const { db } = useAccount();
   return useQuery({
     queryKey: ['history', ...key],
     queryFn: () => load(db),
     placeholderData: keepPreviousData,
-    ...useWhileInView(),
+    // The end of a first fetch is a change on the device alone.
+    ...localQueryOptions(['history', 'device']),
+    subscribed: useIsFocused(),
   });
 }
 
@@ -59,24 +70,27 @@ export function useEndedSession(sessionId: string): UseQueryResult<SessionLog | 
   );
 }
 
-export function useDeleteSession(): UseMutationResult<void, Error, string> {
-  return useLocalMutation(deleteSession);
+export function usePersonalBests(sessionId: string): UseQueryResult<PersonalBest[]> {
+  const { catalogue } = useTraining();
+  return useLocalQuery(['history', 'bests', sessionId], ['history', 'device'], (db) =>
+    db.read((sql) => personalBestsOf(sql, sessionId, catalogue)),
+  );
 }
 
 export function useOverview(today: number): UseQueryResult<Overview> {
-  return useHistoryQuery(['overview', today], (db) => loadOverview(db, today));
+  return useProgressQuery(['overview', today], (db) => loadOverview(db, today));
 }
 
-export function useVolumeChart(from: number): UseQueryResult<Point[]> {
-  return useHistoryQuery(['volume', from], (db) => loadVolumeChart(db, from));
+export function useWorkCharts(range: Period): UseQueryResult<Chart<WorkMeasure>[]> {
+  return useProgressQuery(['work', range], (db) => loadWorkCharts(db, range));
 }
 
 export function useExerciseCharts(
   chosenId: string | null,
-  from: number,
+  range: Period,
 ): UseQueryResult<ExerciseChartSet | null> {
   const { catalogue } = useTraining();
-  return useHistoryQuery(['lift', catalogue.version, chosenId, from], (db) =>
-    loadExerciseCharts(db, { catalogue, chosenId, from }),
+  return useProgressQuery(['exercise', catalogue.version, chosenId, range], (db) =>
+    loadExerciseCharts(db, { catalogue, chosenId, range }),
   );
 }

@@ -6,8 +6,7 @@ const MONTHS = 'January February March April May June July August September Octo
 
 /** "5 Jan". All of these read the instant in the device's zone. */
 export function shortDateText(instant: number): string {
-  const date = new Date(instant);
-  return `${date.getDate()} ${MONTHS[date.getMonth()]!.slice(0, 3)}`;
+  return `${new Date(instant).getDate()} ${monthName(instant).slice(0, 3)}`;
 }
 
 /** "5 Jan 2026". */
@@ -15,9 +14,14 @@ export function dateText(instant: number): string {
   return `${shortDateText(instant)} ${new Date(instant).getFullYear()}`;
 }
 
+/** "Mon". */
+export function weekdayText(instant: number): string {
+  return WEEKDAYS[new Date(instant).getDay()]!;
+}
+
 /** "Mon 5 Jan". */
 export function dayText(instant: number): string {
-  return `${WEEKDAYS[new Date(instant).getDay()]} ${shortDateText(instant)}`;
+  return `${weekdayText(instant)} ${shortDateText(instant)}`;
 }
 
 /** "Mon 5 Jan 2026". */
@@ -25,10 +29,14 @@ export function fullDayText(instant: number): string {
   return `${dayText(instant)} ${new Date(instant).getFullYear()}`;
 }
 
+/** "January". */
+export function monthName(instant: number): string {
+  return MONTHS[new Date(instant).getMonth()]!;
+}
+
 /** "January 2026". */
 export function monthText(instant: number): string {
-  const date = new Date(instant);
-  return `${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+  return `${monthName(instant)} ${new Date(instant).getFullYear()}`;
 }
 
 /** "03:05". */

@@ -5,7 +5,7 @@ import { groupedNumber } from './groupedNumber';
 
 /** "1 set", "3 sets". */
 export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${Number.isInteger(count) ? groupedNumber(count) : count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** "12,450": whole units, grouped. */

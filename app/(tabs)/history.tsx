@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { SessionList } from '@/components/history/SessionList';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { UndoDeletion } from '@/components/history/UndoDeletion';
 import { Loaded } from '@/components/ui/Loaded';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useHistoryPages } from '@/hooks/history';
@@ -20,18 +19,15 @@ export default function HistoryTab(): ReactElement {
   const { units } = useTraining().preferences;
   const today = useToday();
   const history = useHistoryPages();
-  const isEmpty = history.data?.pages[0]?.sessions.length === 0;
+  const log = (
+    <RoundButton icon="plus" name="Log a past session" onPress={() => router.navigate('/log-past')} />
+  );
 
   return (
-    <Screen header={<TopBar title="History" />} scroll={isEmpty || history.isError}>
+    <Screen header={<TopBar title="History" trailing={log} />} scroll={history.isError}>
       <Loaded query={history}>
-        {({ pages }) =>
-          isEmpty ? (
-            <Card>
-              <Banner icon="list" title="No sessions yet – start your first one" level={2} />
-              <Button label="Go to your next session" onPress={() => router.navigate('/')} />
-            </Card>
-          ) : (
+        {({ pages }) => (
+          <>
             <SessionList
               pages={pages}
               units={units}
@@ -39,8 +35,9 @@ export default function HistoryTab(): ReactElement {
               onOpen={openSession}
               onNearEnd={() => void history.fetchNextPage({ cancelRefetch: false })}
             />
-          )
-        }
+            <UndoDeletion />
+          </>
+        )}
       </Loaded>
     </Screen>
   );

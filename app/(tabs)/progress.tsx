@@ -4,33 +4,34 @@ import { useState, type ReactElement } from 'react';
 
 import { TotalsTiles } from '@/components/history/TotalsTiles';
 import { LockCard } from '@/components/premium/LockCard';
-import { ChartCard, rangeStart, type Range } from '@/components/progress/ChartCard';
+import { ChartCard, periodOf, type Range } from '@/components/progress/ChartCard';
 import { ChartedExercises } from '@/components/progress/ChartedExercises';
 import { MilestoneList } from '@/components/progress/MilestoneList';
-import { exerciseQuantity, volumeQuantity } from '@/components/progress/quantities';
+import { exerciseQuantity, workQuantity } from '@/components/progress/quantities';
 import { WeekTrends } from '@/components/progress/WeekTrends';
+import { HistoryArriving } from '@/components/sync/HistoryArriving';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TopBar } from '@/components/ui/TopBar';
 import { weekStart } from '@/core/stats/week';
-import { useExerciseCharts, useOverview, useVolumeChart } from '@/hooks/history';
+import { useExerciseCharts, useOverview, useWorkCharts } from '@/hooks/history';
 import { usePremium } from '@/hooks/premium';
 import { useToday } from '@/hooks/today';
 import { useTraining } from '@/hooks/training';
 import { shortDateText } from '@/utils/dateText';
 
 function VolumeChart(): ReactElement {
-  const quantity = volumeQuantity(useTraining().preferences.units);
+  const { units } = useTraining().preferences;
   const [range, setRange] = useState<Range>(null);
-  const volume = useVolumeChart(rangeStart(range, useToday()));
+  const work = useWorkCharts(periodOf(range, useToday()));
   return (
-    <Loaded query={volume}>
-      {(points) => (
+    <Loaded query={work}>
+      {(charts) => (
         <ChartCard
           name="Volume range"
-          charts={points.length > 0 ? [{ quantity, points }] : []}
+          charts={charts.map(({ measure, points }) => ({ quantity: workQuantity(measure, units), points }))}
           range={range}
           onRange={setRange}
         />
@@ -43,9 +44,9 @@ function ExerciseCharts(): ReactElement {
   const { catalogue, preferences } = useTraining();
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [range, setRange] = useState<Range>(null);
-  const lift = useExerciseCharts(chosenId, rangeStart(range, useToday()));
+  const charted = useExerciseCharts(chosenId, periodOf(range, useToday()));
   return (
-    <Loaded query={lift}>
+    <Loaded query={charted}>
       {(shown) => {
         if (!shown)
           return <Notice icon="trending-up" text="Each exercise gets its charts after you log it." />;
@@ -58,7 +59,7 @@ function ExerciseCharts(): ReactElement {
           <>
             <ChartedExercises
               catalogue={catalogue}
-              lifts={shown.lifts}
+              exercises={shown.exercises}
               chosenId={shown.exerciseId}
               onChoose={setChosenId}
             />
@@ -80,6 +81,7 @@ export default function ProgressTab(): ReactElement {
 
   return (
     <Screen header={<TopBar title="Progress" />}>
+      <HistoryArriving />
       <Loaded query={premium}>
         {(status) => (
           <>
@@ -87,10 +89,10 @@ export default function ProgressTab(): ReactElement {
               title={`This week, ${shortDateText(monday)} – ${shortDateText(addDays(monday, 6).getTime())}`}
             >
               <Loaded query={overview}>
-                {({ week, weeksBefore }) => (
+                {(figures) => (
                   <>
-                    <TotalsTiles totals={week} units={units} />
-                    {status.unlocked && <WeekTrends week={week} weeksBefore={weeksBefore} units={units} />}
+                    <TotalsTiles totals={figures.week} units={units} />
+                    {status.unlocked && <WeekTrends overview={figures} units={units} />}
                   </>
                 )}
               </Loaded>
@@ -110,11 +112,7 @@ export default function ProgressTab(): ReactElement {
             )}
             {overview.data && (
               <Section title="Milestones">
-                <MilestoneList
-                  milestones={overview.data.milestones}
-                  lifetimeKg={overview.data.allTime.volumeKg}
-                  units={units}
-                />
+                <MilestoneList overview={overview.data} units={units} today={today} />
               </Section>
             )}
           </>

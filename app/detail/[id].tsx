@@ -1,22 +1,25 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { useExerciseSheet } from '@/components/exercise/useExerciseSheet';
 import { DeleteDialog } from '@/components/history/DeleteDialog';
 import { LiftBreakdown } from '@/components/history/LiftBreakdown';
+import { NotInHistory } from '@/components/history/NotInHistory';
 import { SessionFacts } from '@/components/history/SessionFacts';
 import { LockCard } from '@/components/premium/LockCard';
 import { ReopenButton } from '@/components/summary/ReopenButton';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TopBar } from '@/components/ui/TopBar';
 import { loggedLifts } from '@/core/stats/lifts';
-import { useDeleteSession, useEndedSession } from '@/hooks/history';
+import { useEndedSession } from '@/hooks/history';
+import { useLocalMutation } from '@/hooks/localQueries';
 import { usePremium } from '@/hooks/premium';
 import { useReopen } from '@/hooks/reopen';
 import { useTraining } from '@/hooks/training';
+import { deleteSession } from '@/services/history/sessions';
 import { goBack } from '@/utils/goBack';
 
 export default function SessionDetail(): ReactElement {
@@ -26,12 +29,22 @@ export default function SessionDetail(): ReactElement {
   const ended = useEndedSession(id);
   const premium = usePremium().data;
   const reopen = useReopen(id);
-  const deletion = useDeleteSession();
+  const deletion = useLocalMutation(deleteSession);
   const [asking, setAsking] = useState(false);
+  const { show, sheet } = useExerciseSheet();
+  const edit = ended.data && (
+    <Button
+      small
+      kind="tinted"
+      icon="edit-3"
+      label="Edit session"
+      onPress={() => router.navigate({ pathname: '/mend/[id]', params: { id } })}
+    />
+  );
   const title = ended.data?.session.name ?? 'Session';
 
   return (
-    <Screen header={<TopBar title={title} onBack={goBack} />}>
+    <Screen header={<TopBar title={title} onBack={goBack} />} footer={edit}>
       <Loaded query={ended}>
         {(log) =>
           log ? (
@@ -45,6 +58,7 @@ export default function SessionDetail(): ReactElement {
                     sets={sets}
                     units={units}
                     everySet={premium?.unlocked ?? false}
+                    onShow={show}
                   />
                 ))}
               </Section>
@@ -63,24 +77,17 @@ export default function SessionDetail(): ReactElement {
                 <DeleteDialog
                   busy={deletion.isPending || deletion.isSuccess}
                   error={deletion.error}
-                  onDelete={() => deletion.mutate(id, { onSuccess: goBack })}
+                  onDelete={() => deletion.mutate(id, { onSuccess: () => router.dismissTo('/history') })}
                   onClose={() => setAsking(false)}
                 />
               )}
             </>
           ) : (
-            <>
-              <Banner
-                icon="list"
-                title="This session is not in History"
-                text="It was deleted or reopened."
-                level={2}
-              />
-              <Button kind="quiet" label="Go to History" onPress={() => router.dismissTo('/history')} />
-            </>
+            <NotInHistory />
           )
         }
       </Loaded>
+      {sheet}
     </Screen>
   );
 }

@@ -1,14 +1,17 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { HistoryArriving } from '@/components/sync/HistoryArriving';
 import { useContentPadding } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
 import type { Units } from '@/core/model/vocabulary';
-import { weekStart } from '@/core/stats/week';
+import { dayEnd, weekStart } from '@/core/stats/week';
+import { useHistoryFetched } from '@/hooks/sync';
 import type { HistoryPage } from '@/services/history/sessions';
 import { monthText } from '@/utils/dateText';
 
+import { NoSessions } from './NoSessions';
 import { SessionRow } from './SessionRow';
 import { TotalsTiles } from './TotalsTiles';
 
@@ -21,13 +24,15 @@ interface SessionListProps {
 }
 
 function periodName(startedAt: number, today: number): string {
+  if (startedAt >= dayEnd(today)) return 'Dated in the future';
   const week = weekStart(startedAt);
   if (week === weekStart(today)) return 'This week';
   return week === weekStart(today, -1) ? 'Last week' : monthText(startedAt);
 }
 
 export function SessionList({ pages, units, today, onOpen, onNearEnd }: SessionListProps): ReactElement {
-  const sessions = useMemo(() => pages.flatMap((page) => page.sessions), [pages]);
+  const arriving = typeof useHistoryFetched() === 'number';
+  const sessions = pages.flatMap((page) => page.sessions);
   return (
     <FlatList
       data={sessions}
@@ -36,10 +41,16 @@ export function SessionList({ pages, units, today, onOpen, onNearEnd }: SessionL
       windowSize={7}
       onEndReached={onNearEnd}
       ListHeaderComponent={
-        <Section title="All time">
-          <TotalsTiles totals={pages[0]!.allTime} units={units} />
-        </Section>
+        <>
+          <HistoryArriving />
+          {sessions.length > 0 && (
+            <Section title={arriving ? 'Fetched so far' : 'All time'}>
+              <TotalsTiles totals={pages[0]!.allTime} units={units} />
+            </Section>
+          )}
+        </>
       }
+      ListEmptyComponent={arriving ? null : <NoSessions />}
       renderItem={({ item, index }) => {
         const row = <SessionRow session={item} units={units} onOpen={onOpen} />;
         const period = periodName(item.startedAt, today);

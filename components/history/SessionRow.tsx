@@ -1,16 +1,17 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
+import { PLACE_LABELS } from '@/constants/planWording';
 import { space } from '@/constants/theme';
 import type { Units } from '@/core/model/vocabulary';
 import type { ListedSession } from '@/services/history/sessions';
 import { useCramped } from '@/utils/cramped';
 import { dayText } from '@/utils/dateText';
-import { volumeText } from '@/utils/format';
+import { repsAndTime, workText } from '@/utils/workText';
 
 import { outcomeOf } from './outcome';
 
@@ -20,27 +21,36 @@ interface SessionRowProps {
   readonly onOpen: (sessionId: string) => void;
 }
 
-export const SessionRow = memo(function SessionRow({
-  session,
-  units,
-  onOpen,
-}: SessionRowProps): ReactElement {
+export function SessionRow({ session, units, onOpen }: SessionRowProps): ReactElement {
   const cramped = useCramped();
   const { name } = session;
   const day = dayText(session.startedAt);
-  const volume = volumeText(session.volumeKg, units);
-  const outcome = outcomeOf(session.rating);
+  const place = PLACE_LABELS[session.place];
+  const work = workText(session, units);
+  const bodyweight =
+    session.bodyweightSets > 0
+      ? `Bodyweight: ${repsAndTime(session.bodyweightReps, session.heldSec).join(' · ')}`
+      : '';
+  const outcome = outcomeOf(session);
   return (
-    <Tap aria-label={`${name}, ${day}, ${volume}, ${outcome.label}`} onPress={() => onOpen(session.id)}>
+    <Tap
+      aria-label={[name, day, place, work, bodyweight, outcome.label].filter(Boolean).join(', ')}
+      onPress={() => onOpen(session.id)}
+    >
       <Card style={[styles.card, !cramped && styles.across]}>
         <View style={[styles.words, !cramped && styles.lead]}>
           <AppText as="button">{name}</AppText>
           <AppText as="caption" tone="muted">
-            {`${day} · ${session.focus}`}
+            {[day, place, session.focus].filter(Boolean).join(' · ')}
           </AppText>
+          {bodyweight !== '' && (
+            <AppText as="caption" tone="muted">
+              {bodyweight}
+            </AppText>
+          )}
         </View>
         <View style={[styles.words, !cramped && styles.figures]}>
-          <AppText as="row">{volume}</AppText>
+          <AppText as="row">{work}</AppText>
           <AppText as="tag" tone={outcome.tone}>
             {outcome.label}
           </AppText>
@@ -49,7 +59,7 @@ export const SessionRow = memo(function SessionRow({
       </Card>
     </Tap>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.lg, paddingVertical: 14, gap: space.sm },

@@ -1,8 +1,17 @@
 import { RATING_LOOK } from '@/constants/ratings';
 import type { Tone } from '@/constants/theme';
-import type { Rating } from '@/core/model/vocabulary';
+import type { Session } from '@/core/model/session';
 
-/** Of the sessions that have ended, only a stopped one has no rating. */
-export function outcomeOf(rating: Rating | null): { readonly label: string; readonly tone: Tone } {
-  return rating ? RATING_LOOK[rating] : { label: 'Stopped', tone: 'muted' };
+/** A planned session that ended without a rating was stopped. The others were never asked for one. */
+const UNRATED: Readonly<Record<Session['source'], string>> = {
+  plan: 'Stopped',
+  logged: 'Logged later',
+  import: 'Imported',
+};
+
+export function outcomeOf({ rating, source }: Pick<Session, 'rating' | 'source'>): {
+  readonly label: string;
+  readonly tone: Tone;
+} {
+  return rating ? RATING_LOOK[rating] : { label: UNRATED[source], tone: 'muted' };
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Segments';
 import type { Point } from '@/core/stats/series';
+import { dayEnd, type Period } from '@/core/stats/week';
 
 import { LineChart } from './LineChart';
 import type { Quantity } from './quantities';
@@ -18,8 +19,9 @@ const RANGES: readonly { value: Range; label: string }[] = [
   { value: null, label: 'All time' },
 ];
 
-export function rangeStart(range: Range, today: number): number {
-  return range === null ? 0 : addDays(today, 1 - 7 * range).getTime();
+/** Every range ends with today, so a session that a wrong clock dated years ahead cannot squeeze the chart. */
+export function periodOf(range: Range, today: number): Period {
+  return [range === null ? 0 : addDays(today, 1 - 7 * range).getTime(), dayEnd(today)];
 }
 
 interface ChartCardProps {

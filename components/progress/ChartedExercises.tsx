@@ -10,14 +10,14 @@ import { dateText } from '@/utils/dateText';
 
 interface ChartedExercisesProps {
   readonly catalogue: Catalogue;
-  readonly lifts: readonly ChartedExercise[];
+  readonly exercises: readonly ChartedExercise[];
   readonly chosenId: string;
   readonly onChoose: (exerciseId: string) => void;
 }
 
 export function ChartedExercises({
   catalogue,
-  lifts,
+  exercises,
   chosenId,
   onChoose,
 }: ChartedExercisesProps): ReactElement {
@@ -34,7 +34,7 @@ export function ChartedExercises({
       </RowGroup>
       {open && (
         <Sheet title="Choose an exercise" onClose={() => setOpen(false)}>
-          {lifts.map(({ exerciseId, lastAt }) => (
+          {exercises.map(({ exerciseId, lastAt }) => (
             <ChoiceCard
               key={exerciseId}
               role="radio"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Wrap } from '@/components/ui/Wrap';
+import { PLACE_LABELS } from '@/constants/planWording';
 import { space } from '@/constants/theme';
 import { gridValues, type Point } from '@/core/stats/series';
 import { dateText, fullDayText } from '@/utils/dateText';
@@ -20,17 +21,21 @@ interface LineChartProps {
 
 const HALF_LABEL_HEIGHT = 9;
 
-function whenText({ at, sessions }: Point, { summary }: Quantity): string {
-  if (sessions === 1) return fullDayText(at);
+function whenText({ at, sessions, place }: Point, { summary }: Quantity): string {
+  const where = place === null ? '' : `, ${PLACE_LABELS[place]}`;
+  if (sessions === 1) return fullDayText(at) + where;
   const many = `${groupedNumber(sessions)} sessions`;
-  return summary === 'mean' ? `Average of ${many} to ${dateText(at)}` : `${dateText(at)}, best of ${many}`;
+  return summary === 'mean'
+    ? `Average of ${many} to ${dateText(at)}${where}`
+    : `${dateText(at)}${where}, best of ${many}`;
 }
 
 function textAlternative(points: readonly Point[], quantity: Quantity): string {
   const tell = (point: Point): string => `${quantity.text(point.value)}, ${whenText(point, quantity)}.`;
   if (points.length === 1) return `${quantity.title} chart. ${tell(points[0]!)}`;
-  const highest = points.reduce((best, point) => (point.value > best.value ? point : best));
-  return `${quantity.title} chart. First: ${tell(points[0]!)} Highest: ${tell(highest)} Latest: ${tell(points.at(-1)!)}`;
+  const [word, sign] = quantity.summary === 'least' ? ['Lowest', -1] : ['Highest', 1];
+  const best = points.reduce((a, b) => (sign * (b.value - a.value) > 0 ? b : a));
+  return `${quantity.title} chart. First: ${tell(points[0]!)} ${word}: ${tell(best)} Latest: ${tell(points.at(-1)!)}`;
 }
 
 /** The figure above the plot is the latest point's, or the one that was touched. */

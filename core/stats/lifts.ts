@@ -1,42 +1,33 @@
-import type { DoneSet } from '@/core/model/outing';
 import type { SessionLog, SetLog } from '@/core/model/session';
-import { needsWeight, type Load } from '@/core/model/vocabulary';
-import { estimatedMaxKg } from '@/core/weights/epley';
+import type { Place } from '@/core/model/vocabulary';
 
 export interface LoggedLift {
+  /** The lift's id in the session. Where the exercise came up twice, this and the place are the later one's. */
+  readonly id: string;
+  readonly place: Place;
   readonly exerciseId: string;
+  /** The warm-ups come first. */
   readonly sets: readonly SetLog[];
 }
 
-/** The done sets of each exercise, in session order. An exercise done in two turns is listed once. */
+/** The done sets of each exercise, in session order. An exercise that came up twice is listed once. */
 export function loggedLifts({ exercises, sets }: SessionLog): LoggedLift[] {
-  const byExercise = new Map<string, SetLog[]>();
-  for (const { id, exerciseId } of exercises) {
+  const byExercise = new Map<string, LoggedLift>();
+  for (const { id, exerciseId, place } of exercises) {
     const done = sets.filter((set) => set.done && set.sessionExerciseId === id);
-    if (done.length > 0) byExercise.set(exerciseId, [...(byExercise.get(exerciseId) ?? []), ...done]);
+    if (done.length === 0) continue;
+    const all = [...(byExercise.get(exerciseId)?.sets ?? []), ...done];
+    const ordered = [...all.filter((set) => set.warmUp), ...all.filter((set) => !set.warmUp)];
+    byExercise.set(exerciseId, { id, exerciseId, place, sets: ordered });
   }
-  return [...byExercise].map(([exerciseId, done]) => ({ exerciseId, sets: done }));
+  return [...byExercise.values()];
 }
 
-export interface Bests {
-  readonly weightKg: number;
-  readonly estimatedMaxKg: number;
-  readonly reps: number;
-}
-export type Measure = keyof Bests;
-
-/** A weight that was not lifted once is no best. */
-export function bestsOf(sets: readonly DoneSet[]): Bests {
-  const lifted = sets.filter((set) => set.reps > 0);
-  const most = (read: (set: DoneSet) => number): number => Math.max(0, ...lifted.map(read));
-  return {
-    weightKg: most((set) => set.weightKg),
-    estimatedMaxKg: most((set) => estimatedMaxKg(set.weightKg, set.reps)),
-    reps: most((set) => set.reps),
-  };
-}
-
-/** What to chart, the main measure first. Added weight alone says nothing about a one-rep maximum. */
-export function measuresFor(load: Load): readonly Measure[] {
-  return needsWeight(load) ? ['weightKg', 'estimatedMaxKg'] : ['reps', 'weightKg'];
+/** "Warm-up 1", "Set 1", "Set 2": warm-ups and work sets are counted apart. */
+export function setNames(sets: readonly Pick<SetLog, 'warmUp'>[]): string[] {
+  const counts = { 'Warm-up': 0, Set: 0 };
+  return sets.map(({ warmUp }) => {
+    const kind = warmUp ? 'Warm-up' : 'Set';
+    return `${kind} ${++counts[kind]}`;
+  });
 }

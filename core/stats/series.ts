@@ -1,3 +1,7 @@
+import type { Place } from '@/core/model/vocabulary';
+
+import type { Period } from './week';
+
 /** No chart draws more points than this, however long the history is. */
 export const MAX_POINTS = 48;
 
@@ -6,10 +10,12 @@ export interface Point {
   readonly value: number;
   /** More than 1 where the point stands for a period. */
   readonly sessions: number;
+  /** Null for an average over more than one place. */
+  readonly place: Place | null;
 }
 
-/** `MAX_POINTS` equal periods that cover both instants. Each includes its start and leaves out its end. */
-export function periodsBetween(first: number, last: number): [number, number][] {
+/** `MAX_POINTS` equal periods that cover both instants. */
+export function periodsBetween(first: number, last: number): Period[] {
   const width = Math.ceil((last + 1 - first) / MAX_POINTS);
   return Array.from({ length: MAX_POINTS }, (_, index) => [
     first + index * width,

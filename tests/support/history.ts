@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { asStored } from '@/core/model/session';
 import { logEdits } from '@/core/session/records';
 import { sessionExerciseFor } from '@/core/session/lifecycle';
 import { finishSetup } from '@/services/plan/setup';
 
 import { nodeDatabase } from './nodeDatabase';
-import { inputsFor } from './plans';
+import { catalogue, inputsFor } from './plans';
 
 const DOSE = {
   place: 'home',
@@ -18,26 +19,26 @@ const DOSE = {
   isGuess: false,
 };
 
-/** An ended session of 45 minutes. `lifts` maps each exercise id to its done sets, as [kg, reps]. */
+/** An ended session of 45 minutes. `lifts` maps each exercise id to its done sets, as their rows show them: [kg, reps, other fields]. */
 export function logOf(start, lifts, overrides = {}) {
   const startedAt = new Date(start).getTime();
   const sessionId = overrides.id ?? randomUUID();
   const exercises = Object.keys(lifts).map((exerciseId, order) =>
     sessionExerciseFor(
-      { ...DOSE, exerciseId },
+      { ...DOSE, place: overrides.place ?? DOSE.place, exerciseId },
       { id: `${sessionId}.${order}`, sessionId, order, swapNumber: 0, swappedFromId: null },
     ),
   );
   const sets = exercises.flatMap(({ id, exerciseId }) =>
-    lifts[exerciseId].map(([weightKg, reps], index) => ({
+    lifts[exerciseId].map(([weightKg, reps, fields], index) => ({
       id: `${id}.${index}`,
       sessionId,
       sessionExerciseId: id,
       setNumber: index + 1,
-      weightKg,
-      reps,
+      ...asStored(catalogue.get(exerciseId), { weightKg, reps }),
       done: true,
       loggedAt: startedAt,
+      ...fields,
     })),
   );
   const session = {
@@ -50,6 +51,7 @@ export function logOf(start, lifts, overrides = {}) {
     lighter: false,
     startedAt,
     endedAt: startedAt + 45 * 60_000,
+    activeSec: 45 * 60,
     status: 'completed',
     rating: 'right',
     sequence: startedAt,
@@ -65,9 +67,9 @@ export function saveLogs(db, logs) {
 }
 
 /** A phone with the default plan and these sessions. */
-export async function phoneWith(logs) {
+export async function phoneWith(logs, answers = {}) {
   const db = await nodeDatabase();
-  await finishSetup(db, { inputs: inputsFor(), units: 'kg', racks: {} });
+  await finishSetup(db, { inputs: inputsFor(answers), units: 'kg', racks: {} });
   await saveLogs(db, logs);
   return db;
 }

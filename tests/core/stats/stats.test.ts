@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
-import { bestsOf, loggedLifts } from '@/core/stats/lifts';
+import { bestsOf } from '@/core/stats/bests';
+import { loggedLifts } from '@/core/stats/lifts';
 import { gridValues, MAX_POINTS, periodsBetween } from '@/core/stats/series';
 import { trendOf, weekStart } from '@/core/stats/week';
+import { milestoneText, soFarText } from '@/utils/milestoneText';
 
 import { logOf } from '../../support/history';
 
@@ -18,11 +20,12 @@ describe('a week', () => {
   });
 
   test.each([
-    [3, 8, { mean: 2, percent: 50 }],
-    [1, 12, { mean: 3, percent: -67 }],
-    [999, 4000, { mean: 1000, percent: 0 }],
-    [3, 0, { mean: 0, percent: null }],
-  ])('%d against four weeks of %d in all', (week, before, trend) => {
+    [3, [1, 3, 0, 4], { mean: 2, percent: 50 }],
+    [1, [3, 3], { mean: 3, percent: -67 }],
+    [999, [1000], { mean: 1000, percent: 0 }],
+    [3, [0, 0], { mean: 0, percent: null }],
+    [3, [], { mean: 0, percent: null }],
+  ])('%d against weeks of %j', (week, before, trend) => {
     expect(trendOf(week, before)).toEqual(trend);
   });
 });
@@ -35,10 +38,28 @@ describe('bests', () => {
       [40, 20],
       [140, 0],
     ].map(([weightKg, reps]) => ({ weightKg, reps }));
-    expect(bestsOf(sets)).toEqual({ weightKg: 100, estimatedMaxKg: 120, reps: 20 });
+    expect(bestsOf(sets)).toEqual({
+      weightKg: 100,
+      estimatedMaxKg: 120,
+      reps: 20,
+      seconds: null,
+      assistKg: null,
+    });
   });
 
-  test('an exercise done in two turns is listed once, without its unticked sets', () => {
+  test('an estimated 1RM counts at most 12 reps', () => {
+    expect(bestsOf([{ weightKg: 60, reps: 50 }]).estimatedMaxKg).toBe(84);
+  });
+
+  test('never come from a warm-up', () => {
+    const sets = [
+      { weightKg: 100, reps: 20, warmUp: true },
+      { weightKg: 60, reps: 6 },
+    ];
+    expect(bestsOf(sets)).toMatchObject({ weightKg: 60, estimatedMaxKg: 72, reps: 6 });
+  });
+
+  test('an exercise that came up twice is listed once, without its unticked sets', () => {
     const log = logOf(0, {
       row: [[20, 8]],
       skipped: [],
@@ -98,5 +119,22 @@ describe('a chart', () => {
       }),
       seeded,
     );
+  });
+});
+
+describe('a milestone', () => {
+  test('goes by its round figure, with the pounds beside it', () => {
+    expect(milestoneText(5000, 'kg')).toBe('5,000 kg lifted');
+    expect(milestoneText(5000, 'lb')).toBe('5,000 kg (11,023 lb) lifted');
+  });
+
+  test.each([
+    [600.4, 1000, 'kg', '600 kg so far'],
+    [999.5, 1000, 'kg', '999.5 kg so far'],
+    [4999.999, 5000, 'kg', '4,999.9 kg so far'],
+    [999.97, 1000, 'lb', '2,204.5 lb so far'],
+    [4999.99, 5000, 'lb', '11,022.9 lb so far'],
+  ])('never looks reached at %d of %d kg, in %s', (lifetimeKg, nextKg, units, text) => {
+    expect(soFarText(lifetimeKg, nextKg, units)).toBe(text);
   });
 });

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+
+import { PlaceSwitch } from '@/components/plan/PlaceSwitch';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import type { UsualPlace } from '@/core/model/vocabulary';
+import { useHomeNews } from '@/hooks/sessionQueries';
+import { useTraining } from '@/hooks/training';
+
+interface WhichSessionProps {
+  /** The index is null for a session that is not in the plan. */
+  readonly onChoose: (place: UsualPlace, templateIndex: number | null) => void;
+}
+
+export function WhichSession({ onChoose }: WhichSessionProps): ReactElement {
+  const { plan, profile } = useTraining();
+  const lastPlace = useHomeNews().data?.lastPlace;
+  const [chosen, setChosen] = useState<UsualPlace>();
+  const place = profile.location === 'both' ? (chosen ?? lastPlace ?? 'gym') : profile.location;
+  return (
+    <>
+      <PlaceSwitch location={profile.location} place={place} onChange={setChosen} />
+      <Section title="What did you do?">
+        <RowGroup>
+          {plan.templates.map(({ key, name, focus }, index) => (
+            <Row
+              key={key}
+              label={name}
+              helper={[focus, index === plan.nextTemplateIndex && 'Next in your plan']
+                .filter(Boolean)
+                .join(' · ')}
+              onPress={() => onChoose(place, index)}
+            />
+          ))}
+          <Row
+            label="Something else"
+            helper="Add the exercises yourself"
+            onPress={() => onChoose(place, null)}
+          />
+        </RowGroup>
+      </Section>
+    </>
+  );
+}
