@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { LibrarySheet } from '@/components/library/LibrarySheet';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
@@ -9,6 +10,7 @@ import { lastOuting } from '@/core/adapt/recall';
 import type { Place } from '@/core/model/vocabulary';
 import { withExercise, withLiftSets, type Draft } from '@/core/past/draft';
 import { useTraining } from '@/hooks/training';
+import { loadTrainingState } from '@/services/training/state';
 import { fullDayText, timeText } from '@/utils/dateText';
 
 import { DraftLiftCard } from './DraftLiftCard';
@@ -23,12 +25,14 @@ interface DraftFieldsProps {
 
 export function DraftFields({ draft, place, minutesFault, onChange }: DraftFieldsProps): ReactElement {
   const state = useTraining();
-  const { newId } = useAccount().db;
+  const { db } = useAccount();
   const [sheet, setSheet] = useState<'when' | 'library'>();
   const close = (): void => setSheet(undefined);
 
-  function add(exerciseId: string): void {
-    onChange(withExercise(draft, state, { exerciseId, place }, newId));
+  async function add(exerciseId: string): Promise<void> {
+    // An exercise that the user has just made may not have reached this render yet.
+    const latest = (await loadTrainingState(db)) ?? state;
+    onChange(withExercise(draft, latest, { exerciseId, place }, db.newId));
     close();
   }
 
@@ -62,12 +66,16 @@ export function DraftFields({ draft, place, minutesFault, onChange }: DraftField
           onSets={(sets) => onChange(withLiftSets(draft, lift.id, sets))}
         />
       ))}
+      <Button small kind="tinted" icon="plus" label="Add exercise" onPress={() => setSheet('library')} />
       {sheet === 'when' && (
         <WhenSheet
           startedAt={draft.startedAt}
           onChange={(startedAt) => onChange({ ...draft, startedAt })}
           onClose={close}
         />
+      )}
+      {sheet === 'library' && (
+        <LibrarySheet title="Add exercise" onPick={({ id }) => void add(id)} onClose={close} />
       )}
     </>
   );
