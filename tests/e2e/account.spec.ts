@@ -5,7 +5,16 @@ import type { Page } from '@playwright/test';
 import { createApi } from '@/services/api/client';
 
 import { note } from '../server/support/records';
-import { button, EMAIL, expectSynced, fillCredentials, PASSWORD, signIn, signUp } from './support/account';
+import {
+  button,
+  EMAIL,
+  expectSynced,
+  fillCredentials,
+  linkPrintedBy,
+  PASSWORD,
+  signIn,
+  signUp,
+} from './support/account';
 import { buildIsKept } from './support/offline';
 import { onboard } from './support/onboarding';
 import { expect, test } from './support/test';
@@ -13,14 +22,6 @@ import { expect, test } from './support/test';
 const NOTE = 'Seat at pin 7';
 const onboarding = (page: Page) => page.getByRole('progressbar', { name: 'Setup progress' });
 const settingsTab = (page: Page) => page.getByRole('tab', { name: 'Settings' });
-
-async function linkPrintedBy(server) {
-  await expect.poll(server.output).toContain('#token=');
-  return server
-    .output()
-    .match(/http\S+#token=[\w-]+/g)
-    .at(-1);
-}
 
 async function deleteAccount(page: Page) {
   await settingsTab(page).click();

@@ -33,3 +33,11 @@ export async function startWithoutAccount(page: Page) {
   await button(page, 'Start without an account').click();
   await expect(page.getByRole('progressbar', { name: 'Setup progress' })).toBeVisible();
 }
+
+export async function linkPrintedBy(server) {
+  await expect.poll(server.output).toContain('#token=');
+  return server
+    .output()
+    .match(/http\S+#token=[\w-]+/g)
+    .at(-1);
+}

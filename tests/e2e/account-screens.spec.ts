@@ -1,0 +1,68 @@
+import {
+  button,
+  EMAIL,
+  fillCredentials,
+  linkPrintedBy,
+  PASSWORD,
+  startWithoutAccount,
+} from './support/account';
+import { audit } from './support/audit';
+import { openTab } from './support/history';
+import { heading } from './support/journey';
+import { onboard } from './support/onboarding';
+import { test } from './support/test';
+import { uploadAccount } from '@/tools/demo/seed';
+import { phoneWith } from '../support/history';
+
+const row = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) });
+const SIZES = [
+  { width: 390, height: 844, text: '100%' },
+  { width: 320, height: 640, text: '200%' },
+];
+
+for (const { width, height, text } of SIZES) {
+  test.describe(`at ${width} wide with ${text} text`, () => {
+    test.use({
+      viewport: { width, height },
+      userAgent: 'Mozilla/5.0 (Linux; Android 15) Chrome/140 Mobile',
+      contextOptions: { reducedMotion: 'reduce' },
+    });
+
+    test('axe finds nothing on the way from no account, through a first link, to a chosen plan', async ({
+      page,
+      context,
+      server,
+    }) => {
+      test.slow();
+      await context.addInitScript((size) => {
+        const sheet = new CSSStyleSheet();
+        sheet.replaceSync(`html { font-size: ${size} }`);
+        document.adoptedStyleSheets = [sheet];
+      }, text);
+      await uploadAccount(server.url, { email: EMAIL, password: PASSWORD }, await phoneWith([]));
+      await page.goto('/');
+      await audit(page, 'welcome-start', button(page, 'Start without an account'));
+      await startWithoutAccount(page);
+      await onboard(page, { days: 4 });
+      await openTab(page, 'Settings');
+      await button(page, 'Privacy and terms').scrollIntoViewIfNeeded();
+      await audit(page, 'settings-no-account', row(page, 'Make an account'));
+      await row(page, 'Sign in').click();
+      await fillCredentials(page, EMAIL, '');
+      await row(page, 'Forgot password').click();
+      await audit(page, 'sign-in', page.getByText('Look in the server’s terminal'));
+      await page.goto(await linkPrintedBy(server));
+      await audit(page, 'link-on-phone', button(page, 'Open in the app'));
+      await button(page, 'Sign in here').click();
+      await audit(page, 'first-link', heading(page, 'Is this your account?'));
+      await page.getByRole('radio', { name: /^Reset the password/ }).click();
+      await button(page, 'Reset and sign in').click();
+      await button(page, 'Continue').click();
+      await audit(page, 'which-plan', heading(page, 'Which plan do you want?'));
+      await row(page, 'My account’s plan').click();
+      await openTab(page, 'Settings');
+      await row(page, 'Change password').click();
+      await audit(page, 'change-password', button(page, 'Save password'));
+    });
+  });
+}
