@@ -18,6 +18,7 @@ export function KeyboardScroll({
   children,
   contentContainerStyle,
   scrollRef,
+  onScroll,
   ...rest
 }: KeyboardScrollProps): ReactElement {
   const ownRef = useRef<ScrollView>(null);
@@ -42,7 +43,10 @@ export function KeyboardScroll({
       ref={scroll}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
-      onScroll={announceScroll}
+      onScroll={(event) => {
+        announceScroll();
+        onScroll?.(event);
+      }}
       scrollEventThrottle={100}
       contentContainerStyle={{ flexGrow: 1 }}
       {...rest}
