@@ -45,6 +45,7 @@ function Closed(): null {
 }
 
 function Screens({ stage }: { readonly stage: Stage }): ReactElement {
+  const ruledOut = usePresence().account?.email ? 'sign-in' : 'set-password';
   const isOpen = (name: string): boolean =>
     stage === 'training' || name in SCREENS || ALWAYS_OPEN.includes(name);
   return (
@@ -53,7 +54,7 @@ function Screens({ stage }: { readonly stage: Stage }): ReactElement {
       screenLayout={({ route, children }) => (isOpen(route.name) ? children : <Closed />)}
     >
       {Object.entries(SCREENS).map(([name, stages]) => (
-        <Stack.Protected key={name} guard={stages.includes(stage)}>
+        <Stack.Protected key={name} guard={stages.includes(stage) && name !== ruledOut}>
           <Stack.Screen name={name} />
         </Stack.Protected>
       ))}

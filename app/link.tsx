@@ -17,9 +17,7 @@ export default function SignInLink(): ReactElement {
   const stage = useStage();
   const entry = useLinkEntry();
   const goOn = useGoOn();
-  const back = (
-    <Button small kind="quiet" label={account ? 'Back to the app' : 'Back to sign-in'} onPress={goOn} />
-  );
+  const back = <Button small kind="quiet" label={account ? 'Not now' : 'Back to sign-in'} onPress={goOn} />;
 
   if (!token) {
     return (

@@ -19,12 +19,7 @@ export function Joining(): ReactElement {
   useEffect(() => mutate(undefined), [mutate]);
 
   return (
-    <Screen
-      backdrop="fade"
-      footer={
-        <Button small kind="quiet" label="Carry on without the account" onPress={() => signOut.mutate()} />
-      }
-    >
+    <Screen backdrop="fade">
       {plans ? (
         <>
           <Masthead title="Which plan do you want?" text="Your sessions from both are kept either way." />
@@ -49,6 +44,7 @@ export function Joining(): ReactElement {
       <CallProblem error={error ?? signOut.error} />
       {error && <Button label="Try again" onPress={() => mutate(chosen)} />}
       {!error && !plans && <ActivityIndicator aria-label="Working" color={colors.accent} />}
+      <Button kind="link" label="Carry on without the account" onPress={() => signOut.mutate()} />
     </Screen>
   );
 }

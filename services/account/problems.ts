@@ -1,7 +1,6 @@
-import { CallFailure } from '../api/failure';
+import { StorageProblem } from '@/db/storageProblem';
 
-/** The device's storage failed in a way that the user can act on. Its message is fit to show. */
-export class StorageProblem extends Error {}
+import { CallFailure } from '../api/failure';
 
 /** The saved sign-in cannot be decrypted, as when Android's key store has lost the key. The databases are whole. */
 export class UnreadableVault extends StorageProblem {}
@@ -13,6 +12,5 @@ export function unreadableVault(): never {
 /** A library's own error text is for the console, never for the screen. */
 export function wordsFor(error: Error): string {
   if (error instanceof CallFailure || error instanceof StorageProblem) return error.message;
-  if (error.message.includes('newer version of the app')) return error.message;
   return 'The app could not use this phone’s storage. Check that there is free space, then try again.';
 }

@@ -1,4 +1,4 @@
-import { StorageProblem } from './problems';
+import { StorageProblem } from '@/db/storageProblem';
 
 /** After a reload, the old page takes a moment to let go. */
 const PATIENCE_MS = 500;

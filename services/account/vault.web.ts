@@ -1,4 +1,6 @@
-import { StorageProblem, unreadableVault } from './problems';
+import { StorageProblem } from '@/db/storageProblem';
+
+import { unreadableVault } from './problems';
 
 /** A browser has no keychain. The text is encrypted under a key that scripts can use but never read. */
 interface Sealed {

@@ -107,6 +107,12 @@ test('a sign-out made offline ends its token on reconnecting, after a relaunch t
   act(() => phone.setOnline(true));
   await waitFor(() => expect(JSON.stringify(keychain())).not.toContain(token));
   await expect(apiWith(token).pull({})).rejects.toMatchObject({ reason: 'signed_out' });
+
+  // The training that a sign-out leaves here still goes when the account does.
+  await apiWith((await apiWith().login({ email: EMAIL, password: PASSWORD })).token).deleteAccount();
+  await launchApp();
+  await screen.findByText(/^This account was deleted/);
+  await waitFor(() => expect(readdirSync(phone.storage.directory)).toEqual([]));
 });
 
 test('coming to the foreground finds out about a deletion, and removes the database file', async () => {
