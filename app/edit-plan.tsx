@@ -8,23 +8,27 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { sameInputs } from '@/core/model/profile';
-import { generatedTemplates } from '@/core/plan/templates';
+import { saving } from '@/core/model/edits';
+import { answersOf, sameInputs } from '@/core/model/profile';
+import { withEdits } from '@/core/plan/state';
 import { useEditPlan } from '@/hooks/plan';
 import { useSessionState } from '@/hooks/session';
 import { useTraining } from '@/hooks/training';
 
 export default function EditPlan(): ReactElement {
-  const { profile, records } = useTraining();
+  const state = useTraining();
+  const { profile, records } = state;
   const [changes, setChanges] = useState<Answers>({});
   const [asking, setAsking] = useState<Question>();
-  const saving = useEditPlan();
+  const editing = useEditPlan();
 
   const inputs = { ...profile, ...changes };
   const underWay = useSessionState(({ open }) => open?.session.templateIndex);
   const position =
     typeof underWay === 'number' ? underWay + 1 : (records.rotation[0]?.nextTemplateIndex ?? 0);
-  const next = generatedTemplates(inputs.daysPerWeek)[position % inputs.daysPerWeek]!;
+  const next = withEdits(state, saving('planAnswer', answersOf(inputs))).plan.templates[
+    position % inputs.daysPerWeek
+  ]!;
 
   function answer(change: Answers): void {
     setChanges({ ...changes, ...change });
@@ -35,12 +39,12 @@ export default function EditPlan(): ReactElement {
     <EditScreen
       title="Edit plan"
       isChanged={!sameInputs(inputs, profile)}
-      saving={saving}
-      onSave={() => saving.mutate(inputs)}
+      saving={editing}
+      onSave={() => editing.mutate(inputs)}
     >
       <Notice
         title={`Next up: ${next.name} · ${next.focus}`}
-        text="Changes start with your next session. Your history, your weights and the swaps that still fit all stay."
+        text="Changes start with your next session. Your history, your weights and your own edits all stay, and come back if you change back."
       />
       <RowGroup>
         {[...QUICK_QUESTIONS, LOCATION_QUESTION].map((question) => (
@@ -48,7 +52,7 @@ export default function EditPlan(): ReactElement {
             key={question.field}
             icon={question.icon}
             label={question.topic}
-            value={question.options.find(({ value }) => value === inputs[question.field])?.label}
+            helper={question.options.find(({ value }) => value === inputs[question.field])?.label}
             onPress={() => setAsking(question)}
           />
         ))}

@@ -5,11 +5,13 @@ import { KnownWeightsRow } from '@/components/finding/KnownWeightsRow';
 import type { Setup } from '@/services/plan/setup';
 import { Choices } from '@/components/plan/Choices';
 import { KitPicker } from '@/components/plan/KitPicker';
+import { PlaceSwitch } from '@/components/plan/PlaceSwitch';
 import { QuestionHeading } from '@/components/plan/QuestionHeading';
 import { LOCATION_QUESTION, QUICK_QUESTIONS, type Answers } from '@/components/plan/questions';
 import { SetupExtras } from '@/components/plan/SetupExtras';
 import { StepButtons } from '@/components/plan/StepButtons';
 import { useSteps } from '@/components/plan/useSteps';
+import { TransferLink } from '@/components/transfer/TransferLink';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SaveFailure } from '@/components/ui/SaveFailure';
@@ -19,6 +21,7 @@ import { Track } from '@/components/ui/Track';
 import { RackEditor } from '@/components/weights/RackEditor';
 import { UnreadNote } from '@/components/weights/UnreadNote';
 import { useRackForm } from '@/components/weights/useRackForm';
+import { AT_PLACE } from '@/constants/planWording';
 import { planInputsSchema } from '@/core/model/profile';
 import { DEFAULT_PREFERENCES } from '@/core/model/preferences';
 import { STARTING_EQUIPMENT } from '@/core/plan/equipment';
@@ -32,7 +35,7 @@ export default function Onboarding(): ReactElement {
   const [units, setUnits] = useState(DEFAULT_PREFERENCES.units);
   const [knownWeights, setKnownWeights] = useState<Setup['knownWeights']>();
   const [listing, setListing] = useState(false);
-  const weights = useRackForm({ units, racks: {} }, answers.location === 'home' ? 'home' : 'gym');
+  const weights = useRackForm({ units, racks: {} }, answers.location ?? 'gym', 'gym');
   const setup = useFinishSetup();
 
   const question = QUICK_QUESTIONS[index] ?? LOCATION_QUESTION;
@@ -41,6 +44,8 @@ export default function Onboarding(): ReactElement {
 
   function answer(change: Answers): void {
     setAnswers({ ...answers, ...change });
+    if (answers.location === 'both' && change.location && change.location !== 'both')
+      weights.keepFor(change.location);
     if (!isLast) advanceSoon();
   }
 
@@ -74,20 +79,25 @@ export default function Onboarding(): ReactElement {
       <SaveFailure error={setup.error} />
       <QuestionHeading question={question} />
       <Choices question={question} answers={answers} onAnswer={answer} />
+      {index === 0 && <TransferLink />}
       {inputs && (
         <>
           <KitPicker {...inputs} onChange={(equipment) => answer({ equipment })} />
           <SetupExtras
             units={units}
-            hasListedWeights={weights.isChanged}
+            hasListedWeights={weights.isListed}
             onUnits={setUnits}
             onOpenWeights={() => setListing(true)}
           />
-          <KnownWeightsRow setup={{ inputs, units, racks: {}, knownWeights }} onChange={setKnownWeights} />
+          <KnownWeightsRow
+            setup={{ inputs, units, racks: weights.racks, knownWeights }}
+            onChange={setKnownWeights}
+          />
         </>
       )}
       {inputs && listing && (
-        <Sheet title="My weights" onClose={() => setListing(false)}>
+        <Sheet title={`My weights ${AT_PLACE[weights.place]}`} onClose={() => setListing(false)}>
+          <PlaceSwitch location={inputs.location} place={weights.place} onChange={weights.showPlace} />
           <RackEditor form={weights} inputs={inputs} />
           <UnreadNote part={weights.unread} />
           <Button label="Done" onPress={() => setListing(!weights.submit(inputs))} />

@@ -8,6 +8,7 @@ import { PlanSection } from '@/components/settings/PlanSection';
 import { PremiumSection } from '@/components/settings/PremiumSection';
 import { RestRow } from '@/components/settings/RestRow';
 import { UnitsRow } from '@/components/settings/UnitsRow';
+import { TransferSection } from '@/components/transfer/TransferSection';
 import { Loaded } from '@/components/ui/Loaded';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SaveFailure } from '@/components/ui/SaveFailure';
@@ -19,7 +20,8 @@ import { usePremium, useStoreCall } from '@/hooks/premium';
 import { useChangePreferences, useTraining } from '@/hooks/training';
 
 export default function SettingsTab(): ReactElement {
-  const { profile, preferences } = useTraining();
+  const training = useTraining();
+  const { preferences } = training;
   const change = useChangePreferences();
   const premium = usePremium();
   const alertPermission = useAlertPermission();
@@ -27,11 +29,7 @@ export default function SettingsTab(): ReactElement {
 
   return (
     <Screen header={<TopBar title="Settings" />}>
-      <PlanSection
-        inputs={profile}
-        onEditPlan={() => router.navigate('/edit-plan')}
-        onEditWeights={() => router.navigate('/my-weights')}
-      />
+      <PlanSection training={training} />
       <Section title="Training">
         <RowGroup>
           <UnitsRow units={preferences.units} onChange={(units) => change.mutate({ units })} />
@@ -57,6 +55,7 @@ export default function SettingsTab(): ReactElement {
         )}
       </Loaded>
       <AlertHint permission={alertPermission} />
+      <TransferSection />
       <AccountSection />
     </Screen>
   );

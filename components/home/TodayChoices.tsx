@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Segments } from '@/components/ui/Segments';
 import { TogglePill } from '@/components/ui/TogglePill';
@@ -10,15 +9,16 @@ import { SESSION_MINUTES } from '@/core/model/vocabulary';
 export interface Today {
   readonly minutes?: number;
   readonly lighter?: boolean;
+  readonly isElsewhere?: boolean;
 }
 
-const SHORT_MINUTES = [15, ...SESSION_MINUTES];
+const SHORT_MINUTES = [10, 15, ...SESSION_MINUTES];
 
 interface TodayChoicesProps {
   readonly today: Today;
   /** The session's length when it is not shortened. */
   readonly usualMinutes: number;
-  readonly onChange: (today: Today) => void;
+  readonly onChange: (change: Today) => void;
 }
 
 export function TodayChoices({ today, usualMinutes, onChange }: TodayChoicesProps): ReactElement {
@@ -32,14 +32,14 @@ export function TodayChoices({ today, usualMinutes, onChange }: TodayChoicesProp
             icon="clock"
             label="Short on time"
             checked={short}
-            onPress={() => onChange({ ...today, minutes: short ? undefined : offered.at(-1) })}
+            onPress={() => onChange({ minutes: short ? undefined : offered.at(-1) })}
           />
         )}
         <TogglePill
           icon="moon"
           label="Lighter today"
           checked={today.lighter === true}
-          onPress={() => onChange({ ...today, lighter: !today.lighter })}
+          onPress={() => onChange({ lighter: !today.lighter })}
         />
       </ButtonRow>
       {short && (
@@ -47,13 +47,8 @@ export function TodayChoices({ today, usualMinutes, onChange }: TodayChoicesProp
           name="Minutes today"
           options={offered.map((value) => ({ value, label: `${value} min` }))}
           value={today.minutes}
-          onChange={(minutes) => onChange({ ...today, minutes })}
+          onChange={(minutes) => onChange({ minutes })}
         />
-      )}
-      {today.lighter && (
-        <AppText as="caption" tone="muted">
-          About 10% off, for this session only.
-        </AppText>
       )}
     </>
   );

@@ -15,40 +15,52 @@ interface KitPickerProps extends Pick<PlanInputs, 'location' | 'equipment'> {
   readonly onChange: (equipment: PlanInputs['equipment']) => void;
 }
 
-/** A checklist for each place that the user trains at. */
-export function KitPicker({ location, equipment, onChange }: KitPickerProps): ReactElement[] {
+interface KitChecklistProps {
+  readonly title: string;
+  readonly kit: readonly Equipment[];
+  readonly onChange: (kit: Equipment[]) => void;
+}
+
+export function KitChecklist({ title, kit, onChange }: KitChecklistProps): ReactElement {
   const pill = useCramped() ? styles.whole : styles.half;
-  return placesOf(location).map((place) => {
-    const kit = equipment[place];
-    const title = `${PLACE_LABELS[place]} equipment`;
-    const set = (items: Equipment[]): void => onChange({ ...equipment, [place]: items });
-    return (
-      <Section key={place} title={title}>
-        <Wrap role="group" aria-label={title}>
-          {EQUIPMENT.map((item) => (
-            <TogglePill
-              key={item}
-              label={EQUIPMENT_LABELS[item]}
-              checked={kit.includes(item)}
-              onPress={() => set(toggled(kit, item))}
-              style={pill}
-            />
-          ))}
+  return (
+    <Section title={title}>
+      <Wrap role="group" aria-label={title}>
+        {EQUIPMENT.map((item) => (
           <TogglePill
-            label="Bodyweight only"
-            checked={kit.length === 0}
-            onPress={() => set([])}
+            key={item}
+            label={EQUIPMENT_LABELS[item]}
+            checked={kit.includes(item)}
+            onPress={() => onChange(toggled(kit, item))}
             style={pill}
           />
-        </Wrap>
-        {kit.includes('barbell') && (
-          <AppText as="caption" tone="muted">
-            Barbell lifts assume plates and a rack with safety bars.
-          </AppText>
-        )}
-      </Section>
-    );
-  });
+        ))}
+        <TogglePill
+          label="Bodyweight only"
+          checked={kit.length === 0}
+          onPress={() => onChange([])}
+          style={pill}
+        />
+      </Wrap>
+      {kit.includes('barbell') && (
+        <AppText as="caption" tone="muted">
+          Barbell lifts assume plates and a rack with safety bars.
+        </AppText>
+      )}
+    </Section>
+  );
+}
+
+/** A checklist for each place that the user trains at. */
+export function KitPicker({ location, equipment, onChange }: KitPickerProps): ReactElement[] {
+  return placesOf(location).map((place) => (
+    <KitChecklist
+      key={place}
+      title={`${PLACE_LABELS[place]} equipment`}
+      kit={equipment[place]}
+      onChange={(kit) => onChange({ ...equipment, [place]: kit })}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({

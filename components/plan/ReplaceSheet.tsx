@@ -1,74 +1,78 @@
 import { useState, type ReactElement } from 'react';
 
+import { LibrarySheet } from '@/components/library/LibrarySheet';
 import { AppText } from '@/components/ui/AppText';
-import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { Button } from '@/components/ui/Button';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Sheet } from '@/components/ui/Sheet';
 import { prescribe } from '@/core/adapt/prescribe';
 import type { Exercise } from '@/core/model/exercise';
 import type { PlanSlot } from '@/core/model/plan';
-import type { TrainingState } from '@/core/model/state';
 import { alternativesFor } from '@/core/plan/alternatives';
-import type { Replacement } from '@/core/plan/replace';
+import { defaultRange } from '@/core/plan/dose';
+import { replacing } from '@/core/plan/replace';
 import { templateSlots } from '@/core/plan/templates';
+import { useTraining, useTrainingEdit } from '@/hooks/training';
 import { prescriptionText } from '@/utils/liftText';
 
 import { AlternativeList } from './AlternativeList';
+import { OnlyHere } from './OnlyHere';
 
-export interface Replacing {
+interface ReplaceSheetProps {
   readonly slot: PlanSlot;
-  /** The slot's exercise, or its stand-in when that is retired. */
-  readonly shownId: string;
-}
-
-interface ReplaceSheetProps extends Replacing {
-  readonly state: TrainingState;
-  readonly error: Error | null;
-  readonly onReplace: (replacement: Replacement) => void;
+  readonly onSaved: () => void;
   readonly onClose: () => void;
 }
 
-export function ReplaceSheet({
-  state,
-  slot,
-  shownId,
-  error,
-  onReplace,
-  onClose,
-}: ReplaceSheetProps): ReactElement {
+export function ReplaceSheet({ slot, onSaved, onClose }: ReplaceSheetProps): ReactElement {
+  const state = useTraining();
+  const edit = useTrainingEdit();
   const [isNarrowed, setNarrowed] = useState(false);
+  const [isSearching, setSearching] = useState(false);
   const { place, exerciseId: fromId, templateIndex } = slot;
-  const holders = state.plan.slots.filter(
-    (other) => other.place === place && other.exerciseId === fromId,
-  ).length;
-  const scope = { place, fromId, seenIn: templateIndex, ...(isNarrowed && { templateIndex }) };
+  const from = state.catalogue.get(fromId);
   const exclude = templateSlots(state.plan, place, templateIndex).map((other) => other.exerciseId);
 
   function targetText(exercise: Exercise): string {
-    const lift = prescribe(state, { ...slot, exerciseId: exercise.id });
+    const range = exercise.countedIn === from.countedIn ? slot : defaultRange(state.profile, exercise);
+    const lift = prescribe(state, { ...slot, exerciseId: exercise.id, range });
     return prescriptionText(lift, exercise, state.preferences.units);
   }
 
+  function pick({ id: toId }: Exercise): void {
+    const replacement = { place, fromId, toId, seenIn: templateIndex, ...(isNarrowed && { templateIndex }) };
+    edit.mutate((held) => replacing(held, replacement), { onSuccess: onSaved });
+  }
+
   return (
-    <Sheet title={`Replace ${state.catalogue.get(shownId).name}`} onClose={onClose}>
-      <SaveFailure error={error} />
+    <Sheet title={`Replace ${from.name}`} onClose={onClose}>
+      <SaveFailure error={edit.error} />
       <AppText as="caption" tone="muted">
         The one you pick stays in your plan. If you change back, your weights are remembered.
       </AppText>
-      {holders > 1 && (
-        <ChoiceCard
-          role="checkbox"
-          label={`Only in ${state.plan.templates[templateIndex]?.name}`}
-          helper={`Otherwise in all ${holders} sessions that have it`}
-          checked={isNarrowed}
-          onPress={() => setNarrowed(!isNarrowed)}
+      <OnlyHere plan={state.plan} slot={slot} checked={isNarrowed} onChange={setNarrowed} />
+      <AlternativeList
+        alternatives={alternativesFor(state, { exerciseId: fromId, place, exclude })}
+        helperFor={targetText}
+        onPick={pick}
+      />
+      <Button
+        small
+        kind="quiet"
+        icon="search"
+        label="Search the library"
+        onPress={() => setSearching(true)}
+      />
+      {isSearching && (
+        <LibrarySheet
+          title={`Replace ${from.name}`}
+          place={place}
+          exclude={exclude}
+          error={edit.error}
+          onPick={pick}
+          onClose={() => setSearching(false)}
         />
       )}
-      <AlternativeList
-        alternatives={alternativesFor(state, { exerciseId: shownId, place, exclude })}
-        helperFor={targetText}
-        onPick={({ id }) => onReplace({ ...scope, toId: id })}
-      />
     </Sheet>
   );
 }

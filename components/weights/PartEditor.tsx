@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Counter } from '@/components/plan/Counter';
 import { AppText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -18,8 +19,8 @@ import {
   type RackDraft,
   type RackPart,
 } from '@/core/plan/rackDraft';
+import { counted } from '@/utils/format';
 
-import { PairCounter } from './PairCounter';
 import { RACK_PARTS } from './parts';
 
 interface PartEditorProps {
@@ -32,7 +33,7 @@ export function PartEditor({ part, draft, onChange }: PartEditorProps): ReactEle
   const { title, note, fieldLabel, usual } = RACK_PARTS[part];
   const { units } = draft.rack;
   const listed = weightsIn(draft.rack, part);
-  const sizes = [...new Set([...usual[units], ...listed])]
+  const sizes = [...new Set([...usual[units], ...listed, ...(draft.removed?.[part] ?? [])])]
     .sort((a, b) => a - b)
     .map((size) => ({
       label: `${size} ${units}`,
@@ -50,7 +51,16 @@ export function PartEditor({ part, draft, onChange }: PartEditorProps): ReactEle
       {part === 'plates' ? (
         <RowGroup>
           {sizes.map(({ label, count, add, remove }) => (
-            <PairCounter key={label} plate={label} pairs={count} onAdd={add} onRemove={remove} />
+            <Counter
+              key={label}
+              label={label}
+              value={count > 0 ? counted(count, 'pair') : 'None'}
+              isSet={count > 0}
+              lessName={`Remove a pair of ${label}`}
+              moreName={`Add a pair of ${label}`}
+              onLess={count > 0 ? remove : undefined}
+              onMore={add}
+            />
           ))}
         </RowGroup>
       ) : (

@@ -1,5 +1,5 @@
 import type { Rack } from '../model/preferences';
-import type { Equipment } from '../model/vocabulary';
+import type { Equipment, Units } from '../model/vocabulary';
 import { parseWeights } from './weightList';
 
 export type RackPart = Exclude<keyof Rack, 'units'>;
@@ -17,6 +17,10 @@ const NEEDED_BY: Readonly<Record<RackPart, readonly Equipment[]>> = {
 export interface RackDraft {
   readonly rack: Rack;
   readonly typed: Readonly<Partial<Record<RackPart, { readonly text: string; readonly error?: string }>>>;
+  /** Sizes that were taken off. They stay on the screen, so that nothing moves under a finger. */
+  readonly removed?: Readonly<Partial<Record<RackPart, readonly number[]>>>;
+  /** The unit was chosen, and does not just follow the user's own. */
+  readonly isMarked?: boolean;
 }
 
 export function partsFor(kit: readonly Equipment[]): RackPart[] {
@@ -31,6 +35,15 @@ export function isSingle(part: RackPart): boolean {
 
 export function weightsIn(rack: Rack, part: RackPart): number[] {
   return [rack[part] ?? []].flat();
+}
+
+export function listsWeights(rack: Rack | undefined): boolean {
+  return Object.keys(rack ?? {}).some((field) => field !== 'units');
+}
+
+/** Changes the unit. The numbers stay only if the user says that the unit alone was wrong. */
+export function markedIn({ rack, typed }: RackDraft, units: Units, keepsNumbers: boolean): RackDraft {
+  return { rack: { ...(keepsNumbers && rack), units }, typed, isMarked: true };
 }
 
 function withWeights(rack: Rack, part: RackPart, weights: readonly number[]): Rack {
@@ -51,7 +64,8 @@ export function addWeights(draft: RackDraft, part: RackPart, weights: readonly n
 export function removeWeight(draft: RackDraft, part: RackPart, weight: number): RackDraft {
   const weights = weightsIn(draft.rack, part);
   const rest = weights.filter((_, index) => index !== weights.indexOf(weight));
-  return { ...draft, rack: withWeights(draft.rack, part, rest) };
+  const removed = { ...draft.removed, [part]: [...(draft.removed?.[part] ?? []), weight] };
+  return { ...draft, removed, rack: withWeights(draft.rack, part, rest) };
 }
 
 export function withTyped(draft: RackDraft, part: RackPart, text: string): RackDraft {
