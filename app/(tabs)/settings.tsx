@@ -6,6 +6,7 @@ import { SoundRow } from '@/components/alerts/SoundRow';
 import { AlertHint } from '@/components/rest/AlertHint';
 import { PlanSection } from '@/components/settings/PlanSection';
 import { PremiumSection } from '@/components/settings/PremiumSection';
+import { RestTimerRow } from '@/components/session/RestTimerRow';
 import { RestRow } from '@/components/settings/RestRow';
 import { UnitsRow } from '@/components/settings/UnitsRow';
 import { TransferSection } from '@/components/transfer/TransferSection';
@@ -33,6 +34,7 @@ export default function SettingsTab(): ReactElement {
       <Section title="Training">
         <RowGroup>
           <UnitsRow units={preferences.units} onChange={(units) => change.mutate({ units })} />
+          <RestTimerRow />
           <RestRow
             restSec={preferences.defaultRestSec}
             onChange={(defaultRestSec) => change.mutate({ defaultRestSec })}
