@@ -1,4 +1,4 @@
-import type { Outing } from '../model/outing';
+import type { Outing, Timing } from '../model/outing';
 import type { SessionExercise, SessionLog } from '../model/session';
 import type { TrainingState } from '../model/state';
 import { setSec } from './time';
@@ -10,12 +10,6 @@ const FEWEST_SESSIONS = 2;
 const FEWEST_SETS = 4;
 /** A session that went faster than this was ticked off afterwards. */
 const QUICKEST_PACE = 0.4;
-
-export interface Timing {
-  /** For each set, the time since the session's tick before it. */
-  readonly gapsSec: readonly number[];
-  readonly restSec: number;
-}
 
 /** How long a lift's sets took to come round. Only a session that was logged as it went has this. */
 export function timingOf(
@@ -31,10 +25,7 @@ export function timingOf(
   return { gapsSec, restSec };
 }
 
-function sessionPace(
-  { catalogue }: TrainingState,
-  outings: readonly (Outing & { timing?: Timing })[],
-): number[] {
+function sessionPace({ catalogue }: TrainingState, outings: readonly Outing[]): number[] {
   let [count, tookSec, expectedSec] = [0, 0, 0];
   for (const { exerciseId, sets, timing } of outings) {
     if (!timing || sets.length === 0) continue;
