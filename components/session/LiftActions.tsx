@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Notice } from '@/components/ui/Notice';
 import { addRow, MAX_ROWS, setSkipped } from '@/core/session/logging';
 import { useSessionActions } from '@/hooks/session';
 
@@ -44,15 +43,5 @@ export function LiftActions({ liftId, finished, rows, onOverlay }: LiftActionsPr
         <Button kind="link" icon="more-horizontal" label="More" onPress={() => onOverlay('more')} />
       </ButtonRow>
     </>
-  );
-}
-
-export function SkippedNotice({ liftId }: Pick<LiftActionsProps, 'liftId'>): ReactElement {
-  const { edit } = useSessionActions();
-  const takeBack = (): void => void edit((open) => setSkipped(open, liftId, false));
-  return (
-    <Notice tone="muted" icon="skip-forward" title="Skipped" text="Sets already ticked still count.">
-      <Button small kind="quiet" label="Do it after all" onPress={takeBack} />
-    </Notice>
   );
 }

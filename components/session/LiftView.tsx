@@ -9,6 +9,7 @@ import { useContentPadding } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
 import { lastOuting } from '@/core/adapt/recall';
+import { isAvoided } from '@/core/plan/usable';
 import type { OpenSession } from '@/core/session/openSession';
 import { outingOf } from '@/core/session/outings';
 import { isDone, type Slot } from '@/core/session/slots';
@@ -20,9 +21,11 @@ import { placeSuffix } from '@/utils/liftText';
 
 import { CeilingMeter } from './CeilingMeter';
 import { EntrySteppers } from './EntrySteppers';
-import { LiftActions, SkippedNotice } from './LiftActions';
+import { LastSetPrompt } from './LastSetPrompt';
+import { LiftActions } from './LiftActions';
 import { LiftHeading } from './LiftHeading';
 import { LiftNotes } from './LiftNotes';
+import { AvoidedNotice, SkippedNotice } from './LiftNotices';
 import { PlatesLine } from './PlatesLine';
 import type { OverlayName } from './SessionOverlays';
 import { SetTable } from './SetTable';
@@ -60,10 +63,14 @@ export function LiftView({ position, open, slot, logger, typing, onOverlay }: Li
       <View ref={contentRef} collapsable={false} style={[styles.content, padding]}>
         <LiftHeading position={position} exercise={exercise} lift={lift} training={training} />
         {slot.skipped && <SkippedNotice liftId={lift.id} />}
+        {slot.left > 0 && !lift.added && isAvoided(training, exercise) && (
+          <AvoidedNotice onSwap={() => onOverlay('swap')} />
+        )}
         {!lastTime && howTo}
         <View ref={tableRef} collapsable={false} style={styles.rows}>
           <SetTable table={table} current={current} lastTime={lastTime} rowRef={rowRef} />
           {barKg !== undefined && <PlatesLine place={lift.place} weightKg={barKg} />}
+          {cramped && <LastSetPrompt open={open} slot={slot} due={logger.due} />}
           {cramped && current && <EntrySteppers entry={current} table={table} />}
           {!open.session.lighter && (
             <CeilingMeter training={training} outing={outingOf(open.session, slot)} />

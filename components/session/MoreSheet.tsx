@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AvoidButtons } from '@/components/library/AvoidButtons';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
@@ -38,6 +39,7 @@ export function MoreSheet({ slot, onChange }: OverlayProps): ReactElement {
         <Row icon="plus" label="Add an exercise" helper="For today only" onPress={() => onChange('add')} />
         <RestTimerRow />
       </RowGroup>
+      <AvoidButtons exerciseId={exerciseId} onAvoided={() => onChange(slot.left > 0 ? 'swap' : undefined)} />
     </Sheet>
   );
 }

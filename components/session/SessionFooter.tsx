@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FindingPrompt } from '@/components/finding/FindingPrompt';
 import { RestPanel } from '@/components/rest/RestPanel';
 import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -9,17 +8,17 @@ import { SaveFailure } from '@/components/ui/SaveFailure';
 import { space } from '@/constants/theme';
 import type { SessionExercise } from '@/core/model/session';
 import type { Entry } from '@/core/session/entries';
-import { answerSpare, goToSlot } from '@/core/session/logging';
+import { goToSlot } from '@/core/session/logging';
 import type { OpenSession } from '@/core/session/openSession';
 import { adjustRest, endRest, startHold } from '@/core/session/rest';
 import type { Slot } from '@/core/session/slots';
 import { useToggleSet, type Logger } from '@/hooks/logger';
 import { useSessionActions, useSessionState } from '@/hooks/session';
-import { useSessionFlow } from '@/hooks/sessionFlow';
 import { useTraining } from '@/hooks/training';
 import { useCramped } from '@/utils/cramped';
 
 import { EntrySteppers } from './EntrySteppers';
+import { LastSetPrompt } from './LastSetPrompt';
 import { rowName } from './rowName';
 import type { OverlayName } from './SessionOverlays';
 
@@ -47,7 +46,7 @@ function TimeHold({ entry }: { readonly entry: Entry }): ReactElement {
   );
 }
 
-/** The rest, the steppers, and one main button, which is always the next thing to do. */
+/** The rest, the steppers, and one main button, which is always the next thing to do. With large text there is room for less, and the question and steppers go under the rows. */
 export function SessionFooter({
   open,
   slot,
@@ -58,8 +57,7 @@ export function SessionFooter({
 }: SessionFooterProps): ReactElement {
   const training = useTraining();
   const cramped = useCramped();
-  const { edit, type } = useSessionActions();
-  const { swap } = useSessionFlow();
+  const { edit } = useSessionActions();
   const toggle = useToggleSet();
   const saveError = useSessionState((state) => state.saveError);
   const { table, current, due } = logger;
@@ -87,14 +85,7 @@ export function SessionFooter({
           onAdjust={adjust}
         />
       )}
-      <FindingPrompt
-        training={training}
-        open={open}
-        slot={slot}
-        onSpare={(setId, spare) => void edit((held) => answerSpare(held, setId, spare))}
-        onWeight={(kg) => due && type(due, { weight: { kg } })}
-        onSwap={(exerciseId) => void swap({ sessionExerciseId: table.lift.id, exerciseId, keepInPlan: true })}
-      />
+      {!cramped && <LastSetPrompt open={open} slot={slot} due={due} />}
       {cramped ? timeHold : current && <EntrySteppers entry={current} table={table} />}
       <View style={styles.actions}>
         <RoundButton icon="list" name="All exercises" onPress={() => onOverlay('list')} />

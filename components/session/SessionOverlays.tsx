@@ -6,6 +6,7 @@ import type { Slot } from '@/core/session/slots';
 import { useSessionState } from '@/hooks/session';
 import { useClockFact } from '@/hooks/today';
 
+import { AddLiftSheet } from './AddLiftSheet';
 import { LeftOpenDialog, StopDialog } from './EndDialogs';
 import { MoreSheet } from './MoreSheet';
 import { SlotSheet } from './SlotSheet';
@@ -20,7 +21,7 @@ export interface OverlayProps {
   readonly onChange: (name: OverlayName | undefined) => void;
 }
 
-const OVERLAYS = { list: SlotSheet, swap: SwapSheet, more: MoreSheet, add: SlotSheet, stop: StopDialog };
+const OVERLAYS = { list: SlotSheet, swap: SwapSheet, more: MoreSheet, add: AddLiftSheet, stop: StopDialog };
 
 /** The one sheet or dialog that is over the session, if any is. */
 export function SessionOverlays({

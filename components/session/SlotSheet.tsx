@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useExerciseSheet } from '@/components/exercise/useExerciseSheet';
-import { StillButton } from '@/components/figure/StillButton';
+import { ExerciseRow } from '@/components/library/ExerciseRow';
 import { PlaceSwitch } from '@/components/plan/PlaceSwitch';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { space } from '@/constants/theme';
+import { Wrap } from '@/components/ui/Wrap';
 import { goToSlot } from '@/core/session/logging';
 import { canChangePlace, placeNow } from '@/core/session/place';
 import { slotsOf } from '@/core/session/slots';
 import { useSessionActions } from '@/hooks/session';
 import { useSessionFlow } from '@/hooks/sessionFlow';
 import { useTraining } from '@/hooks/training';
-import { useCramped } from '@/utils/cramped';
 import { prescriptionText } from '@/utils/liftText';
 
 import type { OverlayProps } from './SessionOverlays';
@@ -24,7 +21,6 @@ import type { OverlayProps } from './SessionOverlays';
 /** What is left of the session. Any exercise can be done next, as when a machine is taken. */
 export function SlotSheet({ open, slot, onChange }: OverlayProps): ReactElement {
   const training = useTraining();
-  const cramped = useCramped();
   const { edit } = useSessionActions();
   const { move } = useSessionFlow();
   const { show, sheet } = useExerciseSheet();
@@ -44,19 +40,17 @@ export function SlotSheet({ open, slot, onChange }: OverlayProps): ReactElement 
           const status = skipped ? 'Skipped' : left === 0 ? 'Done' : `${left} left`;
           const here = lift.order === slot.exercise.order;
           return (
-            <View key={lift.id} style={!cramped && styles.line}>
-              {!cramped && <StillButton exercise={exercise} onPress={show} />}
-              <View style={!cramped && styles.row}>
-                <Row
-                  label={exercise.name}
-                  helper={prescriptionText(lift, exercise, training.preferences.units)}
-                  badge={
-                    <Chip label={status} tone={here ? 'inverse' : status === 'Done' ? 'accent' : 'muted'} />
-                  }
-                  onPress={() => void edit((held) => goToSlot(held, lift.order)).then(close)}
-                />
-              </View>
-            </View>
+            <ExerciseRow
+              key={lift.id}
+              exercise={exercise}
+              helper={prescriptionText(lift, exercise, training.preferences.units)}
+              onShow={show}
+              onPress={() => void edit((held) => goToSlot(held, lift.order)).then(close)}
+            >
+              <Wrap>
+                <Chip label={status} tone={here ? 'inverse' : status === 'Done' ? 'accent' : 'muted'} />
+              </Wrap>
+            </ExerciseRow>
           );
         })}
       </RowGroup>
@@ -66,8 +60,3 @@ export function SlotSheet({ open, slot, onChange }: OverlayProps): ReactElement 
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.sm },
-  row: { flex: 1 },
-});

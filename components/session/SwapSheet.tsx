@@ -4,7 +4,8 @@ import { AlternativeList } from '@/components/plan/AlternativeList';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Exercise } from '@/core/model/exercise';
-import { keeping, plannedId, sessionsChanged } from '@/core/session/keep';
+import { templatesChanged } from '@/core/plan/replace';
+import { isPlanned, keeping } from '@/core/session/keep';
 import { swapIds, swapPreview } from '@/core/session/swap';
 import { useSessionFlow } from '@/hooks/sessionFlow';
 import { useTraining } from '@/hooks/training';
@@ -19,7 +20,7 @@ export function SwapSheet({ open, slot, onChange }: OverlayProps): ReactElement 
   const [keepInPlan, setKeepInPlan] = useState(false);
   const close = (): void => onChange(undefined);
   const ids = swapIds(training, open, slot);
-  const canKeep = (id: string): boolean => keeping(training, open, slot, id).length > 0;
+  const canKeep = (id: string): boolean => keeping(training, open, slot, id) !== undefined;
 
   function helperFor(exercise: Exercise): string {
     const target = prescriptionText(
@@ -28,7 +29,8 @@ export function SwapSheet({ open, slot, onChange }: OverlayProps): ReactElement 
       preferences.units,
     );
     if (!keepInPlan) return target;
-    const names = sessionsChanged(training, slot, keeping(training, open, slot, exercise.id));
+    const change = keeping(training, open, slot, exercise.id);
+    const names = change ? templatesChanged(training.plan, change).map(({ name }) => name) : [];
     return `${target}\n${names.length > 0 ? `Changes ${names.join(', ')}` : 'Already in the plan'}`;
   }
 
@@ -45,7 +47,7 @@ export function SwapSheet({ open, slot, onChange }: OverlayProps): ReactElement 
       )}
       <AlternativeList
         alternatives={ids
-          .filter((id) => !keepInPlan || id === plannedId(slot) || canKeep(id))
+          .filter((id) => !keepInPlan || isPlanned(training, open, slot, id) || canKeep(id))
           .map(catalogue.get)}
         helperFor={helperFor}
         onPick={({ id }) =>

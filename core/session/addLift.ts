@@ -1,4 +1,5 @@
 import type { TrainingState } from '../model/state';
+import { SETS_BY_EXPERIENCE } from '../plan/dose';
 import { nextSlotOf } from '../plan/templates';
 
 import { addRow, goToSlot, setSkipped } from './logging';
@@ -6,8 +7,6 @@ import type { OpenSession } from './openSession';
 import { placeNow } from './place';
 import { openRows, slotsOf } from './slots';
 import { newLift, withLift } from './takeOver';
-
-const USUAL_SETS = 3;
 
 /** Adds an exercise to this session alone, and goes to it. One that is already there gets a row if it has none open. */
 export function addLift(
@@ -25,7 +24,7 @@ export function addLift(
   }
   const planned = nextSlotOf(state.plan, { place, exerciseId });
   const order = (slots.at(-1)?.exercise.order ?? -1) + 1;
-  const sets = planned?.sets ?? USUAL_SETS;
+  const sets = planned?.sets ?? SETS_BY_EXPERIENCE[state.profile.experience];
   const lift = newLift(state, open, { exerciseId, place, sets }, { id, order, swapNumber: 0 });
   return goToSlot(withLift(open, { ...lift, added: { inPlan: planned !== undefined } }), order);
 }

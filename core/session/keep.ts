@@ -1,7 +1,5 @@
-import type { Edit } from '../model/edits';
 import type { TrainingState } from '../model/state';
-import { canReplace, replacing } from '../plan/replace';
-import { withEdits } from '../plan/state';
+import { canReplace, type Replacement } from '../plan/replace';
 import { templateSlots } from '../plan/templates';
 
 import { withResumePoint, type KeptSwap, type OpenSession } from './openSession';
@@ -12,30 +10,30 @@ export function plannedId({ exercise }: Slot): string {
   return exercise.swappedFromId ?? exercise.exerciseId;
 }
 
-/** What "Keep in plan" writes: the change in every session that can take it, or else in this one alone. */
-export function keeping(state: TrainingState, open: OpenSession, slot: Slot, toId: string): Edit[] {
-  if (slot.exercise.added) return [];
-  const everywhere = { place: slot.exercise.place, fromId: plannedId(slot), toId };
-  const change = [everywhere, { ...everywhere, templateIndex: open.session.templateIndex ?? undefined }].find(
-    (each) => canReplace(state.plan, each),
+/** Whether the plan has this exercise for the slot. One that the user now avoids has given way to another there. */
+export function isPlanned(
+  { plan }: TrainingState,
+  { session }: OpenSession,
+  slot: Slot,
+  exerciseId: string,
+): boolean {
+  const ids = templateSlots(plan, slot.exercise.place, session.templateIndex ?? -1).map(
+    (each) => each.exerciseId,
   );
-  return change ? replacing(state, change) : [];
+  return exerciseId === plannedId(slot) || (!ids.includes(plannedId(slot)) && ids.includes(exerciseId));
 }
 
-/** The names of the sessions whose exercises these edits change. */
-export function sessionsChanged(
-  state: TrainingState,
-  { exercise: { place } }: Slot,
-  edits: readonly Edit[],
-): string[] {
-  const [before, after] = [state, withEdits(state, edits)].map(({ plan }) =>
-    plan.templates.map((_, index) =>
-      templateSlots(plan, place, index)
-        .map((slot) => slot.exerciseId)
-        .join(),
-    ),
-  );
-  return state.plan.templates.filter((_, index) => before![index] !== after![index]).map(({ name }) => name);
+/** The change that "Keep in plan" makes: in every session that can take it, or else in this one alone. */
+export function keeping(
+  { plan }: TrainingState,
+  { session }: OpenSession,
+  slot: Slot,
+  toId: string,
+): Replacement | undefined {
+  if (slot.exercise.added) return undefined;
+  const seenIn = session.templateIndex ?? undefined;
+  const everywhere = { place: slot.exercise.place, fromId: plannedId(slot), toId, seenIn };
+  return [everywhere, { ...everywhere, templateIndex: seenIn }].find((change) => canReplace(plan, change));
 }
 
 /** One kept swap after another counts as one, and a swap that is kept back again counts as none. */

@@ -1,11 +1,11 @@
-import { fitsKit } from '../model/exercise';
-import type { Prescription } from '../model/prescription';
-import { kitAt, type TrainingState } from '../model/state';
+import type { TrainingState } from '../model/state';
 import type { Place, UsualPlace } from '../model/vocabulary';
 import { alternativesFor } from '../plan/alternatives';
+import { counterpartId } from '../plan/templates';
+import { isUsable } from '../plan/usable';
 
+import { plannedId } from './keep';
 import { withResumePoint, type OpenSession } from './openSession';
-import { planSession } from './planned';
 import { openRows, slotsOf, versionsAt, type Slot } from './slots';
 import { successor, withLift } from './takeOver';
 
@@ -25,27 +25,37 @@ export function canChangePlace(state: TrainingState, { session }: OpenSession): 
   );
 }
 
-/** What the slot last held at that place, else the plan's exercise there, else the nearest that the kit allows. */
-function exerciseThere(
+/**
+ * Gives a slot what it last held at that place, else the plan's exercise there, else the nearest that the kit allows.
+ * With none of these it stays where it is.
+ */
+function moveSlot(
   state: TrainingState,
   open: OpenSession,
-  { exercise: lift }: Slot,
+  slot: Slot,
   place: UsualPlace,
-  planned: Prescription | undefined,
-): string | undefined {
-  const exclude = slotsOf(open)
-    .filter(({ exercise }) => exercise.place === place)
-    .map(({ exercise }) => exercise.exerciseId);
-  const { exerciseId } = lift;
-  const known = [
-    versionsAt(open, lift.order).findLast((version) => version.place === place)?.exerciseId,
-    planned?.exerciseId,
-    fitsKit(state.catalogue.get(exerciseId), kitAt(state, place)) ? exerciseId : undefined,
-  ].find((id) => id !== undefined && !exclude.includes(id));
-  return known ?? alternativesFor(state, { exerciseId, place, exclude })[0]?.id;
+  id: string,
+): OpenSession {
+  const from = slot.exercise;
+  const exclude = slotsOf(open).flatMap(({ exercise }) =>
+    exercise.place === place ? [exercise.exerciseId] : [],
+  );
+  const inPlanId = from.added
+    ? undefined
+    : counterpartId(state.plan, open.session.templateIndex!, { ...from, exerciseId: plannedId(slot) }, place);
+  const lastId = versionsAt(open, from.order).findLast((lift) => lift.place === place)?.exerciseId;
+  const exerciseId =
+    [lastId, inPlanId, from.exerciseId].find(
+      (each) =>
+        each !== undefined && !exclude.includes(each) && isUsable(state, place, state.catalogue.get(each)),
+    ) ?? alternativesFor(state, { exerciseId: from.exerciseId, place, exclude })[0]?.id;
+  if (exerciseId === undefined) return open;
+  const lift = successor(state, open, slot, { exerciseId, place }, id);
+  const standsIn = lift.id === id && exerciseId !== inPlanId;
+  return withLift(open, standsIn ? { ...lift, swappedFromId: inPlanId ?? plannedId(slot) } : lift);
 }
 
-/** Moves the rows that are open. A slot that is finished, or has nothing to do there, stays where it is. */
+/** Moves the rows that are open. A slot that is finished stays where it was done. */
 export function changePlace(
   state: TrainingState,
   open: OpenSession,
@@ -53,29 +63,7 @@ export function changePlace(
   newId: () => string,
 ): OpenSession {
   if (place === placeNow(open) || !canChangePlace(state, open)) return open;
-  const templateIndex = open.session.templateIndex ?? undefined;
-  const there = planSession(state, { place, templateIndex }).exercises;
-  const moving = slotsOf(open).filter((slot) => slot.exercise.place !== place && openRows(slot) > 0);
-  return moving.reduce(
-    (moved, slot) => {
-      const planned = slot.exercise.added ? undefined : there[slot.exercise.order];
-      const exerciseId = exerciseThere(state, moved, slot, place, planned);
-      if (exerciseId === undefined) return moved;
-      const id = newId();
-      const isPlanned = exerciseId === planned?.exerciseId;
-      const lift = successor(
-        state,
-        moved,
-        slot,
-        { exerciseId, place, range: isPlanned ? planned.usual : undefined },
-        id,
-      );
-      const standsIn = lift.id === id && !isPlanned && !lift.added;
-      return withLift(
-        moved,
-        standsIn ? { ...lift, swappedFromId: (planned ?? slot.exercise).exerciseId } : lift,
-      );
-    },
-    withResumePoint(open, { place }),
-  );
+  return slotsOf(open)
+    .filter((slot) => slot.exercise.place !== place && openRows(slot) > 0)
+    .reduce((moved, slot) => moveSlot(state, moved, slot, place, newId()), withResumePoint(open, { place }));
 }

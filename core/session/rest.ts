@@ -8,14 +8,16 @@ const WARM_UP_REST_SEC = 60;
 /** Time to put the phone down and get into position before a hold. */
 const LEAD_IN_SEC = 5;
 
-/** The rest that a lift brings into the session. */
+/** The rest that a lift brings into the session. One that the user set in the plan comes before their default. */
 export function ownRest(
   { preferences, plan, catalogue }: TrainingState,
   lift: Pick<SessionExercise, 'place' | 'exerciseId'>,
 ): Pick<SessionExercise, 'restSec' | 'defaultRestSec'> {
-  const { defaultRestSec } = preferences;
-  if (defaultRestSec !== null) return { restSec: defaultRestSec, defaultRestSec };
-  return { restSec: nextSlotOf(plan, lift)?.restSec ?? catalogue.get(lift.exerciseId).defaultRestSec };
+  const defaultRestSec = preferences.defaultRestSec ?? undefined;
+  const slot = nextSlotOf(plan, lift);
+  const restSec =
+    slot?.own.restSec ?? defaultRestSec ?? slot?.restSec ?? catalogue.get(lift.exerciseId).defaultRestSec;
+  return { restSec, defaultRestSec };
 }
 
 /** The rest after one of a lift's sets, by the settings as they are now. With the timer off it is 0. */

@@ -2,8 +2,10 @@ import type { Edit } from '../model/edits';
 import type { Prescription } from '../model/prescription';
 import type { TrainingState } from '../model/state';
 import { alternativesFor } from '../plan/alternatives';
+import { replacing } from '../plan/replace';
+import { isAvoided } from '../plan/usable';
 
-import { keeping, noteKept, plannedId } from './keep';
+import { isPlanned, keeping, noteKept, plannedId } from './keep';
 import type { OpenSession } from './openSession';
 import { liftsOf, openRows, slotsOf, versionsAt, type Slot } from './slots';
 import { successor, withLift } from './takeOver';
@@ -16,6 +18,7 @@ export function swapIds(state: TrainingState, open: OpenSession, { exercise: fro
   const before = versionsAt(open, order)
     .filter((lift) => lift.place === place && !exclude.includes(lift.exerciseId))
     .map((lift) => lift.exerciseId)
+    .filter((id) => !isAvoided(state, state.catalogue.get(id)))
     .reverse();
   return [
     ...new Set([...before, ...alternativesFor(state, { exerciseId, place, exclude }).map(({ id }) => id)]),
@@ -49,8 +52,9 @@ export function swapExercise(
   const slot = slotsOf(open).find(({ exercise }) => exercise.id === sessionExerciseId);
   if (!slot || !swapIds(state, open, slot).includes(exerciseId)) return { edits: [], open };
   const fromId = plannedId(slot);
-  const edits = keepInPlan ? keeping(state, open, slot, exerciseId) : [];
-  const inPlan = edits.length > 0 || exerciseId === fromId;
+  const change = keepInPlan && keeping(state, open, slot, exerciseId);
+  const edits = change ? replacing(state, change) : [];
+  const inPlan = edits.length > 0 || isPlanned(state, open, slot, exerciseId);
   const lift = successor(state, open, slot, { exerciseId, place: slot.exercise.place }, id);
   const swapped = withLift(open, { ...lift, swappedFromId: inPlan ? null : fromId });
   return { edits, open: edits.length > 0 ? noteKept(swapped, { fromId, toId: exerciseId }) : swapped };

@@ -9,7 +9,7 @@ import { withSetsSoFar } from './refit';
 import { endRest, ownRest } from './rest';
 import { isDone, liftOf, openRows, versionsAt, type Slot } from './slots';
 
-export type Wanted = Pick<Request, 'exerciseId' | 'place' | 'range'>;
+type Wanted = Pick<Request, 'exerciseId' | 'place'>;
 
 /** A lift that is new to the session, with its own weight and its own rest. */
 export function newLift(

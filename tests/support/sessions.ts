@@ -28,3 +28,7 @@ export function ticked(
     restSec,
   );
 }
+
+export function withPreferences(state, change) {
+  return { ...state, preferences: { ...state.preferences, ...change } };
+}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseReps, parseWeightKg } from '@/core/input/set';
+import { parseReps, parseSeconds, parseWeightKg } from '@/core/input/set';
 import { fromKg } from '@/core/weights/units';
 
 const weight = (text, units = 'kg', load = 'barbell') => parseWeightKg(text, units, load);
@@ -23,6 +23,7 @@ test.each([
   ['1,2,3', /one decimal mark/],
   ['1,000', /could mean 1 or 1000/],
   ['1.000', /could mean 1 or 1000/],
+  ['0.001', /two decimals/],
   ['-5', /negative/],
   ['1e2', /digits only/],
   ['abc', /digits only/],
@@ -71,3 +72,14 @@ test('any text gives a weight in range or a message', () => {
     { seed: 5, numRuns: 1000 },
   );
 });
+
+test.each(['90', ' 90 s', '90sec', '1:30', '９０'])('the hold %j is 90 seconds', (text) =>
+  expect(parseSeconds(text)).toEqual({ ok: true, value: 90 }),
+);
+
+test.each([
+  ['', /Enter the seconds/],
+  ['1.5', /whole number/],
+  ['1:75', /digits only/],
+  ['3601', /between 0 and 3600/],
+])('the hold %j is refused', (text, cause) => expect(parseSeconds(text).message).toMatch(cause));

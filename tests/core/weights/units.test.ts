@@ -9,6 +9,8 @@ test('every half pound reads back exactly', () => {
 test.each([
   [62.5, 'kg', '62.5 kg'],
   [61.25, 'kg', '61.25 kg'],
+  [22.55, 'kg', '22.55 kg'],
+  [toKg(22.55, 'lb'), 'lb', '22.55 lb'],
   [60, 'lb', '132.3 lb'],
   [toKg(135, 'lb'), 'lb', '135 lb'],
   [toKg(135, 'lb'), 'kg', '61.2 kg'],
