@@ -7,16 +7,17 @@ import { space } from '@/constants/theme';
 interface CueListProps {
   readonly cues: readonly string[];
   readonly small?: boolean;
+  readonly firstNumber?: number;
 }
 
-export function CueList({ cues, small }: CueListProps): ReactElement {
+export function CueList({ cues, small, firstNumber = 1 }: CueListProps): ReactElement {
   const face = small ? 'caption' : 'body';
   return (
     <View role="list" style={{ gap: small ? space.xs : space.sm }}>
       {cues.map((cue, index) => (
         <View key={cue} role="listitem" style={styles.cue}>
           <AppText as={face} tone="accent" style={styles.number}>
-            {index + 1}
+            {firstNumber + index}
           </AppText>
           <AppText as={face} style={styles.words}>
             {cue}

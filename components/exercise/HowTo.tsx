@@ -16,6 +16,8 @@ import { CueList } from './CueList';
 
 /** The screen stays awake through a session, so the figure rests once it has shown the lift a few times. */
 const LOOPS = 5;
+/** Later cues take the full width, which keeps the first set in view on a small phone. */
+const CUES_BESIDE = 2;
 
 interface HowToProps {
   readonly exercise: Exercise;
@@ -42,28 +44,34 @@ export const HowTo = memo(function HowTo({ exercise, firstOuting, onOpen }: HowT
   }
   return (
     <Tap testID="how-to" accessibilityHint="Opens the exercise's sheet" onPress={open} style={styles.card}>
-      <View style={[styles.figure, reduced && styles.twoFigures]}>
-        <View style={styles.inset}>
-          <ExerciseFigure exercise={exercise} loops={LOOPS} />
+      <View style={styles.beside}>
+        <View style={[styles.figure, reduced && styles.twoFigures]}>
+          <View style={styles.inset}>
+            <ExerciseFigure exercise={exercise} loops={LOOPS} />
+          </View>
+        </View>
+        <View style={styles.words}>
+          <CueList small cues={cues.slice(0, CUES_BESIDE)} />
         </View>
       </View>
-      <View style={styles.words}>
-        <CueList small cues={cues} />
-      </View>
+      {cues.length > CUES_BESIDE && (
+        <CueList small cues={cues.slice(CUES_BESIDE)} firstNumber={CUES_BESIDE + 1} />
+      )}
     </Tap>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {
+  beside: { flexDirection: 'row', gap: space.md },
+  card: { gap: space.xs, padding: space.sm, borderRadius: radius.md, backgroundColor: colors.card },
+  folded: {
     flexDirection: 'row',
     gap: space.md,
-    padding: space.sm,
-    borderRadius: radius.md,
-    backgroundColor: colors.card,
+    alignItems: 'center',
+    padding: space.xs,
+    paddingRight: space.md,
   },
-  folded: { alignItems: 'center', padding: space.xs, paddingRight: space.md },
-  figure: { width: 104, minHeight: 120, borderRadius: radius.sm, backgroundColor: colors.inset },
+  figure: { width: 104, minHeight: 116, borderRadius: radius.sm, backgroundColor: colors.inset },
   twoFigures: { width: 128 },
   inset: { position: 'absolute', inset: space.xs },
   words: { flex: 1, justifyContent: 'center' },
