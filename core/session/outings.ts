@@ -1,6 +1,7 @@
 import type { DoneSet, Outing } from '../model/outing';
 import { liftId } from '../model/prescription';
 import { asShown, type Session, type SessionExercise, type SessionLog } from '../model/session';
+import { timingOf } from '../plan/pace';
 
 import { isCutShort } from './pause';
 import { liftsOf, slotsOf, type Lift, type SetRow } from './slots';
@@ -50,7 +51,8 @@ export function outingOf(session: Session, lift: Lift, cutShort = false): Outing
  */
 export function outingsOf(log: SessionLog): Outing[] {
   const outings = new Map<string, Outing>();
-  for (const outing of liftsOf(slotsOf(log)).map((lift) => outingOf(log.session, lift, isCutShort(log)))) {
+  for (const lift of liftsOf(slotsOf(log))) {
+    const outing = { ...outingOf(log.session, lift, isCutShort(log)), timing: timingOf(log, lift.exercise) };
     const first = outings.get(liftId(outing));
     const sets = [...(first?.sets ?? []), ...outing.sets];
     outings.set(liftId(outing), {
