@@ -17,7 +17,7 @@ import type { Feedback } from '@/core/model/outing';
 import { outingsOf } from '@/core/session/outings';
 import type { Rating } from '@/core/model/vocabulary';
 import { withResumePoint, type OpenSession } from '@/core/session/openSession';
-import { doneSetsOf, setsLeft, slotsOf } from '@/core/session/slots';
+import { tallyOf } from '@/core/session/pause';
 import { useSessionActions, useSessionState, useShownSession } from '@/hooks/session';
 import { useSessionFlow } from '@/hooks/sessionFlow';
 import { useTraining } from '@/hooks/training';
@@ -38,7 +38,12 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
     ? 'You have trained since, so the plan stays as it is.'
     : 'Your answer shapes the next session.';
   const outings = outingsOf(open);
-  const left = setsLeft(slotsOf(open));
+  const { done, leftOut, notReached } = tallyOf(open);
+  const tally = [
+    `${counted(done, 'set')} done`,
+    leftOut > 0 && `${leftOut} left out`,
+    notReached > 0 && `${notReached} not reached`,
+  ].filter(Boolean);
 
   function answer(changed: Feedback): void {
     setFeedback(changed);
@@ -77,13 +82,7 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
   return (
     <Screen backdrop="surface" header={header} footer={footer}>
       <View style={[styles.question, !feedback && styles.alone]}>
-        {!feedback && (
-          <Banner
-            icon="check"
-            title="How was it?"
-            text={`${counted(doneSetsOf(open).length, 'set')} done${left > 0 ? `, ${left} left out` : ''}. ${effect}`}
-          />
-        )}
+        {!feedback && <Banner icon="check" title="How was it?" text={`${tally.join(', ')}. ${effect}`} />}
         <RatingTiles chosen={feedback?.rating} onChoose={choose} />
       </View>
       {feedback && feedback.rating !== 'right' && (
