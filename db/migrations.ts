@@ -1,5 +1,6 @@
-import { inTransaction, type Connection } from './connection';
+import { inTransaction, type Connection, type Sql } from './connection';
 import { HISTORY_INDEX_FORMAT_2 } from './historySchema';
+import { upgradeRecords } from './upgradeRecords';
 
 /** Append only. A file's `user_version` is the number of entries applied to it. */
 const MIGRATIONS: readonly string[] = [
@@ -66,6 +67,10 @@ const MIGRATIONS: readonly string[] = [
    CREATE INDEX outings_by_lift ON outings (lift_id, sequence, session_id);`,
 ];
 
+/** What SQL alone cannot do, by the version that it leads to. */
+const CONVERSIONS: Readonly<Partial<Record<number, (sql: Sql) => Promise<void>>>> = { 2: (sql) => upgradeRecords(sql) };
+
+/** Each step is one transaction, so a kill leaves the file whole in one format or the next. */
 export async function migrate(connection: Connection): Promise<void> {
   const [row] = await connection.all<{ user_version: number }>('PRAGMA user_version');
   const applied = row?.user_version ?? 0;
@@ -74,6 +79,9 @@ export async function migrate(connection: Connection): Promise<void> {
   }
   for (const [index, script] of MIGRATIONS.entries()) {
     if (index < applied) continue;
-    await inTransaction(connection, () => connection.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+    await inTransaction(connection, async () => {
+ await connection.exec(`${script}; PRAGMA user_version = ${index + 1}`);
+ await CONVERSIONS[index + 1]?.(connection);
+});
   }
 }

@@ -39,7 +39,7 @@ function loadableKg({ weightKg, weightsKey, kind }: Evidence, { scale, exercise 
   const marked = fromKg(weightKg, scale.units);
   const isSameKit =
     weightsKey === undefined ? !scale.listed && Number.isInteger(marked * 2) : weightsKey === scale.key;
-  if (isSameKit) return kind === 'carried' ? scale.nearest(weightKg) : weightKg;
+  if (isSameKit) return weightKg;
   // Nothing is rounded up, so where every listed weight is heavier, the one that was lifted stays.
   const rounded = scale.roundDown(weightKg);
   return scale.listed && scale.isHarder(rounded, weightKg) && exercise.load === 'dumbbell' && kind === 'sets'

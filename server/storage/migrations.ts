@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { ACCOUNT_TABLES_FORMAT_2 } from '../auth/tables';
 import { RECORD_TABLES_FORMAT_2 } from './recordTables';
 import type { Db } from './tables';
+import { upgradeRecords } from './upgradeRecords';
 
 const OWNER = 'account_id text not null references accounts (id) on delete cascade';
 
@@ -28,7 +29,7 @@ const MIGRATIONS: readonly (readonly Step[])[] = [
     `create table checkpoints (
       ${OWNER}, counter bigint not null, mark text not null, primary key (account_id, counter))`,
   ],
-  [...ACCOUNT_TABLES_FORMAT_2, ...RECORD_TABLES_FORMAT_2],
+  [...ACCOUNT_TABLES_FORMAT_2, upgradeRecords, ...RECORD_TABLES_FORMAT_2],
 ];
 
 /** Call it in a transaction that keeps other instances out, so that an upgrade happens whole and once. */
