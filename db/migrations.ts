@@ -1,4 +1,5 @@
 import { inTransaction, type Connection, type Sql } from './connection';
+import { StorageProblem } from './storageProblem';
 import { HISTORY_INDEX_FORMAT_2 } from './historySchema';
 import { upgradeRecords } from './upgradeRecords';
 
@@ -75,7 +76,9 @@ export async function migrate(connection: Connection): Promise<void> {
   const [row] = await connection.all<{ user_version: number }>('PRAGMA user_version');
   const applied = row?.user_version ?? 0;
   if (applied > MIGRATIONS.length) {
-    throw new Error('Your training was saved by a newer version of the app. Update the app to open it.');
+    throw new StorageProblem(
+      'Your training was saved by a newer version of the app. Update the app to open it.',
+    );
   }
   for (const [index, script] of MIGRATIONS.entries()) {
     if (index < applied) continue;

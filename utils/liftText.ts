@@ -1,13 +1,22 @@
 import type { Exercise } from '@/core/model/exercise';
 import type { DoneSet } from '@/core/model/outing';
+import type { Preferences } from '@/core/model/preferences';
 import type { Prescription } from '@/core/model/prescription';
 import { needsWeight, type Place, type Units } from '@/core/model/vocabulary';
+import { markedText } from '@/core/plan/marked';
 import { loadText, rangeText, takesTwoDumbbells } from '@/core/weights/text';
 import { sameWeight, weightNumber } from '@/core/weights/units';
 
-/** "3 × 8–12 · 60 kg". */
-export function prescriptionText(lift: Prescription, exercise: Exercise, units: Units): string {
-  return `${lift.sets} × ${rangeText(lift, exercise)} · ${loadText(lift.targetWeightKg, exercise, units)}`;
+/** "3 × 8–12 · 60 kg". With the user's racks it adds the number on the weight, as in "6.8 kg each (15 lb)". */
+export function prescriptionText(
+  lift: Prescription,
+  exercise: Exercise,
+  units: Units,
+  racks: Preferences['racks'] = {},
+): string {
+  const marked = markedText(lift.targetWeightKg, exercise, racks[lift.place], units);
+  const load = loadText(lift.targetWeightKg, exercise, units) + (marked ? ` (${marked})` : '');
+  return `${lift.sets} × ${rangeText(lift, exercise)} · ${load}`;
 }
 
 /** "60 kg × 10, 10, 9", or "60 × 10, 55 × 9 (kg)" when the weight changed between sets. */

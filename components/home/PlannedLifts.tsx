@@ -41,7 +41,12 @@ export function PlannedLifts({ training, planned, edit }: PlannedLiftsProps): Re
               <View style={styles.row}>
                 <Row
                   label={exercise.name}
-                  helper={prescriptionText(lift, exercise, training.preferences.units)}
+                  helper={prescriptionText(
+                    lift,
+                    exercise,
+                    training.preferences.units,
+                    training.preferences.racks,
+                  )}
                   onPress={() => setSetting(lift)}
                 >
                   <View style={styles.marker}>

@@ -20,7 +20,8 @@ function fromKnownWeight({ sequence, weightKg, reps, weightsKey, carried }: Know
   return {
     ...given,
     kind: 'carried',
-    isGuess: carried.isGuess, tooHardKg: carried.tooHardKg,
+    isGuess: carried.isGuess,
+    tooHardKg: carried.tooHardKg,
     asked: { ...carried.asked, reps, usual: carried.usual },
   };
 }

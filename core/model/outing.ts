@@ -76,7 +76,9 @@ export const knownWeightSchema = z.object({
   reps: effortCount,
   weightsKey: z.optional(identifier),
   /** Given for a target that came over from format 1: its range, and the goal's range at the time. */
-  carried: z.optional(z.object({ asked: repRange, usual: repRange, isGuess: z.boolean(), tooHardKg: z.optional(kilograms) })),
+  carried: z.optional(
+    z.object({ asked: repRange, usual: repRange, isGuess: z.boolean(), tooHardKg: z.optional(kilograms) }),
+  ),
 });
 export type KnownWeight = Readonly<z.infer<typeof knownWeightSchema>>;
 

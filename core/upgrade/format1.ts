@@ -45,7 +45,11 @@ export interface Format1 {
     readonly rating: Rating | null;
     readonly changes: readonly { readonly sessionExerciseId: string; readonly cause: string }[];
   };
-  readonly sessionExercise: { readonly turn: number; readonly handedOverSets: number; readonly ratingApplied: boolean };
+  readonly sessionExercise: {
+    readonly turn: number;
+    readonly handedOverSets: number;
+    readonly ratingApplied: boolean;
+  };
 }
 
 /** These are replaced by records of other entities. */

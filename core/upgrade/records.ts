@@ -13,22 +13,48 @@ export interface Version1 extends Stamp {
 }
 
 function fromSession(session: Format1['session'], { profile }: Account1): Edit[] {
-  const { id, planId, templateIndex, focus, place, lighter, startedAt, endedAt, status, rating, changes } = session;
+  const { id, planId, templateIndex, focus, place, lighter, startedAt, endedAt, status, rating, changes } =
+    session;
   // Only an open session needs its template, to change place.
   const isCurrent = status === 'in_progress' && planId === profile?.planId;
   const templateKey = isCurrent ? generatedTemplates(profile.daysPerWeek)[templateIndex]?.key : undefined;
   const name = `Session ${String.fromCharCode(65 + templateIndex)}`;
   const rated = changes.filter(({ cause }) => cause === 'easy' || cause === 'hard');
-  const decisions = Object.fromEntries(rated.map(({ sessionExerciseId }) => [sessionExerciseId, { ratingApplied: true }]));
+  const decisions = Object.fromEntries(
+    rated.map(({ sessionExerciseId }) => [sessionExerciseId, { ratingApplied: true }]),
+  );
   const end = { id: status === 'abandoned' ? `${id}:stop` : id, sessionId: id, status, rating, decisions };
   return [
-    ...saving('session', [{ id, name, focus, source: 'plan', templateIndex, templateKey, place, lighter, startedAt, sequence: startedAt }]),
-    ...saving('sessionEnd', endedAt === null ? [] : [{ ...end, endedAt, reopened: status === 'in_progress' }]),
+    ...saving('session', [
+      {
+        id,
+        name,
+        focus,
+        source: 'plan',
+        templateIndex,
+        templateKey,
+        place,
+        lighter,
+        startedAt,
+        sequence: startedAt,
+      },
+    ]),
+    ...saving(
+      'sessionEnd',
+      endedAt === null ? [] : [{ ...end, endedAt, reopened: status === 'in_progress' }],
+    ),
   ];
 }
 
-function fromSessionExercise({ turn, handedOverSets, ratingApplied, ...kept }: Format1['sessionExercise']): Edit[] {
-  return saving('sessionExercise', [{ ...kept, swapNumber: turn, swappedOutSets: handedOverSets } as RecordOf<'sessionExercise'>]);
+function fromSessionExercise({
+  turn,
+  handedOverSets,
+  ratingApplied,
+  ...kept
+}: Format1['sessionExercise']): Edit[] {
+  return saving('sessionExercise', [
+    { ...kept, swapNumber: turn, swappedOutSets: handedOverSets } as RecordOf<'sessionExercise'>,
+  ]);
 }
 
 function editsFor({ entity, entityId, payload }: Version1, account: Account1, isUnsent: boolean): Edit[] {
@@ -58,7 +84,10 @@ export function upgraded(version: Version1, account: Account1, isUnsent = false)
   return editsFor(version, account, isUnsent).map(({ entity, id, record }) => {
     const covers = entity === 'knownWeight' ? String(account.lastStartedAt).padStart(16, '0') : '';
     const ending = entity === version.entity ? '' : `.${covers}${digest(id + JSON.stringify(record))}`;
-    const stamp = { updatedAt: version.updatedAt, writeId: version.writeId.slice(0, 100 - ending.length) + ending };
+    const stamp = {
+      updatedAt: version.updatedAt,
+      writeId: version.writeId.slice(0, 100 - ending.length) + ending,
+    };
     return { entity, entityId: id, op: record ? 'upsert' : 'delete', payload: record, ...stamp };
   });
 }

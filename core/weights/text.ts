@@ -4,7 +4,7 @@ import type { RepRange, Units } from '../model/vocabulary';
 import { weightText } from './units';
 
 export function rangeText({ repMin, repMax }: RepRange, exercise?: Exercise): string {
-  return `${repMin}–${repMax}${exercise?.countedIn === 'seconds' ? ' s' : ''}`;
+  return `${repMin === repMax ? repMin : `${repMin}–${repMax}`}${exercise?.countedIn === 'seconds' ? ' s' : ''}`;
 }
 
 /** "10 reps", or "30 s" for a hold. */

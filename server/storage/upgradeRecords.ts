@@ -18,7 +18,9 @@ interface Row {
 
 function accountOf(records: readonly { entity: string; payload: object | null }[]): Account1 {
   const all = <E extends keyof Format1>(entity: E): Format1[E][] =>
-    records.flatMap((record) => (record.entity === entity && record.payload ? [record.payload as Format1[E]] : []));
+    records.flatMap((record) =>
+      record.entity === entity && record.payload ? [record.payload as Format1[E]] : [],
+    );
   const ended = all('session').filter(({ status }) => status !== 'in_progress');
   return {
     profile: all('profile')[0],
@@ -32,7 +34,13 @@ async function upgradeAccount(tx: Db, head: { id: string; counter: number; mark:
     and (payload is not null or entity in (${sql.join([...RETIRED_ENTITIES])}))`;
   const { rows } = await sql<Row>`select * from records where ${affected} order by counter`.execute(tx);
   await sql`delete from records where ${affected}`.execute(tx);
-  const held = rows.map((row) => ({ ...row, entityId: row.entity_id, updatedAt: row.updated_at, writeId: row.write_id, payload: JSON.parse(row.payload ?? 'null') }));
+  const held = rows.map((row) => ({
+    ...row,
+    entityId: row.entity_id,
+    updatedAt: row.updated_at,
+    writeId: row.write_id,
+    payload: JSON.parse(row.payload ?? 'null'),
+  }));
   const account = accountOf(held);
 
   // A record that keeps its entity keeps its place, since a phone that has it converts its own copy.
@@ -50,10 +58,13 @@ async function upgradeAccount(tx: Db, head: { id: string; counter: number; mark:
   }
   if (counter === head.counter) return;
   await sql`update accounts set counter = ${counter} where id = ${head.id}`.execute(tx);
-  await sql`insert into checkpoints (account_id, counter, mark) values (${head.id}, ${counter}, ${head.mark})`.execute(tx);
+  await sql`insert into checkpoints (account_id, counter, mark) values (${head.id}, ${counter}, ${head.mark})`.execute(
+    tx,
+  );
 }
 
 /** Converts what release 1.0 stored, one account at a time. It runs on format 1's table. */
 export async function upgradeRecords(tx: Db): Promise<void> {
-  for (const head of await tx.selectFrom('accounts').select(['id', 'counter', 'mark']).execute()) await upgradeAccount(tx, head);
+  for (const head of await tx.selectFrom('accounts').select(['id', 'counter', 'mark']).execute())
+    await upgradeAccount(tx, head);
 }
