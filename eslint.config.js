@@ -19,6 +19,8 @@ const ARROWS = {
   'components/plan': ['components', 'hooks', ...SHARED],
   // The parts of the session screen follow the open session themselves, so that a tick redraws few of them.
   'components/session': ['components', 'hooks', ...SHARED],
+  // The first fetch's progress shows on several screens, and follows it by itself.
+  'components/sync': ['components', 'hooks', ...SHARED],
   hooks: ['contexts', 'services', ...SHARED],
   contexts: ['services', ...SHARED],
   services: ['db', ...SHARED],
