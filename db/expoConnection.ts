@@ -8,9 +8,12 @@ import {
 import type { Connection, Param } from './connection';
 
 // Exclusive locking lets the write-ahead log work without shared memory, which the web build lacks.
-// FULL puts each commit on disk before it returns.
+// FULL puts each commit on disk before it returns. Ids are random, so a first fetch or an import touches the
+// indexes all over: large pages mean fewer writes, and the cache, which fills only as needed, holds them all.
 const PRAGMAS = `
   PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA page_size = 32768;
+  PRAGMA cache_size = -48000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA temp_store = MEMORY;`;

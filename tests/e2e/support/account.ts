@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { TestServer } from './server';
+
 export const EMAIL = 'nurse@example.com';
 export const PASSWORD = 'night shift 42';
 
@@ -34,10 +36,10 @@ export async function startWithoutAccount(page: Page) {
   await expect(page.getByRole('progressbar', { name: 'Setup progress' })).toBeVisible();
 }
 
-export async function linkPrintedBy(server) {
+export async function linkPrintedBy(server: TestServer) {
   await expect.poll(server.output).toContain('#token=');
   return server
     .output()
-    .match(/http\S+#token=[\w-]+/g)
-    .at(-1);
+    .match(/http\S+#token=[\w-]+/g)!
+    .at(-1)!;
 }
