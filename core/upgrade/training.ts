@@ -75,6 +75,11 @@ export function fromProgress(
   const { load = 'bodyweight' } =
     BUNDLED_CATALOGUE.exercises.find((exercise) => exercise.id === exerciseId) ?? {};
   const loadable = loadableFor({ ...DEFAULT_PREFERENCES, ...preferences }, place, load);
+  // Format 1 added weight to a bodyweight lift in default steps, whatever was listed.
+  const then =
+    load === 'bodyweight'
+      ? loadableFor({ ...DEFAULT_PREFERENCES, ...preferences, racks: {} }, place, load)
+      : loadable;
   const usual = GOAL_RANGE[profile?.goal ?? goal];
   const addedReps = needsWeight(load) ? Math.max(0, targetReps - GOAL_RANGE[goal].repMax) : 0;
   const convertedKg = Math.min(
@@ -83,8 +88,8 @@ export function fromProgress(
   );
   const target =
     usual === GOAL_RANGE[goal]
-      ? { weightKg: loadable.nearest(targetWeightKg), reps: targetReps, asked: { repMin, repMax } }
-      : { weightKg: loadable.atMost(convertedKg), reps: usual.repMin, asked: usual };
+      ? { weightKg: then.nearest(targetWeightKg), reps: targetReps, asked: { repMin, repMax } }
+      : { weightKg: then.atMost(convertedKg), reps: usual.repMin, asked: usual };
   const { weightKg, reps, asked } = target;
   const carried = { asked, usual, isGuess, tooHardKg: easedFromKg };
   return saving('knownWeight', [

@@ -6,7 +6,7 @@ import { alternativesFor } from '@/core/plan/alternatives';
 import { replacing } from '@/core/plan/replace';
 import { outingsOf } from '@/core/session/outings';
 import { slotsOf } from '@/core/session/slots';
-import { swapOptions } from '@/core/session/swap';
+import { swapIds } from '@/core/session/swap';
 import { stopSession } from '@/services/session/ending';
 import { startSession, swapInSession } from '@/services/session/logging';
 import { reopenSession } from '@/services/session/reopening';
@@ -54,7 +54,7 @@ export async function liveHistory(seed, sessions, watch) {
   async function maybeSwap(order) {
     const open = await user.session();
     const slot = slotsOf(open)[order];
-    const exerciseId = chance.pick(swapOptions(await user.state(), open, slot))?.prescription.exerciseId;
+    const exerciseId = chance.pick(swapIds(await user.state(), open, slot));
     if (exerciseId)
       await swapInSession(db, {
         sessionExerciseId: slot.exercise.id,

@@ -1,12 +1,14 @@
 import { ROUTES } from '@/core/sync/protocol';
 import { createApi } from '@/services/api/client';
 
+import { setUpEditor } from '../edits/all';
 import { startStandIn, type StandIn } from '../standIn';
 import { seededChance } from './chance';
 import { unreliableNetwork } from './network';
 import { simulatedPhone } from './phone';
 import { simulatedUser } from './user';
-import { assertNothingLost, latestWrites } from './checks';
+import { assertConverged, assertEditsKept, assertTrainingKept } from './checks';
+import { simulatedEditor } from './editor';
 
 const STEPS = 400;
 const MINUTE = 60_000;
@@ -28,7 +30,16 @@ async function runSeed(server: StandIn, seed: number, count: (event: string) => 
     );
   const phones = [await newPhone(0), await newPhone(1), await newPhone(2)];
   const user = simulatedUser(chance, count);
-  const latest = latestWrites();
+  const editor = simulatedEditor(chance, count);
+  // Odd seeds train at random from a first launch. Even seeds begin with one user on all three phones, and edit.
+  const isEditing = seed % 2 === 0;
+  if (isEditing) {
+    await setUpEditor(phones[0].db, (ms) => (time += ms));
+    for (const phone of phones) {
+      await phone.startSync();
+      await network.drain();
+    }
+  }
   let backup = await server.backup();
 
   async function reopenTheDead() {
@@ -41,9 +52,7 @@ async function runSeed(server: StandIn, seed: number, count: (event: string) => 
     const phone = chance.pick(phones);
     const roll = chance.below(200);
     if (roll < 60) {
-      await phone.use(user.act);
-      await reopenTheDead();
-      await latest.note(phone);
+      await phone.use(isEditing ? editor.act : user.act);
     } else if (roll < 85) await phone.startSync();
     else if (roll < 192) await network.step();
     else if (roll < 196) phone.killAfter(chance.below(30));
@@ -63,7 +72,9 @@ async function runSeed(server: StandIn, seed: number, count: (event: string) => 
     await network.drain();
   }
   if (faults.length > 0) throw faults[0];
-  await assertNothingLost([...phones, fresh], latest.all(), user.memory);
+  await assertConverged([...phones, fresh]);
+  await assertTrainingKept(fresh, user.memory);
+  await assertEditsKept([...phones, fresh], editor.meant);
   for (const phone of [...phones, fresh]) await phone.disk.close();
 }
 

@@ -1,7 +1,7 @@
 import { RATINGS } from '@/core/model/vocabulary';
 import { untickSet } from '@/core/session/logging';
 import { slotsOf } from '@/core/session/slots';
-import { swapOptions } from '@/core/session/swap';
+import { swapIds } from '@/core/session/swap';
 import { deleteSession, loadHistoryPage } from '@/services/history/sessions';
 import { editPlan, finishSetup } from '@/services/plan/setup';
 import { completeSession, stopSession } from '@/services/session/ending';
@@ -15,8 +15,7 @@ import {
   swapInSession,
 } from '@/services/session/logging';
 import { loadRecap } from '@/services/session/overview';
-import { changePreferences } from '@/services/training/state';
-import { loadTrainingState } from '@/services/training/state';
+import { changePreferences, loadTrainingState } from '@/services/training/state';
 
 import type { Chance } from './chance';
 
@@ -27,6 +26,8 @@ export function simulatedUser(chance: Chance, count: (event: string) => void) {
     /** Sets that were unticked or corrected, so that another value may rightly win. */
     amended: new Set<string>(),
     deleted: new Set<string>(),
+    finished: new Set<string>(),
+    reopened: new Set<string>(),
   };
   const place = () => chance.pick(['gym', 'home'] as const);
   const inputs = () => ({
@@ -46,6 +47,7 @@ export function simulatedUser(chance: Chance, count: (event: string) => void) {
       memory.deleted.add(id);
       count('deleted session');
     } else if (sessions[0] && chance.percent(15) && (await loadRecap(db, sessions[0].id))?.revocable) {
+      memory.reopened.add(sessions[0].id);
       await reopenSession(db, sessions[0].id);
     } else await startSession(db, { place: place() });
   }
@@ -67,7 +69,7 @@ export function simulatedUser(chance: Chance, count: (event: string) => void) {
       await editSession(db, (current) => untickSet(current, at));
       if (row.log) memory.amended.add(row.log.id);
     } else if (roll < 72) {
-      const exerciseId = chance.pick(swapOptions(state, open, slot))?.prescription.exerciseId;
+      const exerciseId = chance.pick(swapIds(state, open, slot));
       await swapInSession(db, { ...at, exerciseId, keepInPlan: chance.percent(50) });
     } else if (roll < 76) await moveSession(db, place());
     else if (roll < 80 || !open.sets.some((set) => set.done)) await stopSession(db, sessionId);
@@ -75,8 +77,9 @@ export function simulatedUser(chance: Chance, count: (event: string) => void) {
       await completeSession(db, sessionId, {
         rating: chance.pick(RATINGS),
         ticked: [slot.exercise.id],
-        routes: {},
+        options: {},
       });
+      memory.finished.add(sessionId);
       count('rated session');
     }
   }
