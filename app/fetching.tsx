@@ -23,7 +23,7 @@ export default function FirstFetch(): ReactElement {
     >
       <Masthead
         title="Fetching your training"
-        text="This happens once. After it, the app works with no signal."
+        text="Your plan and recent sessions come first. After that, the app works with no signal."
       />
       <Track name="Fetched so far" value={percent} max={100} />
       <AppText as="row" tone="accent" center>{`${percent}%`}</AppText>

@@ -1,4 +1,5 @@
 import type { RecordVersion } from '@/core/sync/merge';
+import type { QueueCounts } from '@/core/sync/status';
 
 import type { Sql } from './connection';
 
@@ -13,12 +14,6 @@ export function enqueue(sql: Sql, versions: readonly RecordVersion[], now: numbe
      SELECT value ->> 0, value ->> 1, value ->> 2, ? FROM json_each(?)`,
     [now, writesOf(versions)],
   );
-}
-
-export interface QueueCounts {
-  readonly pending: number;
-  /** Those of the pending that the server refused. */
-  readonly held: number;
 }
 
 export async function countQueue(sql: Sql): Promise<QueueCounts> {

@@ -4,20 +4,13 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/contexts/AccountContext';
-import { countQueue, type QueueCounts } from '@/db/syncQueue';
-import { historyToFetch, lastRejection } from '@/db/syncState';
-import type { SyncStatus } from '@/services/sync/status';
+import type { QueueCounts, SyncStatus } from '@/core/sync/status';
+import { loadHistoryFetched, loadQueueCounts } from '@/services/sync/state';
 
 import { useLocalQuery } from './localQueries';
 
-/** `rejection` is the server's reason for the held items. */
-export function useQueueCounts(): (QueueCounts & { readonly rejection?: string }) | undefined {
-  return useLocalQuery(['queue'], ['queue'], (db) =>
-    db.read(async (sql) => {
-      const counts = await countQueue(sql);
-      return counts.held > 0 ? { ...counts, rejection: await lastRejection.read(sql) } : counts;
-    }),
-  ).data;
+export function useQueueCounts(): QueueCounts | undefined {
+  return useLocalQuery(['queue'], ['queue'], loadQueueCounts).data;
 }
 
 export function useSyncStatus(): SyncStatus & { readonly retry: () => void } {
@@ -43,8 +36,5 @@ export function usePullWhenShown(everyMs?: number): void {
  * totals, bests and milestones final. It is undefined until that has been read.
  */
 export function useHistoryFetched(): number | null | undefined {
-  return useLocalQuery(['history-to-fetch'], ['device'], async (db) => {
-    const due = await db.read(historyToFetch.read);
-    return due ? Math.floor(100 - (100 * due.remaining) / due.total) : null;
-  }).data;
+  return useLocalQuery(['history-to-fetch'], ['device'], loadHistoryFetched).data;
 }

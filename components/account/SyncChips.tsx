@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Wrap } from '@/components/ui/Wrap';
 import { useAccount } from '@/contexts/AccountContext';
+import { standingOf } from '@/core/sync/status';
 import { usePullWhenShown, useQueueCounts, useSyncStatus } from '@/hooks/sync';
-import { standingOf } from '@/services/sync/status';
 
 /** Home may stay open for hours, and would otherwise go on offering a session that another phone has finished. */
 const LOOK_AGAIN_MS = 60_000;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { MAX_ATTEMPTS, type PullProgress, type SyncStatus } from '@/core/sync/status';
 import type { DeviceDb } from '@/db/database';
 import { readQueued, releaseHeld } from '@/db/syncQueue';
 import { historyToFetch } from '@/db/syncState';
@@ -9,8 +10,6 @@ import { CallFailure, failedWith } from '../api/failure';
 import { updateCatalogue } from './catalogue';
 import { exchange } from './exchange';
 import { linkTo } from './link';
-import type { PullProgress } from './pull';
-import { MAX_ATTEMPTS, type SyncStatus } from './status';
 
 const FIRST_BACKOFF_MS = 1000;
 /** Long enough for the screen to have shown the write. */

@@ -5,7 +5,8 @@ import { emptyDatabase, historyToFetch, syncPosition, wipeFreeSpace } from '@/db
 import type { Api } from '../api/client';
 import { failedWith } from '../api/failure';
 import { linkTo, type Link } from './link';
-import { pullChanges, pullHistory, pullRecent, type OnPage } from './pull';
+import { pullOlderHistory } from './olderHistory';
+import { pullChanges, pullRecent, type OnPage } from './pull';
 import { pushQueue } from './push';
 
 export interface Pacing {
@@ -46,7 +47,7 @@ export async function exchange(
     await pushQueue(db, link);
     await pullRecent(db, link, onPage);
     await pullChanges(db, link, onPage);
-    await pullHistory(db, link, onPage, goOn);
+    await pullOlderHistory(db, link, onPage, goOn);
   }
   try {
     await pushThenPull();

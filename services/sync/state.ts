@@ -1,9 +1,19 @@
+import type { QueueCounts } from '@/core/sync/status';
 import type { DeviceDb } from '@/db/database';
-import { countQueue, type QueueCounts } from '@/db/syncQueue';
-import { firstFetchDone } from '@/db/syncState';
+import { countQueue } from '@/db/syncQueue';
+import { firstFetchDone, historyToFetch, lastRejection } from '@/db/syncState';
 
 export function loadQueueCounts(db: DeviceDb): Promise<QueueCounts> {
-  return db.read(countQueue);
+  return db.read(async (sql) => {
+    const counts = await countQueue(sql);
+    return counts.held > 0 ? { ...counts, rejection: await lastRejection.read(sql) } : counts;
+  });
+}
+
+/** As a percentage, or null once all of it is here. */
+export async function loadHistoryFetched(db: DeviceDb): Promise<number | null> {
+  const due = await db.read(historyToFetch.read);
+  return due ? Math.floor(100 - (100 * due.remaining) / due.total) : null;
 }
 
 export async function loadFirstFetchDone(db: DeviceDb): Promise<boolean> {

@@ -1,7 +1,8 @@
 import { setTimeout as realSleep } from 'node:timers/promises';
 
+import { CallFailure } from '@/services/api/failure';
 import { startSync } from '@/services/sync/engine';
-import { MAX_ATTEMPTS } from '@/services/sync/status';
+import { MAX_ATTEMPTS } from '@/core/sync/status';
 
 import { newPhone, notesOnServer, server, startServer } from './support';
 
@@ -107,7 +108,27 @@ test('a refused record is offered again only on a retry', async () => {
   sync.syncNow();
   await pass(20);
   expect(push).toHaveBeenCalledTimes(2);
-  expect(await phone.queue()).toEqual({ pending: 1, held: 1 });
+  expect(await phone.queue()).toEqual({
+    pending: 1,
+    held: 1,
+    rejection: 'note.text is missing or not valid.',
+  });
+});
+
+test('an app that is out of date says so at once, and keeps its queue', async () => {
+  phone.api.push = () => Promise.reject(new CallFailure('update_required', 'Update the app.'));
+  await phone.write('squat');
+  await pass(1);
+  expect(sync.status.getState()).toMatchObject({ failures: MAX_ATTEMPTS, problem: 'Update the app.' });
+  expect(await phone.queue()).toEqual({ pending: 1, held: 0 });
+});
+
+test('nothing is sent to a server of release 1.0', async () => {
+  const push = (phone.api.push = jest.fn(async () => ({ results: [], checkpoint: '' })));
+  await phone.write('squat');
+  await pass(1);
+  expect(push.mock.calls).toEqual([[{ changes: [] }]]);
+  expect(sync.status.getState().problem).toContain('The server needs an update.');
 });
 
 test('attempts never overlap, and catching up brings what another phone wrote', async () => {

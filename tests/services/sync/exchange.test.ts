@@ -71,7 +71,11 @@ test('a refused record is held, blocks no other, and goes once it is put right',
   await phone.writeFaulty('squat');
   await phone.write('row');
   await phone.sync();
-  expect(await phone.queue()).toEqual({ pending: 1, held: 1 });
+  expect(await phone.queue()).toEqual({
+    pending: 1,
+    held: 1,
+    rejection: 'note.text is missing or not valid.',
+  });
   expect(Object.keys(await notesOnServer())).toEqual(['row']);
 
   await phone.write('squat', 'short');

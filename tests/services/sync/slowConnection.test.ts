@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { TimedOut } from '@/services/api/failure';
 import { linkTo } from '@/services/sync/link';
-import { MAX_ATTEMPTS } from '@/services/sync/status';
+import { MAX_ATTEMPTS } from '@/core/sync/status';
 
 import { slowLine } from '../../support/slowLine';
 import { newPhone, notesOnServer, server, startServer } from './support';

@@ -1,8 +1,17 @@
-import type { QueueCounts } from '@/db/syncQueue';
-
-import type { PullProgress } from './pull';
-
 export const MAX_ATTEMPTS = 8;
+
+export interface PullProgress {
+  readonly received: number;
+  readonly remaining: number;
+}
+
+export interface QueueCounts {
+  readonly pending: number;
+  /** Those of the pending that the server refused. */
+  readonly held: number;
+  /** The server's reason, while any are held. */
+  readonly rejection?: string;
+}
 
 export interface SyncStatus {
   readonly online: boolean;
