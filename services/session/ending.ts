@@ -75,7 +75,12 @@ export function completeSession(
   feedback: Feedback,
 ): Promise<OpenSession | null> {
   return end(db, sessionId, async (tx, held) => {
-    const open = refitted(await requireTrainingState(tx), held);
+    const shown = refitted(await requireTrainingState(tx), held);
+    // Of the lifts with no set, only those that are rated need to be stored as they were shown.
+    const exercises = held.exercises.map((lift, index) =>
+      feedback.ticked.includes(lift.id) ? shown.exercises[index]! : lift,
+    );
+    const open = { ...held, exercises };
     const at = open.resume.finishedAt ?? db.now();
     if (!(await isOvertaken(tx, open, db.now()))) return applyFeedback(tx, open, feedback, at);
     await tx.apply(

@@ -84,10 +84,14 @@ test('a kill on the rating screen opens there, and the rating applies once', asy
   expect((await plannedLifts(page))[0].target).toBe('3 × 8–12 · 105 kg');
 });
 
-test('killing the browser at random moments loses no set that showed as ticked', async ({ server }) => {
-  const rounds = Number(process.env.KILLS ?? 4);
+test('killing the browser at random moments loses no set, pause or edit of the past that was shown', async ({
+  server,
+}) => {
+  const rounds = Number(process.env.KILLS ?? 5);
   test.setTimeout(rounds * 60_000);
-  const { ticksSeen, sessions } = await killRounds(server.url, rounds, 2027);
-  expect(ticksSeen).toBeGreaterThan(0);
-  console.log(`${rounds} kills over ${sessions} sessions: all ${ticksSeen} sets shown as ticked were kept`);
+  const { sets, sessions, pauses, edits } = await killRounds(server.url, rounds, 2027);
+  expect(Math.min(sets, pauses, edits)).toBeGreaterThan(0);
+  console.log(
+    `${rounds} kills over ${sessions} sessions: all ${sets} sets, ${pauses} pauses and ${edits} edits that were shown were kept`,
+  );
 });
