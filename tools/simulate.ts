@@ -10,8 +10,8 @@ import { train, type Judged } from './simulate/train';
 const { values } = parseArgs({
   options: {
     seed: { type: 'string', default: 'a' },
-    lifters: { type: 'string', default: '40' },
-    sessions: { type: 'string', default: '36' },
+    lifters: { type: 'string', default: '30' },
+    sessions: { type: 'string', default: '60' },
     trace: { type: 'string' },
   },
 });

@@ -32,6 +32,8 @@ export interface Evidence {
   readonly rampKg?: readonly number[];
   readonly weightsKey?: string;
   readonly tooHardKg?: number;
+  /** In this outing a heavier weight was tried, and fell short of the range. */
+  readonly failedHeavier?: boolean;
   readonly isGuess?: boolean;
   /** They were asked to add weight to a bodyweight lift, and did not. */
   readonly declinedWeight?: boolean;
@@ -92,10 +94,9 @@ function asAsked(outing: Outing, asked: Asked): Evidence {
 
 function bestSet(sets: readonly DoneSet[], { weightFor, isHarder }: Effort): DoneSet | undefined {
   const single = (set: DoneSet): number => weightFor(set.weightKg, capacityOf(set), 0);
-  // A large count of spare reps is rough, so a heavier set that came after it is believed first.
+  // A count of spare reps is rough, so a heavier set that came after it is believed first.
   const isOutdated = ({ spare = 0, weightKg }: DoneSet, index: number): boolean =>
-    spare >= STILL_FINDING_SPARE &&
-    sets.slice(index).some((later) => later.reps > 0 && isHarder(later.weightKg, weightKg));
+    spare > 0 && sets.slice(index).some((later) => later.reps > 0 && isHarder(later.weightKg, weightKg));
   const lifted = sets.filter((set, index) => set.reps > 0 && !isOutdated(set, index));
   return lifted.reduce<DoneSet | undefined>(
     (best, set) => (best && isHarder(single(best), single(set)) ? best : set),
@@ -129,6 +130,7 @@ function fromSets(outing: Outing, asked: Asked, effort: Effort): Evidence {
     everySet: sets.length >= setsForCeiling(outing) ? fewestReps(sets) : undefined,
     rampKg: failed ? [] : rampTo(weightKg, sets, effort),
     tooHardKg: failed?.weightKg ?? asked.tooHardKg,
+    failedHeavier: failed !== undefined,
     declinedWeight: asked.targetWeightKg > 0 && weightKg === 0,
     isGuess: false,
   };
@@ -208,8 +210,8 @@ function afterPlanned(
   }
   if (asked.isGuess) return shown;
 
-  const gaveWay = shown.tooHardKg !== asked.tooHardKg;
-  const isLight = share < DOUBTED_UNDER && !gaveWay && !isAgreed(shown.weightKg) && decided !== 'easier';
+  const isLight =
+    share < DOUBTED_UNDER && !shown.failedHeavier && !isAgreed(shown.weightKg) && decided !== 'easier';
   if (isLight) return { ...standing, doubtedKg: shown.weightKg };
   if (outing.rating === 'hard' && decided === 'hold' && share < 1 && !isAgreed(shown.weightKg))
     return standing;

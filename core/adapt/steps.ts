@@ -115,15 +115,13 @@ function moreWeight(shown: Evidence, today: Today): Step | undefined {
   );
 }
 
-/** Reps come first where there is no weight to add, and where they were taken off before. */
+/** Reps come first where there is no weight to add, the sets fell short, or the next weight has just been failed. */
 function madeHarder(shown: Evidence, today: Today): Step {
   const { range, exercise } = today;
   const isUnweighted = exercise.load === 'band' || (exercise.load === 'bodyweight' && obstacle(shown, today));
-  const isLowered = (shown.asked?.repMin ?? range.repMin) < range.repMin && shown.reps < range.repMin;
-  return (
-    ((isUnweighted || isLowered) && moreReps(shown, today)) ||
-    (moreWeight(shown, today) ?? withoutMoreWeight(shown, today))
-  );
+  const isUnready = shown.reps < range.repMin || (shown.failedHeavier === true && shown.reps < range.repMax);
+  const reps = isUnweighted || isUnready ? moreReps(shown, today) : undefined;
+  return reps ?? moreWeight(shown, today) ?? withoutMoreWeight(shown, today);
 }
 
 function fewerReps(shown: Evidence, today: Today): Step {

@@ -12,6 +12,9 @@ import { inRange } from './restate';
 import { scaleOf, type Today } from './scale';
 import { nextStep, type Step } from './steps';
 
+/** A harder bodyweight variation keeps the added weight that is left once the whole load is cut to this share. */
+const HARDER_BODYWEIGHT_SHARE = 0.85;
+
 export interface Target extends Step {
   readonly isGuess: boolean;
   readonly rampKg?: readonly number[];
@@ -49,6 +52,11 @@ export function equalKg(
 export function arrivalKg(state: TrainingState, from: Recalled, to: Today): number {
   const { scale, exercise, range } = to;
   const kg = equalKg(state, from, to);
+  if (exercise.load === 'bodyweight' && state.catalogue.get(from.exerciseId).load === 'bodyweight') {
+    return scale.roundDown(
+      scale.times(from.evidence.weightKg, goesDown(from.evidence) ? 0.9 : HARDER_BODYWEIGHT_SHARE),
+    );
+  }
   if (kg === undefined) return scale.roundDown(guessKg(state, from.place, exercise, range));
   if (goesDown(from.evidence)) return scale.roundDown(kg * 0.9);
   return scale.canLoad(kg) ? scale.nearest(kg) : (scale.harder(kg) ?? scale.roundDown(kg));

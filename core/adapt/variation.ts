@@ -4,13 +4,13 @@ import { needsWeight } from '../model/vocabulary';
 import { alternativesFor } from '../plan/alternatives';
 import { canReplace } from '../plan/replace';
 
-import { atCeiling, topOf } from './ceiling';
+import { atCeiling, mostReps, topOf } from './ceiling';
 import { goesDown } from './evidence';
 import { typicalKg } from './guess';
 import type { Recalled } from './recall';
 import { inRange } from './restate';
 import type { Today } from './scale';
-import { afterCeiling, moreReps } from './steps';
+import { afterCeiling } from './steps';
 import { arrivalKg, equalKg, todayFor } from './target';
 
 /** Rounding up by more than this is a leap and not a step, though up to half more will do where the lift's own next weight is as far off. */
@@ -88,6 +88,6 @@ export function prefersVariation(state: TrainingState, lift: Recalled): boolean 
       topOf(shown, today) > today.range.repMax
     );
   }
-  const hasRunOutOfReps = moreReps(shown, today) === undefined;
+  const hasRunOutOfReps = topOf(shown, today) >= mostReps(today);
   return hasRunOutOfReps && (held === 'heaviest' || shown.tooHardKg !== undefined);
 }

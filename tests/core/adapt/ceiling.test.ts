@@ -154,3 +154,9 @@ test('the session says what to aim for, and what the top really brings', async (
     'Aim for 8. Hit 12 on every set and you move up a variation.',
   );
 });
+
+test('a ceiling under a weight that was too hard puts it back on, where the step is small', async () => {
+  const user = await lifting('dumbbell_romanian_deadlift', { settled: [7, 8] });
+  await user.train(times(3, 7, 7), 'hard', { option: 'weight' });
+  expect(await user.train(times(3, 6, 12))).toMatchObject({ id: 'dumbbell_romanian_deadlift', weight: 7 });
+});

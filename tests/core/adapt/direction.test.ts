@@ -172,3 +172,15 @@ describe('a lighter day', () => {
     expect((await user.train(times(3, 65, 9), 'right', { lighter: true })).weight).toBe(65);
   });
 });
+
+test('"too easy" adds reps, and not the weight that was failed a set earlier', async () => {
+  const user = await lifting('dumbbell_lateral_raise', { settled: [6, 8] });
+  const next = await user.train([[6, 1], ...times(2, 5, 8)], 'easy');
+  expect(next).toMatchObject({ weight: 5, reps: 10 });
+});
+
+test('a harder bodyweight variation keeps most of a heavy added weight', async () => {
+  const user = await lifting('chin_up', { settled: [20, 12] });
+  // The body and 20 kg are 70 kg, and 85% of that is the body and 9.5 kg.
+  expect(await user.train(times(3, 20, 12))).toMatchObject({ id: 'pull_up', weight: 7.5 });
+});
