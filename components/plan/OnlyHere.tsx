@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import type { Plan, PlanSlot } from '@/core/model/plan';
+import { slotsHolding } from '@/core/plan/templates';
 
 interface OnlyHereProps {
   readonly plan: Plan;
@@ -12,9 +13,7 @@ interface OnlyHereProps {
 
 /** Keeps an edit to one session. It is shown only for a lift that other sessions have too. */
 export function OnlyHere({ plan, slot, checked, onChange }: OnlyHereProps): ReactElement | null {
-  const holders = plan.slots.filter(
-    ({ place, exerciseId }) => place === slot.place && exerciseId === slot.exerciseId,
-  );
+  const holders = slotsHolding(plan, slot);
   if (holders.length < 2) return null;
   return (
     <ChoiceCard

@@ -10,8 +10,8 @@ import type { Exercise } from '@/core/model/exercise';
 import type { PlanSlot } from '@/core/model/plan';
 import { alternativesFor } from '@/core/plan/alternatives';
 import { defaultRange } from '@/core/plan/dose';
-import { replacing } from '@/core/plan/replace';
-import { templateSlots } from '@/core/plan/templates';
+import { replacing, templatesChanged } from '@/core/plan/replace';
+import { slotsHolding, templateSlots } from '@/core/plan/templates';
 import { useTraining, useTrainingEdit } from '@/hooks/training';
 import { prescriptionText } from '@/utils/liftText';
 
@@ -31,17 +31,23 @@ export function ReplaceSheet({ slot, onSaved, onClose }: ReplaceSheetProps): Rea
   const [isSearching, setSearching] = useState(false);
   const { place, exerciseId: fromId, templateIndex } = slot;
   const from = state.catalogue.get(fromId);
+  const scope = { place, fromId, seenIn: templateIndex, ...(isNarrowed && { templateIndex }) };
+  const holders = slotsHolding(state.plan, slot);
   const exclude = templateSlots(state.plan, place, templateIndex).map((other) => other.exerciseId);
 
   function targetText(exercise: Exercise): string {
     const range = exercise.countedIn === from.countedIn ? slot : defaultRange(state.profile, exercise);
     const lift = prescribe(state, { ...slot, exerciseId: exercise.id, range });
-    return prescriptionText(lift, exercise, state.preferences.units);
+    const target = prescriptionText(lift, exercise, state.preferences.units);
+    // It stays out of a session that has it already, and going back reaches only the sessions that had it.
+    const changed = templatesChanged(state.plan, { ...scope, toId: exercise.id }).map(({ name }) => name);
+    return changed.length < holders.length && !isNarrowed
+      ? `${target}\nOnly in ${changed.join(', ')}`
+      : target;
   }
 
   function pick({ id: toId }: Exercise): void {
-    const replacement = { place, fromId, toId, seenIn: templateIndex, ...(isNarrowed && { templateIndex }) };
-    edit.mutate((held) => replacing(held, replacement), { onSuccess: onSaved });
+    edit.mutate((held) => replacing(held, { ...scope, toId }), { onSuccess: onSaved });
   }
 
   return (

@@ -36,26 +36,24 @@ export function openSlots(
   template: readonly Located[],
   choices: ReadonlyMap<Located, readonly ExerciseChoice[]>,
 ): OpenSlot[] {
+  const wentBack = known.records.exerciseChoice.filter(
+    (choice) =>
+      choice.place === place && choice.templateKey === null && choice.exerciseId === choice.generatedId,
+  );
+  function unchosen(claim: Candidate['claim'], exerciseId: string, generatedId: string): Candidate {
+    const previousId = wentBack.find((choice) => choice.exerciseId === exerciseId)?.previousId;
+    return { claim, exerciseId, generatedId, previousId };
+  }
   const taken = template.map(({ exercise }) => exercise);
   return template.map((slot) => {
     const { key, sets, exercise, templateKey } = slot;
     const candidates = chosen(choices.get(slot) ?? [], exercise.id);
     if (isUsable(known, place, exercise) && suitsDumbbells(known, place, exercise)) {
-      const wentBack = known.records.exerciseChoice.find(
-        (choice) =>
-          choice.place === place && choice.generatedId === exercise.id && choice.exerciseId === exercise.id,
-      );
-      const { id } = exercise;
-      candidates.push({
-        claim: 'generated',
-        exerciseId: id,
-        generatedId: id,
-        previousId: wentBack?.previousId,
-      });
+      candidates.push(unchosen('generated', exercise.id, exercise.id));
     } else {
       const standIns = standInsFor(known, place, exercise).filter((other) => !taken.includes(other));
       const generatedId = standIns[0]?.id ?? exercise.id;
-      const plain = standIns.map(({ id }): Candidate => ({ claim: 'standIn', exerciseId: id, generatedId }));
+      const plain = standIns.map(({ id }) => unchosen('standIn', id, generatedId));
       const all = [...chosen(choicesOn(known, place, templateKey, generatedId), generatedId), ...plain];
       candidates.push(...all.map((candidate) => ({ ...candidate, standsInForId: exercise.id })));
       taken.push(...standIns.slice(0, 1));

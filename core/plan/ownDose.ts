@@ -1,7 +1,7 @@
 import { saving, sameValue, type Edit } from '../model/edits';
 import type { OwnDose, PlanSlot } from '../model/plan';
 import type { TrainingState } from '../model/state';
-import { addressOf, slotId, type SlotAddress } from './templates';
+import { addressOf, slotId, slotsHolding, type SlotAddress } from './templates';
 import type { Known } from './usable';
 
 interface DoseRecord extends SlotAddress {
@@ -44,9 +44,7 @@ export function ownDoseOf(
 export function dosing(state: TrainingState, slot: PlanSlot, dose: OwnDose, everywhere: boolean): Edit[] {
   const { plan, records, catalogue } = state;
   const { place, exerciseId } = slot;
-  const reached = everywhere
-    ? plan.slots.filter((other) => other.place === place && other.exerciseId === exerciseId)
-    : [slot];
+  const reached = everywhere ? slotsHolding(plan, slot) : [slot];
 
   function changed<V>(
     field: keyof OwnDose,

@@ -6,7 +6,8 @@ import type { Place } from '../model/vocabulary';
 import { jobChosenFor } from './choices';
 import { jobOf } from './fill';
 import { choiceIn, holding, withoutNeedlessChoices } from './hold';
-import { addressOf, nextSlotOf, slotId, templateSlots } from './templates';
+import { rankBy } from './ranking';
+import { addressOf, nextSlotOf, slotId, slotsHolding, templateSlots } from './templates';
 import { isUsable } from './usable';
 
 export interface Replacement {
@@ -21,7 +22,7 @@ export interface Replacement {
 
 /** Going back to an earlier exercise reaches only the slots that had it, and leaves those that always held `fromId`. */
 function slotsReached(plan: Plan, { place, fromId, toId, templateIndex, seenIn }: Replacement): PlanSlot[] {
-  const holders = plan.slots.filter((slot) => slot.place === place && slot.exerciseId === fromId);
+  const holders = slotsHolding(plan, { place, exerciseId: fromId });
   if (templateIndex !== undefined) return holders.filter((slot) => slot.templateIndex === templateIndex);
   const seen =
     holders.find((slot) => slot.templateIndex === seenIn) ?? nextSlotOf(plan, { place, exerciseId: fromId });
@@ -79,7 +80,11 @@ export function replacing(state: TrainingState, replacement: Replacement): Edit[
   if (changed.length === 0) return [];
   const addedIds = changed.filter(({ isAdded }) => isAdded).map((slot) => slotId(addressOf(plan, slot)));
   const added = records.addedSlot.filter(({ id }) => addedIds.includes(id));
-  const generated = changed.filter(({ isAdded }) => !isAdded);
+  // Where a stand-in and a generated slot share a record, the last one written must be the generated slot's.
+  const generated = rankBy(
+    changed.filter(({ isAdded }) => !isAdded),
+    (slot) => [!slot.standsInForId],
+  );
   const wanted = plan.slots.map((slot) => (changed.includes(slot) ? { ...slot, exerciseId: toId } : slot));
   const edits = holding(state, wanted, [
     ...saving(

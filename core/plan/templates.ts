@@ -40,12 +40,15 @@ export function templateSlots(plan: Pick<Plan, 'slots'>, place: Place, templateI
     .sort((a, b) => a.order - b.order);
 }
 
+type Lift = Pick<Prescription, 'place' | 'exerciseId'>;
+
+export function slotsHolding({ slots }: Plan, { place, exerciseId }: Lift): PlanSlot[] {
+  return slots.filter((slot) => slot.place === place && slot.exerciseId === exerciseId);
+}
+
 /** The slot in which a lift next comes up. Undefined when the plan does not hold it. */
-export function nextSlotOf(
-  plan: Plan,
-  { place, exerciseId }: Pick<Prescription, 'place' | 'exerciseId'>,
-): PlanSlot | undefined {
-  const holding = plan.slots.filter((slot) => slot.place === place && slot.exerciseId === exerciseId);
+export function nextSlotOf(plan: Plan, lift: Lift): PlanSlot | undefined {
+  const holding = slotsHolding(plan, lift);
   return holding.find((slot) => slot.templateIndex >= plan.nextTemplateIndex) ?? holding[0];
 }
 
@@ -57,7 +60,7 @@ export function makeNext(plan: Plan, templateIndex: number): Edit[] {
 export function counterpartId(
   plan: Plan,
   templateIndex: number,
-  { place, exerciseId }: Pick<Prescription, 'place' | 'exerciseId'>,
+  { place, exerciseId }: Lift,
   to: Place,
 ): string | undefined {
   const key = templateSlots(plan, place, templateIndex).find((slot) => slot.exerciseId === exerciseId)?.key;

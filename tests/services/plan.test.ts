@@ -1,6 +1,7 @@
 import { editPlan, finishSetup } from '@/services/plan/setup';
 import { loadTrainingState } from '@/services/training/state';
 
+import { PLAN_EDITS } from '../support/edits/plan';
 import { nodeDatabase } from '../support/nodeDatabase';
 import { inputsFor } from '../support/plans';
 
@@ -14,17 +15,33 @@ async function setUp() {
   return db;
 }
 
-test('setup stores the profile, the plan that it names, the units and the weights', async () => {
-  const { profile, plan, preferences } = await loadTrainingState(await setUp());
-  expect(profile).toMatchObject({ ...inputsFor(), planId: plan.id });
+test('setup stores the answers, the units and the weights', async () => {
+  const { profile, preferences } = await loadTrainingState(await setUp());
+  expect(profile).toMatchObject(inputsFor());
   expect(preferences).toMatchObject({ units: 'lb', racks: { home: { dumbbells: [10, 25] } } });
 });
 
-test('an edit makes a new plan, and the same edit again makes none', async () => {
+test('an edit writes only the answers that differ', async () => {
   const db = await setUp();
+  const stamps = () => db.read((sql) => sql.all('SELECT id, write_id FROM records ORDER BY entity, id'));
+  const before = await stamps();
   await editPlan(db, inputsFor({ daysPerWeek: 2 }));
-  const { plan } = await loadTrainingState(db);
-  expect(plan).toMatchObject({ version: 2, templateCount: 2 });
-  await editPlan(db, inputsFor({ daysPerWeek: 2 }));
-  expect((await loadTrainingState(db)).plan).toEqual(plan);
+  const written = (await stamps()).filter((row, index) => row.write_id !== before[index].write_id);
+  expect(written.map(({ id }) => id)).toEqual(['daysPerWeek']);
+  expect((await loadTrainingState(db)).plan.templates).toHaveLength(2);
+});
+
+test('every edit can be stored, and all those that touch different things hold together', async () => {
+  const db = await nodeDatabase();
+  const inputs = inputsFor({ location: 'both', daysPerWeek: 4, sessionMinutes: 60 });
+  await finishSetup(db, { inputs, units: 'kg', racks: {} });
+  const made = [];
+  for (const edit of PLAN_EDITS) {
+    if (made.some(({ touches }) => touches.some((touch) => edit.touches.includes(touch)))) continue;
+    expect([edit.name, await edit.holds(db)]).toEqual([edit.name, false]);
+    await edit.make(db);
+    made.push(edit);
+  }
+  expect(made.length).toBeGreaterThan(15);
+  for (const edit of made) expect([edit.name, await edit.holds(db)]).toEqual([edit.name, true]);
 });

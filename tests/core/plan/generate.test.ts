@@ -4,7 +4,7 @@ import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
 import { openCatalogue } from '@/core/catalogue/lookup';
 import { EQUIPMENT, EXPERIENCES, GOALS, SESSION_MINUTES } from '@/core/model/vocabulary';
 import { generateTemplates } from '@/core/plan/generate';
-import { templateFocus } from '@/core/plan/templates';
+import { generatedTemplates } from '@/core/plan/templates';
 
 import { catalogue, inputsFor, rotationIds, stateFor } from '../../support/plans';
 
@@ -51,7 +51,7 @@ test('someone with only a pull-up bar uses it in every session, even a short one
 });
 
 test('each day count has its split', () => {
-  const focuses = (count) => Array.from({ length: count }, (_, index) => templateFocus(count, index));
+  const focuses = (count) => generatedTemplates(count).map(({ focus }) => focus);
   expect(focuses(3)).toEqual(['Full body', 'Full body', 'Full body']);
   expect(focuses(4)).toEqual(['Upper body', 'Lower body', 'Upper body', 'Lower body']);
   expect(focuses(5)).toEqual(['Push', 'Pull', 'Legs', 'Push + pull', 'Legs']);

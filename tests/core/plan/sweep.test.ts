@@ -1,7 +1,8 @@
-import { EQUIPMENT, EXPERIENCES, GOALS, SESSION_MINUTES } from '@/core/model/vocabulary';
+import { EQUIPMENT, EXPERIENCES, GOALS, SESSION_MINUTES, SORE_AREAS } from '@/core/model/vocabulary';
+import { markingSore } from '@/core/plan/avoid';
 import { templateSlots } from '@/core/plan/templates';
 
-import { catalogue, stateFor } from '../../support/plans';
+import { after, catalogue, preferring, stateFor } from '../../support/plans';
 
 const KITS = Array.from({ length: 128 }, (_, bits) =>
   EQUIPMENT.filter((_item, index) => bits & (1 << index)),
@@ -34,9 +35,11 @@ function templateFaults(slots, groups, { goal, experience, sessionMinutes, home 
   const lifts = liftsOf(slots);
   const [repMin, repMax] = RANGE[goal];
   const sets = SETS[experience];
+  // Every rest is counted but the last, and the first minute sets up the first lift.
   const seconds = slots.reduce(
-    (sum, slot) => sum + 60 + sets * 1.5 * (repMin + repMax) + (sets - 1) * slot.restSec,
-    300,
+    (sum, slot, order) =>
+      sum + sets * (1.5 * (repMin + repMax) * (lifts[order].oneSided ? 2 : 1) + slot.restSec),
+    360 - slots.at(-1).restSec,
   );
   const allowed = [...(groups === LOWER ? LEGS : groups.flat()), 'core', 'carry'];
   return namesOfBroken({
@@ -91,4 +94,54 @@ test.each(PEOPLE)(
     expect(faults.slice(0, 10)).toEqual([]);
   },
   120_000,
+);
+
+const withDumbbells = (dumbbells) => ({
+  steer: (state) => preferring(state, { racks: { home: { units: 'kg', dumbbells } } }),
+  allows: (lift, experience) =>
+    lift.load !== 'dumbbell' || dumbbells[0] <= 2 * lift.startWeightKg[experience],
+});
+const STEERINGS = [
+  ...SORE_AREAS.map((area) => [
+    `a sore ${area}`,
+    { steer: (state) => after(state, markingSore, area), allows: (lift) => !lift.strains.includes(area) },
+  ]),
+  ['only 20 and 24 kg dumbbells', withDumbbells([20, 24])],
+  ['only 8 kg dumbbells', withDumbbells([8])],
+];
+const SHAPES = GOALS.flatMap((goal) =>
+  [1, 2, 3, 4, 5, 6].flatMap((daysPerWeek) =>
+    SESSION_MINUTES.map((sessionMinutes) => ({ goal, daysPerWeek, sessionMinutes })),
+  ),
+);
+/** Each kit and experience takes its own share of the goals, days and lengths. SWEEP=all takes every one. */
+const STRIDE = process.env.SWEEP === 'all' ? 1 : 37;
+
+test.each(STEERINGS)(
+  'with %s, sessions keep their length and balance',
+  (_name, { steer, allows }) => {
+    const faults = [];
+    const everyone = KITS.flatMap((home) =>
+      EXPERIENCES.flatMap((experience) => SHAPES.map((shape) => ({ ...shape, home, experience }))),
+    );
+    for (const answers of everyone.filter((_, index) => index % STRIDE === 0)) {
+      const { home, experience, daysPerWeek, sessionMinutes } = answers;
+      const { plan } = steer(stateFor(answers));
+      for (const [index, groups] of DAYS[daysPerWeek].entries()) {
+        const lifts = liftsOf(templateSlots(plan, 'home', index));
+        const broken = namesOfBroken({
+          count: lifts.length === COUNT[sessionMinutes],
+          distinct: new Set(lifts).size === lifts.length,
+          kit: lifts.every((lift) => lift.equipment.every((item) => home.includes(item))),
+          steered: lifts.every((lift) => allows(lift, experience)),
+          balance: covers(lifts, groups === LOWER ? [LEGS] : groups),
+          level: lifts.every((lift) => lift.difficulty <= HARDEST[experience]),
+        });
+        if (broken.length > 0)
+          faults.push(`${broken.join()} in session ${index} of ${JSON.stringify(answers)}`);
+      }
+    }
+    expect(faults.slice(0, 10)).toEqual([]);
+  },
+  300_000,
 );

@@ -1,102 +1,116 @@
-import { BUNDLED_CATALOGUE } from '@/core/catalogue/bundled';
-import { openCatalogue } from '@/core/catalogue/lookup';
-import { alternativesFor } from '@/core/plan/alternatives';
-import { replaceInPlan } from '@/core/plan/replace';
+import { paceOf, timingOf } from '@/core/plan/pace';
+import { setSec } from '@/core/plan/time';
+import { lighterNote, shortNote } from '@/core/session/dayNotes';
+import { filledMinutes, fillingTime } from '@/core/session/fillOffer';
 import { planSession } from '@/core/session/planned';
 
-import { stateFor } from '../../support/plans';
+import { after, answered, catalogue, preferring, stateFor, trained } from '../../support/plans';
 
 const today = (state, options = {}) => planSession(state, { place: 'home', ...options });
 const each = (session, field) => session.exercises.map((exercise) => exercise[field]);
-const withRest = (state, defaultRestSec) => ({
-  ...state,
-  preferences: { ...state.preferences, defaultRestSec },
+const withRest = (state, defaultRestSec) => preferring(state, { defaultRestSec });
+
+describe('the estimate', () => {
+  test('counts the warm-up, every rest but the last, and both sides of a one-arm row', () => {
+    // 300 + 60 to set up + 18 sets' work × 30 + 14 rests × 90 = 2,160 s
+    expect(today(stateFor())).toMatchObject({ name: 'Session A', focus: 'Full body', estimatedMinutes: 36 });
+  });
+
+  test('rests shorten to fit, and it stays true when they cannot', () => {
+    const fitted = today(stateFor({ sessionMinutes: 20 }));
+    expect([each(fitted, 'restSec'), fitted.estimatedMinutes]).toEqual([[60, 60, 60], 20]);
+    const over = today(stateFor({ sessionMinutes: 20, experience: 'experienced', goal: 'general' }));
+    expect([each(over, 'restSec'), over.estimatedMinutes]).toEqual([[60, 60, 60], 27]);
+  });
+
+  test('a fixed rest is kept even when the session then runs over', () => {
+    const session = today(withRest(stateFor(), 180));
+    expect([each(session, 'restSec'), session.estimatedMinutes]).toEqual([Array(5).fill(180), 57]);
+  });
+
+  test('learns a pace from two sessions, and ignores one that was ticked off afterwards', () => {
+    const atPace = (state, pace) =>
+      trained(state, {
+        timing: ({ exerciseId, restSec, targetReps }) => ({
+          restSec,
+          gapsSec: Array(3).fill(pace * (restSec + setSec(catalogue.get(exerciseId), targetReps))),
+        }),
+      });
+    expect(paceOf(atPace(stateFor(), 1.5))).toBe(1);
+    const state = [1.5, 0.02, 1.5].reduce(atPace, stateFor());
+    expect(today(state).estimatedMinutes).toBe(52);
+    expect(today(state, { minutes: 30 }).estimatedMinutes).toBeLessThanOrEqual(30);
+  });
+
+  test('a long interruption is no part of the pace', () => {
+    const sets = [0, 100, 3700, 3820].map((at) => ({
+      sessionExerciseId: 'a',
+      done: true,
+      loggedAt: at * 1000,
+    }));
+    expect(timingOf({ session: { source: 'plan' }, sets }, { id: 'a', restSec: 90 }).gapsSec).toEqual([
+      100, 120,
+    ]);
+  });
 });
 
-test('the estimate is warm-up, reps, rests and a minute an exercise', () => {
-  // 300 + 5 × (60 + 3 × 30 + 2 × 90) = 1,950 s
-  expect(today(stateFor())).toMatchObject({ name: 'Session A', focus: 'Full body', estimatedMinutes: 33 });
-});
+describe('filling the time', () => {
+  const offer = (state) => filledMinutes(state, 'home', today(state).estimatedMinutes);
+  const short = stateFor({ sessionMinutes: 90, experience: 'new', goal: 'strength' });
 
-test('rests shorten to fit, and the estimate stays true when they cannot', () => {
-  const fitted = today(stateFor({ sessionMinutes: 20 }));
-  expect([each(fitted, 'restSec'), fitted.estimatedMinutes]).toEqual([[75, 75, 75], 20]);
-  const over = today(stateFor({ sessionMinutes: 20, experience: 'experienced', goal: 'general' }));
-  expect([each(over, 'restSec'), over.estimatedMinutes]).toEqual([[60, 60, 60], 25]);
-});
+  test('is offered only when the plan is well short', () => {
+    expect(offer(stateFor())).toBeUndefined();
+    expect(today(short).exercises).toHaveLength(8);
+    expect(offer(short)).toBeGreaterThan(2 * today(short).estimatedMinutes - 10);
+  });
 
-test('a fixed rest is kept even when the session then runs over', () => {
-  const session = today(withRest(stateFor(), 180));
-  expect([each(session, 'restSec'), session.estimatedMinutes]).toEqual([Array(5).fill(180), 48]);
+  test('stays within the time, also after a shorter length is chosen', () => {
+    const filled = after(short, fillingTime, true);
+    expect(today(filled).estimatedMinutes).toBe(offer(short));
+    expect(today(filled).estimatedMinutes).toBeLessThanOrEqual(90);
+    expect(
+      today(answered(filled, { sessionMinutes: 30, experience: 'new' })).estimatedMinutes,
+    ).toBeLessThanOrEqual(30);
+    expect(after(filled, fillingTime, false).plan).toEqual(short.plan);
+  });
 });
 
 describe('short on time', () => {
+  const note = (state, minutes) => shortNote(today(state).exercises, today(state, { minutes }).exercises);
+
   test('drops exercises from the end first, and leaves the rest as they were', () => {
     const state = stateFor();
     expect(today(state, { minutes: 30 }).exercises).toEqual(today(state).exercises.slice(0, 4));
+    expect(note(state, 30)).toBe('Leaves out 1 exercise.');
   });
 
-  test('then shortens rests', () => {
-    const session = today(stateFor(), { minutes: 20 });
+  test('cuts sets before it takes a heavy lift’s rest under 2 minutes, and says when it shortens one', () => {
+    const state = stateFor({ home: ['barbell', 'bench'], goal: 'strength', sessionMinutes: 60 });
+    const session = today(state, { minutes: 20 });
     expect([each(session, 'restSec'), each(session, 'sets')]).toEqual([
-      [75, 75, 75],
-      [3, 3, 3],
+      [120, 120, 120],
+      [3, 2, 2],
     ]);
+    expect(note(state, 20)).toBe('Leaves out 3 exercises and 2 sets. Shortens rests to 120 s.');
+    expect(each(today(state, { minutes: 15 }), 'restSec')).toEqual([90, 90, 90]);
   });
 
-  test('then takes sets from the end, never under two', () => {
-    const state = stateFor({ experience: 'experienced' });
-    expect(each(today(state, { minutes: 20 }), 'sets')).toEqual([4, 3, 3]);
-    const least = today(state, { minutes: 5 });
-    expect([each(least, 'sets'), least.estimatedMinutes]).toEqual([[2, 2, 2], 14]);
+  test.each(['new', 'some', 'experienced'])('goes down to 10 minutes: %s', (experience) => {
+    const session = today(stateFor({ experience, goal: 'general' }), { minutes: 10 });
+    expect(session.estimatedMinutes).toBeLessThanOrEqual(10);
+    expect(session.exercises.length).toBeGreaterThanOrEqual(2);
   });
 
   test('never lengthens a fixed rest that is under a minute', () => {
-    expect(each(today(withRest(stateFor(), 30), { minutes: 10 }), 'restSec')).toEqual([30, 30, 30]);
+    expect(each(today(withRest(stateFor(), 30), { minutes: 15 }), 'restSec')).toEqual([30, 30, 30]);
   });
 });
 
-test('a lighter day lowers every weight and changes nothing else', () => {
-  const state = stateFor();
-  expect(each(today(state), 'targetWeightKg')).toEqual([12, 10, 12, 10, 7]);
-  expect(each(today(state, { lighter: true }), 'targetWeightKg')).toEqual([11, 9, 11, 9, 6]);
-});
-
-test('a retired exercise gets its closest stand-in', () => {
-  const exercises = BUNDLED_CATALOGUE.exercises.map((exercise) => ({
-    ...exercise,
-    retired: exercise.id === 'goblet_squat',
-  }));
-  const state = { ...stateFor(), catalogue: openCatalogue({ version: 2, exercises }) };
-  expect(today(state).exercises[0]).toMatchObject({ exerciseId: 'dumbbell_box_squat', targetWeightKg: 12 });
-});
-
-test('an exercise from a newer catalogue gives way to the one that this phone would plan', () => {
-  const state = stateFor();
-  const plan = replaceInPlan(state, { place: 'home', fromId: 'goblet_squat', toId: 'belt_squat' });
-  expect(today({ ...state, plan }).exercises[0]).toMatchObject({
-    exerciseId: 'goblet_squat',
-    targetWeightKg: 12,
-  });
-});
-
-describe('alternatives', () => {
-  const forLift = (exerciseId, exclude = []) =>
-    alternativesFor(stateFor(), { exerciseId, place: 'home', exclude });
-
-  test('share the pattern and fit the kit, presses before extensions', () => {
-    const found = forLift('dumbbell_bench_press', ['push_up']);
-    expect(new Set(found.map(({ pattern }) => pattern))).toEqual(new Set(['push_h']));
-    expect(new Set(found.flatMap(({ equipment }) => equipment))).toEqual(new Set(['dumbbells']));
-    expect([found[0].id, found.at(-1).isCompound]).toEqual(['paused_dumbbell_floor_press', false]);
-    expect(found.filter(({ id }) => id === 'push_up' || id === 'dumbbell_bench_press')).toEqual([]);
-  });
-
-  test('for a curl start with curls', () => {
-    expect(
-      forLift('dumbbell_curl')
-        .slice(0, 4)
-        .map(({ family }) => family),
-    ).toEqual(Array(4).fill('curl'));
-  });
+test.each([
+  [{}, undefined, 'A lighter load on 5 lifts, for this session only.'],
+  [{ home: [] }, undefined, 'Fewer reps on 5 lifts, for this session only.'],
+  [{}, [5, 10, 12], 'A lighter load on 2 lifts and fewer reps on 3, for this session only.'],
+])('a lighter day says what it did: %j, dumbbells %j', (answers, dumbbells, text) => {
+  const state = preferring(stateFor(answers), { racks: { home: { units: 'kg', dumbbells } } });
+  expect(lighterNote(today(state).exercises, today(state, { lighter: true }).exercises)).toBe(text);
 });
