@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Film } from '@/core/figure/picture';
 
 import { Drawing } from './Drawing';
+import { isTapUnderWay } from './taps';
 import { useInView } from './useInView';
 
 interface PlayingProps {
@@ -23,9 +24,12 @@ export function Playing({ film, loops, paused }: PlayingProps): ReactElement {
   useEffect(() => {
     if (!running) return;
     const frameMs = 1000 / film.framesPerSec;
-    const startedAt = performance.now() - playedMs.current;
+    let before = performance.now();
     const clock = setInterval(() => {
-      playedMs.current = performance.now() - startedAt;
+      const passedMs = performance.now() - before;
+      before += passedMs;
+      if (isTapUnderWay()) return;
+      playedMs.current += passedMs;
       const index = Math.round(playedMs.current / frameMs);
       const over = index >= loops * film.frameCount;
       setPicture(over ? film.start : film.frame(index));

@@ -4,8 +4,11 @@ import type * as Library from '@/core/figure/library';
 import type { Film, Picture } from '@/core/figure/picture';
 import type { Exercise } from '@/core/model/exercise';
 
+import { isTapUnderWay } from './taps';
+
 /** Long enough for a screen to have painted and taken its data. */
 const AFTER_PAINT_MS = 120;
+const RETRY_MS = 50;
 
 // A phone evaluates every import at launch, so the poses are required only when the first figure is drawn.
 // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -16,6 +19,10 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 
 /** Draws one picture at a time, so that a tap never waits behind a whole list of them. */
 function drawNext(): void {
+  if (isTapUnderWay()) {
+    timer = setTimeout(drawNext, RETRY_MS);
+    return;
+  }
   const [next] = waiting;
   timer = next && setTimeout(drawNext);
   if (!next) return;

@@ -74,8 +74,10 @@ function trunk(body: Skeleton, worked: readonly Muscle[]): Piece {
     { ink: 'trunk', balls: [...middle, ...ribs, ...shoulders, [add(collar, chest.up, 3), 6]] },
     rod('trunk', collar, head, 4.6),
     ...trunkPatches(worked, body),
+    // The cheeks go under the hair too, so that the chin shows from behind.
+    { ink: 'limb', balls: cheeks },
     { ink: 'hair', balls: [[offset(head, face, [-0.8, 1, 0]), 10.6]] },
-    { ink: 'limb', balls: cheeks, facing: scale(face.front, 0.6) },
+    { ink: 'limb', balls: cheeks, facing: scale(face.front, 0.72) },
     {
       ...rod('limb', offset(head, face, [9, 0, 0]), offset(head, face, [11, -3, 0]), 1.2, 1.5),
       facing: face.front,

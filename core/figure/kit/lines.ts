@@ -16,7 +16,13 @@ function stretched(ink: Ink, radius: number, from: Spot, to: Spot, sides = BOTH)
 function spanning(ink: Ink, radius: number, spot: Spot): Kit {
   return (body) => {
     const [right, left] = [locate(spot, body, 0), locate(spot, body, 1)];
-    return [onTop(spot === 'back' ? 2 : 16, between(right, left), rod(ink, right, left, radius))];
+    return [
+      onTop(
+        spot === 'back' || ink === 'cloth' ? -2 : 16,
+        between(right, left),
+        rod(ink, right, left, radius),
+      ),
+    ];
   };
 }
 
@@ -28,7 +34,7 @@ export const bandUnderFeet: Kit = band('sole');
 /** Both ends come up from under the right foot. */
 export const bandUnderFoot: Kit = (body) =>
   body.hands.map((hand) => line('band', locate('sole', body), hand, 1.5));
-export const towelAcross: Kit = spanning('cloth', 2.6, 'hand');
+export const towelAcross: Kit = spanning('cloth', 3.6, 'hand');
 export const towelUnderFoot: Kit = (body) =>
   body.hands.map((hand) => line('cloth', locate('sole', body), hand, 2.4));
 

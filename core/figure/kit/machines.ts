@@ -71,7 +71,12 @@ export const sled: Kit = (body) => {
   const centre = offset([x, y, 0], SLED_AXES, [-7, -6, 0]);
   const load = offset(centre, SLED_AXES, [-8, -22, 0]);
   return [
-    scenery(centre, rod('frame', centre, load, 4), block('pad', centre, [25, 3, 24], SLED_AXES)),
+    scenery(
+      centre,
+      rod('frame', centre, load, 4),
+      rod('frame', load, offset(centre, SLED_AXES, [-52, -22, 0]), 4),
+      block('pad', centre, [25, 3, 24], SLED_AXES),
+    ),
     plate(add(load, [0, 0, 20]), 15),
   ];
 };

@@ -93,7 +93,7 @@ export const PULLS: Figures = {
   ),
   foot_assisted_pull_up: figure(footAssisted(ON_CHAIR), LOW_BAR, FROM_SIDE),
   one_foot_assisted_pull_up: figure(footAssisted([ON_CHAIR, free(4, 80, 1)]), LOW_BAR, FROM_SIDE),
-  assisted_pull_up: figure(wide(ON_PAD), ASSISTING, { view: { roundDeg: -40, upDeg: 7 } }),
+  assisted_pull_up: figure(wide(ON_PAD), ASSISTING, { view: { roundDeg: -52, upDeg: 7 } }),
   assisted_chin_up: figure(chinUp(ON_PAD), ASSISTING),
   scapular_pull_up: figure(
     moving(HANG, { at: [4, HANG.at[1] - 8, 0], shrug: 8 }, { at: [4, HANG.at[1] + 2, 0], shrug: -2 }),
@@ -106,12 +106,13 @@ export const PULLS: Figures = {
   lat_pulldown: figure(
     pulldown(SEATED, 36, WIDE_ELBOWS),
     [cable(OVERHEAD_PULLEY, TOWER), ...THIGH_PADS, handBar(54)],
-    { view: { roundDeg: -40, upDeg: 7 } },
+    { view: { roundDeg: -48, upDeg: 7 } },
   ),
-  close_grip_pulldown: figure(pulldown(SEATED, 6, [0, -0.3, 0.3]), [
-    cable(OVERHEAD_PULLEY, TOWER),
-    ...THIGH_PADS,
-  ]),
+  close_grip_pulldown: figure(
+    pulldown(SEATED, 6, [0, -0.3, 0.3]),
+    [cable(OVERHEAD_PULLEY, TOWER), ...THIGH_PADS, handBar(22)],
+    { view: { roundDeg: 26, upDeg: 7 } },
+  ),
   one_arm_cable_pulldown: figure(
     oneArmed(pulldown(SEATED, 22, [0, -0.3, 0.3]), grip(24, 72, 16)),
     [cable(OVERHEAD_PULLEY, { ...TOWER, ...ONE_HANDLE }), ...THIGH_PADS],
@@ -137,9 +138,9 @@ export const PULLS: Figures = {
     { knownByStart: true },
   ),
   prone_towel_pulldown: figure(
-    armWork({ ...FACE_DOWN, curl: -14 }, held(0, 57, 32, [0, 0, 2]), held(9, 8, 36, [-1, -3, 2])),
+    armWork({ ...FACE_DOWN, curl: -14 }, held(0, 57, 32, [0, 0, 2]), held(12, 4, 36, [-1, -3, 2])),
     [towelAcross],
-    ON_FLOOR,
+    { view: { roundDeg: 10, upDeg: 48 } },
   ),
   sliding_floor_pulldown: figure(
     moving({ ...FACE_DOWN, arms: PALMS }, {}, { at: [44, 11.6, 0], curl: -24 }),

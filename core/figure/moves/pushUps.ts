@@ -1,6 +1,6 @@
 import { ANGLED, lowering, moving, type Figure, type Figures } from '../figure';
 import { bench, BENCH_TOP, kneePad, sideRails } from '../kit/benches';
-import { chair, CHAIR_TOP, sofa, table, TABLE_TOP, wall, WORKTOP, worktop } from '../kit/home';
+import { chair, CHAIR_TOP, sofa, table, TABLE_TOP, wall, worktop, WORKTOP } from '../kit/home';
 import { band, bandAcross } from '../kit/lines';
 import { stack } from '../kit/machines';
 import { BONES, foot, free, grip, LEG, toes, type Limb, type Pose } from '../pose';

@@ -2,7 +2,7 @@ import { figure, lowering, type Figures } from '../figure';
 import { handBar, shortBar } from '../kit/barbells';
 import { bench, pad, seatWithBack } from '../kit/benches';
 import { dumbbells, oneDumbbell } from '../kit/handWeights';
-import { wall, WORKTOP, worktop } from '../kit/home';
+import { wall, worktop, WORKTOP } from '../kit/home';
 import { anchoredBand, bandUnderFoot, cable, ONE_HANDLE, rope } from '../kit/lines';
 import { levers, stack } from '../kit/machines';
 import { foot, free, grip, type Limb, type Pose } from '../pose';
