@@ -28,10 +28,7 @@ export function useRestore(): RestoreFlow {
     const file = await pickFile(checkBackupFile);
     return file && readBackup(file.text);
   });
-  const restoring = useLocalMutation((db) => {
-    setProgress(0);
-    return restoreBackup(db, reading.data!, setProgress);
-  });
+  const restoring = useLocalMutation((db) => restoreBackup(db, reading.data!, setProgress));
   return {
     backup: reading.data,
     isReading: reading.isPending,
@@ -39,7 +36,10 @@ export function useRestore(): RestoreFlow {
     isDone: restoring.isSuccess,
     error: restoring.error ?? reading.error,
     choose: () => reading.mutate(),
-    restore: () => restoring.mutate(),
+    restore() {
+      setProgress(0);
+      restoring.mutate();
+    },
     close() {
       reading.reset();
       restoring.reset();

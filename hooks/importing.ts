@@ -40,10 +40,7 @@ export function useImport(): ImportFlow {
       );
     }
   });
-  const saving = useLocalMutation((db) => {
-    setProgress(0);
-    return saveImport(db, preview!, setProgress);
-  });
+  const saving = useLocalMutation((db) => saveImport(db, preview!, setProgress));
   return {
     preview,
     imported: saving.data,
@@ -53,7 +50,10 @@ export function useImport(): ImportFlow {
     choose: () => reading.mutate({}),
     answer: (answers) => reading.mutate({ answers }),
     match: (byHand) => reading.mutate({ byHand }),
-    save: () => saving.mutate(),
+    save() {
+      setProgress(0);
+      saving.mutate();
+    },
     close() {
       setPreview(undefined);
       reading.reset();
