@@ -41,7 +41,7 @@ test('the week turns at midnight while Progress is open, also when it had 169 ho
   await page.clock.install({ time: '2026-10-25T23:50Z' });
   await userWith(page, server, [logOf('2026-10-25T23:30Z', { back_squat: [[60, 10]] })]);
   await openTab(page, 'Progress');
-  await expect(tile(page, 'Sessions')).toHaveText('1');
+  await expect(tile(page, 'Session')).toHaveText('1');
   await page.clock.fastForward('11:00');
   await expect(heading(page, 'This week, 26 Oct – 1 Nov')).toBeVisible();
   await expect(tile(page, 'Sessions')).toHaveText('0');
@@ -57,6 +57,6 @@ test.describe('in Copenhagen', () => {
     await expect(sessionRows(page)).toHaveAccessibleName(/Mon 8 Jun/);
     await openTab(page, 'Progress');
     await expect(chart(page, 'Total volume per session')).toHaveAccessibleName(/Mon 8 Jun 2026/);
-    await expect(tile(page, 'Sessions')).toHaveText('1');
+    await expect(tile(page, 'Session')).toHaveText('1');
   });
 });

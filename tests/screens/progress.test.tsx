@@ -32,7 +32,7 @@ test('a trial unlocks the charts and every set, holds offline, and a deleted ses
 
   act(() => phone.setOnline(false));
   await launchApp('/history');
-  await press('Session A, Tue 6 Jan, 600 kg, Just right');
+  await press('Session A, Tue 6 Jan, Home, 600 kg, Just right');
   await screen.findByText('10 reps × 60 kg');
   await press('Delete session');
   await press('Delete');

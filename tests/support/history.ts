@@ -14,7 +14,6 @@ const DOSE = {
   repMin: 8,
   repMax: 12,
   targetReps: 8,
-  targetWeightKg: 0,
   restSec: 90,
   isGuess: false,
 };
@@ -25,7 +24,7 @@ export function logOf(start, lifts, overrides = {}) {
   const sessionId = overrides.id ?? randomUUID();
   const exercises = Object.keys(lifts).map((exerciseId, order) =>
     sessionExerciseFor(
-      { ...DOSE, place: overrides.place ?? DOSE.place, exerciseId },
+      { ...DOSE, place: overrides.place ?? DOSE.place, exerciseId, targetWeightKg: lifts[exerciseId].at(-1)?.[0] ?? 0 },
       { id: `${sessionId}.${order}`, sessionId, order, swapNumber: 0, swappedFromId: null },
     ),
   );

@@ -16,8 +16,8 @@ export const tile = (page, label) =>
   page.getByRole('main').getByText(label, { exact: true }).locator('xpath=preceding-sibling::*[1]');
 
 /** Signs in to a new account that already holds these sessions. */
-export async function userWith(page, server, logs) {
-  await uploadAccount(server.url, { email: EMAIL, password: PASSWORD }, await phoneWith(logs));
+export async function userWith(page, server, logs, answers = {}) {
+  await uploadAccount(server.url, { email: EMAIL, password: PASSWORD }, await phoneWith(logs, answers));
   await signIn(page);
   await expect(button(page, 'Start')).toBeVisible();
 }
