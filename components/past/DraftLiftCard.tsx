@@ -12,6 +12,7 @@ import type { DoneSet } from '@/core/model/outing';
 import type { Units } from '@/core/model/vocabulary';
 import { withOneMoreSet, type DraftLift } from '@/core/past/draft';
 import { changesIn, readSet, type DraftSet } from '@/core/past/draftSet';
+import { slipHint } from '@/core/session/slips';
 import { setNames } from '@/core/stats/lifts';
 import { weightHeading } from '@/utils/liftText';
 
@@ -54,6 +55,7 @@ export function DraftLiftCard({ lift, exercise, units, lastTime, onSets }: Draft
             name={`${exercise.name}, ${names[index]!.toLowerCase()}`}
             headings={headings}
             reading={reading}
+            hint={slipHint(typed, { repMax: set.began.reps }, exercise, lastTime)}
             onType={(text) => onSets(sets.map((other) => (other === set ? { ...set, ...text } : other)))}
             onRemove={() => onSets(sets.filter((other) => other !== set))}
           />
@@ -67,12 +69,7 @@ export function DraftLiftCard({ lift, exercise, units, lastTime, onSets }: Draft
           name={`Add set to ${exercise.name}`}
           onPress={() => onSets(withOneMoreSet(lift, newId))}
         />
-        <Button
-          kind="link"
-          label="Remove all"
-          name={`Remove all sets of ${exercise.name}`}
-          onPress={() => onSets([])}
-        />
+        <Button kind="link" label="Remove all" name={`Remove all sets of ${exercise.name}`} onPress={() => onSets([])} />
       </Wrap>
     </Card>
   );
