@@ -9,14 +9,15 @@ type Parts = { -readonly [E in keyof typeof SESSION_SCHEMAS]?: RecordOf<E>[] };
 /** Leaves out a session that is deleted or has not arrived yet. Sets come in order. */
 export async function readSessionLogs(sql: Sql, sessionIds: readonly string[]): Promise<SessionLog[]> {
   if (sessionIds.length === 0) return [];
-  const rows = await sql.all<{ sessionId: string; entity: keyof Parts; payload: string }>(
-    `SELECT session_id AS sessionId, entity, payload FROM records
-     WHERE session_id IN (SELECT value FROM json_each(?)) AND payload IS NOT NULL`,
+  // The rows come as one text, which is several times quicker to hand over than a page of them one by one.
+  const [found] = await sql.all<{ list: string | null }>(
+    `SELECT group_concat('[' || json_quote(session_id) || ',"' || entity || '",' || payload || ']') AS list
+     FROM records WHERE session_id IN (SELECT value FROM json_each(?)) AND payload IS NOT NULL`,
     [JSON.stringify(sessionIds)],
   );
+  const rows: [string, keyof Parts, never][] = JSON.parse(`[${found?.list ?? ''}]`);
   const parts = new Map(sessionIds.map((id): [string, Parts] => [id, {}]));
-  for (const { sessionId, entity, payload } of rows)
-    (parts.get(sessionId)![entity] ??= []).push(JSON.parse(payload));
+  for (const [sessionId, entity, record] of rows) (parts.get(sessionId)![entity] ??= []).push(record);
   return [...parts.values()].flatMap(
     ({
       session: [record] = [],
