@@ -18,7 +18,7 @@ export function DeleteDialog({ busy, error, onDelete, onClose }: DeleteDialogPro
       icon="trash-2"
       tone="danger"
       title="Delete this session?"
-      text="It goes from all your phones. Your totals, milestones and next weights follow. You can undo it."
+      text="It goes from all your phones. Your totals, milestones and next weights are worked out again. You can undo it."
       onClose={onClose}
     >
       <SaveFailure error={error} />

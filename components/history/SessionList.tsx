@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 
 import { HistoryArriving } from '@/components/sync/HistoryArriving';
 import { useContentPadding } from '@/components/ui/Screen';
@@ -8,7 +8,7 @@ import { space } from '@/constants/theme';
 import type { Units } from '@/core/model/vocabulary';
 import { dayEnd, weekStart } from '@/core/stats/week';
 import { useHistoryFetched } from '@/hooks/sync';
-import type { HistoryPage } from '@/services/history/sessions';
+import type { HistoryPage, ListedSession } from '@/services/history/sessions';
 import { monthText } from '@/utils/dateText';
 
 import { NoSessions } from './NoSessions';
@@ -30,6 +30,15 @@ function periodName(startedAt: number, today: number): string {
   return week === weekStart(today, -1) ? 'Last week' : monthText(startedAt);
 }
 
+/** A browser measures every row as 0 high while another screen covers the list, which would lose the list's place. */
+function Cell({ children, style, onLayout }: CellRendererProps<ListedSession>): ReactElement {
+  return (
+    <View style={style} onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}>
+      {children}
+    </View>
+  );
+}
+
 export function SessionList({ pages, units, today, onOpen, onNearEnd }: SessionListProps): ReactElement {
   const arriving = typeof useHistoryFetched() === 'number';
   const sessions = pages.flatMap((page) => page.sessions);
@@ -37,6 +46,7 @@ export function SessionList({ pages, units, today, onOpen, onNearEnd }: SessionL
     <FlatList
       data={sessions}
       contentContainerStyle={useContentPadding()}
+      CellRendererComponent={Cell}
       initialNumToRender={8}
       windowSize={7}
       onEndReached={onNearEnd}

@@ -32,8 +32,8 @@ export function UndoDeletion(): ReactElement | null {
           title={`Deleted ${session.name}, ${dayText(session.startedAt)}`}
           text={
             movedTargets.length > 0
-              ? ['Your targets followed.', ...movedTargets].join('\n')
-              : 'Your targets stay as they are.'
+              ? ['This changes what you lift next time.', ...movedTargets].join('\n')
+              : 'What you lift next time stays the same.'
           }
         />
       </ScrollView>

@@ -30,7 +30,10 @@ export function DraftLiftCard({ lift, exercise, units, lastTime, onSets }: Draft
   const { newId } = useAccount().db;
   const { sets } = lift;
   const names = setNames(sets);
-  const headings = [weightHeading(exercise, units), exercise.countedIn] as const;
+  const headings = [
+    weightHeading(exercise, units),
+    exercise.countedIn === 'seconds' ? 'sec' : 'reps',
+  ] as const;
   return (
     <Card style={styles.card}>
       <AppText as="button" heading={2}>
@@ -38,8 +41,14 @@ export function DraftLiftCard({ lift, exercise, units, lastTime, onSets }: Draft
       </AppText>
       <View aria-hidden style={draftColumns.line}>
         <View style={draftColumns.mark} />
-        {headings.map((heading) => (
-          <AppText key={heading} as="tag" tone="muted" center style={draftColumns.field}>
+        {headings.map((heading, index) => (
+          <AppText
+            key={heading}
+            as="tag"
+            tone="muted"
+            center
+            style={draftColumns[index === 0 ? 'weight' : 'count']}
+          >
             {heading}
           </AppText>
         ))}
@@ -69,7 +78,12 @@ export function DraftLiftCard({ lift, exercise, units, lastTime, onSets }: Draft
           name={`Add set to ${exercise.name}`}
           onPress={() => onSets(withOneMoreSet(lift, newId))}
         />
-        <Button kind="link" label="Remove all" name={`Remove all sets of ${exercise.name}`} onPress={() => onSets([])} />
+        <Button
+          kind="link"
+          label="Remove all"
+          name={`Remove all sets of ${exercise.name}`}
+          onPress={() => onSets([])}
+        />
       </Wrap>
     </Card>
   );

@@ -10,7 +10,8 @@ import { faultsIn, type DraftSet, type FieldReading, type SetReading } from '@/c
 export const draftColumns = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   mark: { minWidth: 30 },
-  field: { flex: 1, minWidth: 0 },
+  weight: { flex: 3, minWidth: 0 },
+  count: { flex: 2, minWidth: 0 },
   remove: { width: TOUCH },
 });
 
@@ -59,7 +60,7 @@ export function DraftSetRow({
         onBlur={() => setTyping(false)}
         style={[
           styles.input,
-          draftColumns.field,
+          draftColumns[isWeight ? 'weight' : 'count'],
           changed && styles.changed,
           !halfway && !parsed.ok && styles.invalid,
         ]}

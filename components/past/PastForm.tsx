@@ -74,7 +74,12 @@ export function PastForm({ title, log, draft, onChange, save, children }: PastFo
       />
       {children}
       {telling && (
-        <Dialog icon="target" title="Saved" text="Your targets followed." onClose={() => setTold(true)}>
+        <Dialog
+          icon="target"
+          title="Saved"
+          text="This changes what you lift next time."
+          onClose={() => setTold(true)}
+        >
           {moved?.map((line) => (
             <AppText key={line}>{line}</AppText>
           ))}

@@ -158,7 +158,10 @@ test('a chart has no point for a skipped exercise, and reads out the point that 
   await expect(best).toBeHidden();
 });
 
-test('a long History loads as it is scrolled, keeps few rows mounted, and keeps its place', async ({ page, server }) => {
+test('a long History loads as it is scrolled, keeps few rows mounted, and keeps its place', async ({
+  page,
+  server,
+}) => {
   await page.clock.install();
   await userWith(
     page,
@@ -177,11 +180,15 @@ test('a long History loads as it is scrolled, keeps few rows mounted, and keeps 
   expect(await sessionRows(page).count()).toBeLessThan(100);
 
   const row = (kg) => page.getByRole('button', { name: new RegExp(`, ${kg} kg,`) });
+  await row(197).click({ trial: true });
+  const place = await row(197).boundingBox();
   await row(197).click();
   await expect(button(page, 'Delete session')).toBeVisible();
   await page.clock.fastForward('06:00');
   await button(page, 'Back').click();
-  await expect(row(197)).toBeInViewport();
+  // The list measures its rows again over the next few frames.
+  await page.waitForTimeout(500);
+  expect(await row(197).boundingBox()).toEqual(place);
   await row(197).click();
   await button(page, 'Delete session').click();
   await button(page, 'Delete').click();

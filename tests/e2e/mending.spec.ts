@@ -18,7 +18,10 @@ async function squatTarget(page) {
 
 // LARGE_TEXT=1 runs these at 320 wide with 200% text.
 const largeText = Boolean(process.env.LARGE_TEXT);
-test.use({ contextOptions: { reducedMotion: 'reduce' }, ...(largeText && { viewport: { width: 320, height: 640 } }) });
+test.use({
+  contextOptions: { reducedMotion: 'reduce' },
+  ...(largeText && { viewport: { width: 320, height: 640 } }),
+});
 
 test.beforeEach(async ({ page, context }) => {
   await page.clock.setFixedTime(NOW);
@@ -30,7 +33,10 @@ test.beforeEach(async ({ page, context }) => {
   });
 });
 
-test('a free user mends sets, date and duration, and totals and the target follow', async ({ page, server }) => {
+test('a free user mends sets, date and duration, and totals and the target follow', async ({
+  page,
+  server,
+}) => {
   await userWith(page, server, [squats('02', 60), squats('10', 70, { plank: [[0, 30]] })], atGym);
   await openTab(page, 'History');
   await sessionRows(page).first().click();
@@ -44,7 +50,7 @@ test('a free user mends sets, date and duration, and totals and the target follo
   for (const set of [1, 2]) await field(page, `Back squat, set ${set}, kg`).fill('62,5');
   await button(page, 'Remove Back squat, set 3').click();
   await button(page, 'Add set to Plank').click();
-  await field(page, 'Plank, set 2, seconds').fill('45');
+  await field(page, 'Plank, set 2, sec').fill('45');
   await field(page, 'Duration in minutes').fill('50');
   await audit(page, 'mend', button(page, 'Save'));
   await page.getByRole('button', { name: /Change the date or time/ }).click();
@@ -70,7 +76,10 @@ test('a free user mends sets, date and duration, and totals and the target follo
   expect(await squatTarget(page)).toContain('62.5 kg');
 });
 
-test('deleting a mistyped session takes its target along, and can be undone after a restart', async ({ page, server }) => {
+test('deleting a mistyped session takes its target along, and can be undone after a restart', async ({
+  page,
+  server,
+}) => {
   await userWith(page, server, [squats('02', 60), squats('10', 400)], atGym);
   await openTab(page, 'History');
   await sessionRows(page).first().click();
@@ -88,8 +97,16 @@ test('deleting a mistyped session takes its target along, and can be undone afte
   expect(await squatTarget(page)).toContain('400 kg');
 });
 
-test('yesterday’s session is logged today, and bodyweight work, holds and help are counted', async ({ page, server }) => {
-  await userWith(page, server, [logOf('2026-03-03T10:00Z', { assisted_pull_up: [[30, 6]], plank: [[0, 30]] })], atGym);
+test('yesterday’s session is logged today, and bodyweight work, holds and help are counted', async ({
+  page,
+  server,
+}) => {
+  await userWith(
+    page,
+    server,
+    [logOf('2026-03-03T10:00Z', { assisted_pull_up: [[30, 6]], plank: [[0, 30]] })],
+    atGym,
+  );
   await openTab(page, 'History');
   await expect(sessionRows(page)).toHaveAccessibleName(/Home, 2 sets, Bodyweight: 6 reps · 30 s held/);
   await button(page, 'Log a past session').click();
@@ -97,12 +114,16 @@ test('yesterday’s session is logged today, and bodyweight work, holds and help
   await page.getByRole('button', { name: /^Session A Full body · Next/ }).click();
   await button(page, 'Add exercise').click();
   await dialog(page).getByRole('textbox').or(dialog(page).getByRole('searchbox')).fill('assisted pull');
-  await dialog(page).getByRole('button', { name: /^Assisted pull-up/ }).click();
+  await dialog(page)
+    .getByRole('button', { name: /^Assisted pull-up/ })
+    .click();
   await field(page, 'Assisted pull-up, set 1, kg of help').fill('25');
   await audit(page, 'log', button(page, 'Save'));
   await button(page, 'Save').click();
   await button(page, 'OK').click();
-  await expect(sessionRows(page).first()).toHaveAccessibleName(/^Session A, Tue 10 Mar, Gym, .*Logged later$/);
+  await expect(sessionRows(page).first()).toHaveAccessibleName(
+    /^Session A, Tue 10 Mar, Gym, .*Logged later$/,
+  );
   await audit(page, 'history', sessionRows(page));
   await sessionRows(page).first().click();
   await expect(shown(page, 'Logged later').last()).toBeVisible();
@@ -120,7 +141,10 @@ test('yesterday’s session is logged today, and bodyweight work, holds and help
   await expect(shown(page, 'Session B').first()).toBeVisible();
 });
 
-test('a session from a wrong clock stays out of the charts until it is mended, and a best is named', async ({ page, server }) => {
+test('a session from a wrong clock stays out of the charts until it is mended, and a best is named', async ({
+  page,
+  server,
+}) => {
   await userWith(page, server, [squats('02', 60), logOf('2036-01-01T18:00Z', { push_up: [[0, 9]] })], atGym);
   await start(page);
   await tick(page, 1, { weight: 65, reps: 8 });

@@ -7,8 +7,10 @@ async function trainBetween(page, from, to) {
   await page.clock.setFixedTime(from);
   await newUser(page);
   await start(page);
-  await page.clock.setFixedTime(to);
-  await tick(page, 1, { weight: 20, reps: 10 });
+  for (const set of [1, 2, 3]) {
+    await page.clock.setFixedTime(Date.parse(from) + ((Date.parse(to) - Date.parse(from)) * set) / 3);
+    await tick(page, set, { weight: 20, reps: 10 });
+  }
   await button(page, 'Finish').click();
   await rate(page);
   await leaveSummary(page);

@@ -24,7 +24,12 @@ export function logOf(start, lifts, overrides = {}) {
   const sessionId = overrides.id ?? randomUUID();
   const exercises = Object.keys(lifts).map((exerciseId, order) =>
     sessionExerciseFor(
-      { ...DOSE, place: overrides.place ?? DOSE.place, exerciseId, targetWeightKg: lifts[exerciseId].at(-1)?.[0] ?? 0 },
+      {
+        ...DOSE,
+        place: overrides.place ?? DOSE.place,
+        exerciseId,
+        targetWeightKg: lifts[exerciseId].at(-1)?.[0] ?? 0,
+      },
       { id: `${sessionId}.${order}`, sessionId, order, swapNumber: 0, swappedFromId: null },
     ),
   );
