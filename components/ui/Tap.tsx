@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { announceTap } from '@/components/figure/taps';
 import { TOUCH } from '@/constants/theme';
 
 import { shieldSpot } from './TapShield';
@@ -14,11 +15,16 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of everything that can be tapped: thumb-sized, a button by default, and it shows the press. */
-export function Tap({ style, pressedStyle, repeats, onPress, ...rest }: TapProps): ReactElement {
+export function Tap({ style, pressedStyle, repeats, onPress, onPressIn, ...rest }: TapProps): ReactElement {
   return (
     <Pressable
       role="button"
+      onPressIn={(press) => {
+        announceTap();
+        onPressIn?.(press);
+      }}
       onPress={(press) => {
+        announceTap();
         if (!repeats) shieldSpot(press);
         onPress?.(press);
       }}
