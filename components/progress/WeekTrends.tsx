@@ -66,7 +66,7 @@ export function WeekTrends({ overview, units }: WeekTrendsProps): ReactElement {
               <Row
                 key={figure}
                 label={`${label} so far`}
-                helper={`Usually ${text(mean, units)} by now`}
+                helper={`Average on those days: ${text(mean, units)}`}
                 value={week.sessions === 0 ? undefined : changeText(percent)}
               />
             )

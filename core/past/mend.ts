@@ -39,6 +39,16 @@ export function blankLog(facts: Pick<Session, 'id' | 'name' | 'focus' | 'place' 
   return { session, exercises: [], sets: [] };
 }
 
+/** An exercise that was planned but not logged takes its sets itself, so that they are judged by what was asked. */
+function addressed(log: SessionLog, set: SetMend): SetMend {
+  const lift =
+    log.exercises.find(({ id }) => id === set.sessionExerciseId) ??
+    log.exercises.findLast(
+      ({ exerciseId, place }) => exerciseId === set.exerciseId && place === placeDone(log),
+    );
+  return lift ? { ...set, sessionExerciseId: lift.id } : set;
+}
+
 function withLift(log: SessionLog, { sessionExerciseId: id, exerciseId }: SetMend, sets: number): SessionLog {
   if (log.exercises.some((lift) => lift.id === id)) return log;
   const order = Math.max(-1, ...log.exercises.map((lift) => lift.order)) + 1;
@@ -85,7 +95,8 @@ function withSet(log: SessionLog, mend: SetMend, catalogue: Catalogue): SessionL
 }
 
 export function mended(log: SessionLog, mend: Mend, catalogue: Catalogue): SessionLog {
-  const { startedAt = log.session.startedAt, durationSec = log.session.correctedSec, sets = [] } = mend;
+  const { startedAt = log.session.startedAt, durationSec = log.session.correctedSec } = mend;
+  const sets = (mend.sets ?? []).map((set) => addressed(log, set));
   const session = { ...redated(log.session, startedAt), correctedSec: durationSec };
   return sets.reduce<SessionLog>(
     (before, set) => {

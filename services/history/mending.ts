@@ -41,9 +41,9 @@ export function mendSession(db: DeviceDb, sessionId: string, mend: Mend): Promis
     const state = await requireTrainingState(tx);
     const changed = mended(held, mend, state.catalogue);
     const log = changed.session.startedAt === held.session.startedAt ? changed : await inItsTurn(tx, changed);
-    const liftIds = (mend.sets ?? []).flatMap(({ sessionExerciseId }) =>
-      log.exercises.filter(({ id }) => id === sessionExerciseId).map(liftId),
-    );
+    const liftIds = log.exercises
+      .filter(({ exerciseId }) => mend.sets?.some((set) => set.exerciseId === exerciseId))
+      .map(liftId);
     const released = releasingCarried(state, sessionId).filter(({ id }) => liftIds.includes(id));
     return changePast(tx, log, [...logEdits(log), ...released]);
   });

@@ -76,6 +76,15 @@ describe('the target', () => {
     expect(await targetKg(db)).toBe(65);
   });
 
+  test('steps up for sets at the ceiling that are added to a lift which was skipped', async () => {
+    const log = logOf(DAY_MS, { plank: [[0, 30]], back_squat: [] }, { id: 'a', place: 'gym' });
+    log.exercises[1] = { ...log.exercises[1], targetWeightKg: 60, skipped: true };
+    const db = await atGym([log]);
+    const set = { sessionExerciseId: 'new', exerciseId: 'back_squat', shown: { weightKg: 60, reps: 12 } };
+    await mendSession(db, 'a', { sets: ['x', 'y', 'z'].map((id) => ({ ...set, id })) });
+    expect(await targetKg(db)).toBe(62.5);
+  });
+
   test('comes from a session logged afterwards only if that is the latest', async () => {
     const db = await atGym([squats(5, 60, 'a')]);
     expect(await logSquats(db, 4, 50)).toEqual([]);

@@ -70,7 +70,7 @@ export const HISTORY_EDITS = [
         },
       ],
     }),
-    (log) => hasSet(log, 'added-hold') && log.exercises.some(({ id }) => id === 'added-lift'),
+    (log) => hasSet(log, 'added-hold') && log.exercises.some(({ exerciseId }) => exerciseId === 'wall_sit'),
   ),
   mending(
     "change a past session's date",
