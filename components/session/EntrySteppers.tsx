@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { markedText } from '@/core/plan/marked';
 import type { Entry, Typing } from '@/core/session/entries';
 import { HOLD_STEP_SEC, steppedCount, steppedWeight } from '@/core/session/steppers';
 import { loadableFor } from '@/core/weights/loadable';
@@ -25,11 +26,14 @@ export function EntrySteppers({ entry, table: { lift, exercise } }: EntryStepper
   const step = (typing: Typing | undefined): (() => void) | undefined =>
     typing && (() => type(entry, typing));
   const weight = exercise.load === 'assisted' ? 'help' : 'weight';
+  const { units, racks } = preferences;
+  const { weightKg } = entry.set;
+  const marked = markedText(weightKg, exercise, racks[lift.place], units);
   const timed = exercise.countedIn === 'seconds';
   return (
     <ButtonRow>
       <Stepper
-        label={weightText(entry.set.weightKg, preferences.units)}
+        label={marked ?? weightText(weightKg, units)}
         lessName={`Less ${weight}`}
         moreName={`More ${weight}`}
         onLess={step(steppedWeight(entry, loadable, -1))}

@@ -49,7 +49,7 @@ export function LiftHeading(props: LiftHeadingProps): ReactElement {
         <Chip
           icon="target"
           tone="plain"
-          label={prescriptionText(lift, exercise, training.preferences.units)}
+          label={prescriptionText(lift, exercise, training.preferences.units, training.preferences.racks)}
         />
         <ChangeMarker training={training} lift={lift} />
       </Wrap>

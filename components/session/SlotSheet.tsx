@@ -43,7 +43,12 @@ export function SlotSheet({ open, slot, onChange }: OverlayProps): ReactElement 
             <ExerciseRow
               key={lift.id}
               exercise={exercise}
-              helper={prescriptionText(lift, exercise, training.preferences.units)}
+              helper={prescriptionText(
+                lift,
+                exercise,
+                training.preferences.units,
+                training.preferences.racks,
+              )}
               onShow={show}
               onPress={() => void edit((held) => goToSlot(held, lift.order)).then(close)}
             >

@@ -27,6 +27,7 @@ export function SwapSheet({ open, slot, onChange }: OverlayProps): ReactElement 
       swapPreview(training, open, slot, exercise.id),
       exercise,
       preferences.units,
+      preferences.racks,
     );
     if (!keepInPlan) return target;
     const change = keeping(training, open, slot, exercise.id);
