@@ -55,7 +55,7 @@ describeOnPostgres(() => {
     await post(servers[0].app, ROUTES.requestLink, { email: 'ada@example.com' });
     const token = tokenOf(servers[0].links[0]);
     const replies = await Promise.all(
-      servers.map((server) => post(server.app, ROUTES.redeemLink, { token })),
+      servers.map((server) => post(server.app, ROUTES.redeemLink, { token, answer: 'create' })),
     );
     const signedIn = replies.filter((reply) => reply.status === 200);
     expect(signedIn).toHaveLength(1);

@@ -1,9 +1,11 @@
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
 
 import { ENTITY_SCHEMAS } from '@/core/model/entities';
 import { openSqlite } from '@/server/storage/connect';
+import { bytesOf } from '@/server/sync/versions';
 import { startStandIn } from '@/tests/support/standIn';
 
 import { device, logIn } from './support/api';
@@ -40,6 +42,23 @@ test('a database from release 1.0 keeps its password, token, checkpoint and reco
       checkpoint: held.checkpoint,
     });
     expect([oldPhone.status, named(oldPhone.body.changes)]).toEqual([200, []]);
+  } finally {
+    await server.close();
+  }
+});
+
+test('upgraded records count against the limit and reach a first fetch, and their future stamps can be beaten', async () => {
+  new Sqlite(file).exec('update records set updated_at = 8640000000000000').close();
+  const server = await startStandIn({ db: await openSqlite(file) });
+  try {
+    const phone = device(server.app, held.token);
+    const { changes } = await phone.pullAll();
+    expect(Math.max(...changes.map((change) => change.updatedAt))).toBeLessThanOrEqual(Date.now());
+    const live = changes.filter((change) => change.payload);
+    expect((await phone.earlier({ only: 'recent' })).body.changes).toEqual(live.reverse());
+    const { stored_bytes } = await server.db.selectFrom('accounts').select('stored_bytes').executeTakeFirst();
+    const rows = await server.db.selectFrom('records').selectAll().execute();
+    expect(stored_bytes).toBe(rows.reduce((sum, row) => sum + bytesOf(row), 0));
   } finally {
     await server.close();
   }
