@@ -7,16 +7,15 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { useAccount } from '@/contexts/AccountContext';
 import type { SessionLog } from '@/core/model/session';
 import type { UsualPlace } from '@/core/model/vocabulary';
 import { draftLift, draftOf, type Draft } from '@/core/past/draft';
 import { blankLog } from '@/core/past/mend';
 import { movedToDay } from '@/core/past/when';
 import { planSession } from '@/core/session/planned';
+import { useFormMoment, useLogPastSession } from '@/hooks/past';
 import { useHomeNews } from '@/hooks/sessionQueries';
 import { useTraining } from '@/hooks/training';
-import { logPastSession } from '@/services/history/mending';
 import { goBack } from '@/utils/goBack';
 
 interface Form {
@@ -29,24 +28,31 @@ interface Form {
 
 export default function LogPastSession(): ReactElement {
   const state = useTraining();
-  const { now, newId } = useAccount().db;
-  const lastStartedAt = useHomeNews().data?.lastStartedAt ?? 0;
+  const moment = useFormMoment();
+  const { now, newId } = moment;
+  const news = useHomeNews().data;
+  const saving = useLogPastSession();
   const [form, setForm] = useState<Form>();
   const [movesPlanOn, setMovesPlanOn] = useState(true);
 
   function begin(place: UsualPlace, templateIndex: number | null): void {
     const planned = templateIndex === null ? undefined : planSession(state, { place, templateIndex });
     const { name = 'Extra session', focus = '', exercises = [] } = planned ?? {};
-    const startedAt = movedToDay(startOfHour(now()).getTime(), 1, now());
+    const startedAt = movedToDay(startOfHour(now).getTime(), 1, now);
     const log = blankLog({ id: newId(), name, focus, place, startedAt });
     const draft = { ...draftOf(log), lifts: exercises.map((asked) => draftLift(asked, newId)) };
-    setForm({ log, draft, wasNext: templateIndex === state.plan.nextTemplateIndex, lastStartedAt });
+    setForm({
+      log,
+      draft,
+      wasNext: templateIndex === state.plan.nextTemplateIndex,
+      lastStartedAt: news?.lastStartedAt ?? 0,
+    });
   }
 
   if (!form) {
     return (
       <Screen header={<TopBar title="Log a past session" onBack={goBack} />}>
-        <WhichSession onChoose={begin} />
+        <WhichSession state={state} lastPlace={news?.lastPlace} onChoose={begin} />
       </Screen>
     );
   }
@@ -58,7 +64,10 @@ export default function LogPastSession(): ReactElement {
       log={log}
       draft={draft}
       onChange={(changed) => setForm({ ...form, draft: changed })}
-      save={(db, mend) => logPastSession(db, log, mend, standsForNext && movesPlanOn)}
+      state={state}
+      moment={moment}
+      saving={saving}
+      onSave={(mend) => saving.mutate({ blank: log, mend, movesPlanOn: standsForNext && movesPlanOn })}
     >
       {standsForNext && (
         <RowGroup>

@@ -8,6 +8,8 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useHistoryPages } from '@/hooks/history';
+import { useUndoOffer } from '@/hooks/past';
+import { useHistoryFetched } from '@/hooks/sync';
 import { useToday } from '@/hooks/today';
 import { useTraining } from '@/hooks/training';
 
@@ -18,6 +20,8 @@ function openSession(id: string): void {
 export default function HistoryTab(): ReactElement {
   const { units } = useTraining().preferences;
   const today = useToday();
+  const arriving = typeof useHistoryFetched() === 'number';
+  const undo = useUndoOffer();
   const history = useHistoryPages();
   const log = (
     <RoundButton icon="plus" name="Log a past session" onPress={() => router.navigate('/log-past')} />
@@ -32,10 +36,11 @@ export default function HistoryTab(): ReactElement {
               pages={pages}
               units={units}
               today={today}
+              arriving={arriving}
               onOpen={openSession}
               onNearEnd={() => void history.fetchNextPage({ cancelRefetch: false })}
             />
-            <UndoDeletion />
+            {undo && <UndoDeletion {...undo} />}
           </>
         )}
       </Loaded>

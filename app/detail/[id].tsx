@@ -15,21 +15,22 @@ import { Section } from '@/components/ui/Section';
 import { TopBar } from '@/components/ui/TopBar';
 import { loggedLifts } from '@/core/stats/lifts';
 import { useEndedSession } from '@/hooks/history';
-import { useLocalMutation } from '@/hooks/localQueries';
+import { useDeleteSession } from '@/hooks/past';
 import { usePremium } from '@/hooks/premium';
 import { useReopen } from '@/hooks/reopen';
+import { useToday } from '@/hooks/today';
 import { useTraining } from '@/hooks/training';
-import { deleteSession } from '@/services/history/sessions';
 import { goBack } from '@/utils/goBack';
 
 export default function SessionDetail(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { catalogue, preferences } = useTraining();
   const { units } = preferences;
+  const today = useToday();
   const ended = useEndedSession(id);
   const premium = usePremium().data;
   const reopen = useReopen(id);
-  const deletion = useLocalMutation(deleteSession);
+  const deletion = useDeleteSession();
   const [asking, setAsking] = useState(false);
   const { show, sheet } = useExerciseSheet();
   const edit = ended.data && (
@@ -49,7 +50,7 @@ export default function SessionDetail(): ReactElement {
         {(log) =>
           log ? (
             <>
-              <SessionFacts log={log} units={units} />
+              <SessionFacts log={log} units={units} today={today} />
               <Section title="Exercises">
                 {loggedLifts(log).map(({ exerciseId, sets }) => (
                   <LiftBreakdown

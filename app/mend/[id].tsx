@@ -9,11 +9,15 @@ import { TopBar } from '@/components/ui/TopBar';
 import type { SessionLog } from '@/core/model/session';
 import { draftOf, type Draft } from '@/core/past/draft';
 import { useEndedSession } from '@/hooks/history';
-import { mendSession } from '@/services/history/mending';
+import { useFormMoment, useMendSession } from '@/hooks/past';
+import { useTraining } from '@/hooks/training';
 import { goBack } from '@/utils/goBack';
 
 export default function MendSession(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const state = useTraining();
+  const moment = useFormMoment();
+  const saving = useMendSession(id);
   const ended = useEndedSession(id);
   // The form keeps the session that it opened with, so that a sync never takes away what is being typed.
   const [form, setForm] = useState<{ log: SessionLog; draft: Draft }>();
@@ -31,7 +35,10 @@ export default function MendSession(): ReactElement {
       title={`Edit ${form.log.session.name}`}
       {...form}
       onChange={(draft) => setForm({ ...form, draft })}
-      save={(db, mend) => mendSession(db, id, mend)}
+      state={state}
+      moment={moment}
+      saving={saving}
+      onSave={saving.mutate}
     />
   );
 }

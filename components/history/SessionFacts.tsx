@@ -12,7 +12,6 @@ import { durationSec } from '@/core/session/length';
 import { doneSetsOf, placeDone } from '@/core/session/slots';
 import { workOf } from '@/core/stats/totals';
 import { dayEnd } from '@/core/stats/week';
-import { useToday } from '@/hooks/today';
 import { fullDayText, timeText } from '@/utils/dateText';
 import { durationText, volumeNumber } from '@/utils/format';
 
@@ -23,13 +22,13 @@ import { countTile } from './TotalsTiles';
 interface SessionFactsProps {
   readonly log: SessionLog;
   readonly units: Units;
+  readonly today: number;
 }
 
-export function SessionFacts({ log, units }: SessionFactsProps): ReactElement {
+export function SessionFacts({ log, units, today }: SessionFactsProps): ReactElement {
   const { session } = log;
   const work = workOf(doneSetsOf(log));
   const lengthSec = durationSec(log);
-  const today = useToday();
   return (
     <>
       <AppText as="button">{`${fullDayText(session.startedAt)}, ${timeText(session.startedAt)}`}</AppText>

@@ -7,7 +7,6 @@ import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
 import type { Units } from '@/core/model/vocabulary';
 import { dayEnd, weekStart } from '@/core/stats/week';
-import { useHistoryFetched } from '@/hooks/sync';
 import type { HistoryPage, ListedSession } from '@/services/history/sessions';
 import { monthText } from '@/utils/dateText';
 
@@ -19,6 +18,8 @@ interface SessionListProps {
   readonly pages: readonly HistoryPage[];
   readonly units: Units;
   readonly today: number;
+  /** Older sessions are still being fetched. */
+  readonly arriving: boolean;
   readonly onOpen: (sessionId: string) => void;
   readonly onNearEnd: () => void;
 }
@@ -39,8 +40,14 @@ function Cell({ children, style, onLayout }: CellRendererProps<ListedSession>): 
   );
 }
 
-export function SessionList({ pages, units, today, onOpen, onNearEnd }: SessionListProps): ReactElement {
-  const arriving = typeof useHistoryFetched() === 'number';
+export function SessionList({
+  pages,
+  units,
+  today,
+  arriving,
+  onOpen,
+  onNearEnd,
+}: SessionListProps): ReactElement {
   const sessions = pages.flatMap((page) => page.sessions);
   return (
     <FlatList

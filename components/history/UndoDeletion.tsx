@@ -7,24 +7,24 @@ import { Notice } from '@/components/ui/Notice';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { TabBarHeight } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
-import { useLocalMutation, useLocalQuery } from '@/hooks/localQueries';
-import { forgetDeletion, readDeletion, undoDeletion } from '@/services/history/sessions';
+import type { Deletion } from '@/services/history/sessions';
 import { dayText } from '@/utils/dateText';
 
+interface UndoDeletionProps {
+  readonly deletion: Deletion;
+  readonly error: Error | null;
+  readonly onUndo: () => void;
+  readonly onClose: () => void;
+}
+
 /** Stays under History's list, however far that is scrolled, until it is answered. */
-export function UndoDeletion(): ReactElement | null {
-  const deletion = useLocalQuery(['history', 'deletion'], ['history', 'device'], (db) =>
-    db.read(readDeletion),
-  ).data;
-  const undo = useLocalMutation(undoDeletion);
-  const forget = useLocalMutation(forgetDeletion);
+export function UndoDeletion({ deletion, error, onUndo, onClose }: UndoDeletionProps): ReactElement {
   const marginBottom = use(TabBarHeight);
-  if (!deletion) return null;
   const { session, movedTargets } = deletion;
   return (
     <View style={[styles.foot, { marginBottom }]}>
       <ScrollView tabIndex={0}>
-        <SaveFailure error={undo.error ?? forget.error} />
+        <SaveFailure error={error} />
         <Notice
           announced
           icon="trash-2"
@@ -38,8 +38,8 @@ export function UndoDeletion(): ReactElement | null {
         />
       </ScrollView>
       <ButtonRow>
-        <Button small kind="tinted" icon="rotate-ccw" label="Undo" onPress={() => undo.mutate()} />
-        <Button small kind="quiet" label="OK" onPress={() => forget.mutate()} />
+        <Button small kind="tinted" icon="rotate-ccw" label="Undo" onPress={onUndo} />
+        <Button small kind="quiet" label="OK" onPress={onClose} />
       </ButtonRow>
     </View>
   );

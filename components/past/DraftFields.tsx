@@ -5,34 +5,42 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useAccount } from '@/contexts/AccountContext';
 import { lastOuting } from '@/core/adapt/recall';
+import type { Exercise } from '@/core/model/exercise';
+import type { TrainingState } from '@/core/model/state';
 import type { Place } from '@/core/model/vocabulary';
 import { withExercise, withLiftSets, type Draft } from '@/core/past/draft';
-import { useTraining } from '@/hooks/training';
-import { loadTrainingState } from '@/services/training/state';
+import type { Moment } from '@/core/session/openSession';
 import { fullDayText, timeText } from '@/utils/dateText';
 
 import { DraftLiftCard } from './DraftLiftCard';
 import { WhenSheet } from './WhenSheet';
 
-interface DraftFieldsProps {
+export interface DraftFieldsProps {
+  readonly state: TrainingState;
+  readonly moment: Moment;
   readonly draft: Draft;
   readonly place: Place;
   readonly minutesFault?: string;
   readonly onChange: (draft: Draft) => void;
 }
 
-export function DraftFields({ draft, place, minutesFault, onChange }: DraftFieldsProps): ReactElement {
-  const state = useTraining();
-  const { db } = useAccount();
+export function DraftFields({
+  state,
+  moment: { now, newId },
+  draft,
+  place,
+  minutesFault,
+  onChange,
+}: DraftFieldsProps): ReactElement {
   const [sheet, setSheet] = useState<'when' | 'library'>();
   const close = (): void => setSheet(undefined);
 
-  async function add(exerciseId: string): Promise<void> {
-    // An exercise that the user has just made may not have reached this render yet.
-    const latest = (await loadTrainingState(db)) ?? state;
-    onChange(withExercise(draft, latest, { exerciseId, place }, db.newId));
+  function add(exercise: Exercise): void {
+    // An exercise that the user has just made may not have reached this render's catalogue yet.
+    const get = (id: string): Exercise => (id === exercise.id ? exercise : state.catalogue.get(id));
+    const knowing = { ...state, catalogue: { ...state.catalogue, get } };
+    onChange(withExercise(draft, knowing, { exerciseId: exercise.id, place }, newId));
     close();
   }
 
@@ -63,6 +71,7 @@ export function DraftFields({ draft, place, minutesFault, onChange }: DraftField
           exercise={state.catalogue.get(lift.exerciseId)}
           units={state.preferences.units}
           lastTime={lastOuting(state, { place, exerciseId: lift.exerciseId })?.sets ?? []}
+          newId={newId}
           onSets={(sets) => onChange(withLiftSets(draft, lift.id, sets))}
         />
       ))}
@@ -70,13 +79,12 @@ export function DraftFields({ draft, place, minutesFault, onChange }: DraftField
       {sheet === 'when' && (
         <WhenSheet
           startedAt={draft.startedAt}
+          now={now}
           onChange={(startedAt) => onChange({ ...draft, startedAt })}
           onClose={close}
         />
       )}
-      {sheet === 'library' && (
-        <LibrarySheet title="Add exercise" onPick={({ id }) => void add(id)} onClose={close} />
-      )}
+      {sheet === 'library' && <LibrarySheet title="Add exercise" onPick={add} onClose={close} />}
     </>
   );
 }

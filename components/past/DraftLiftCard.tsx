@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Wrap } from '@/components/ui/Wrap';
 import { space } from '@/constants/theme';
-import { useAccount } from '@/contexts/AccountContext';
 import type { Exercise } from '@/core/model/exercise';
 import type { DoneSet } from '@/core/model/outing';
 import type { Units } from '@/core/model/vocabulary';
@@ -23,11 +22,18 @@ interface DraftLiftCardProps {
   readonly exercise: Exercise;
   readonly units: Units;
   readonly lastTime: readonly DoneSet[];
+  readonly newId: () => string;
   readonly onSets: (sets: readonly DraftSet[]) => void;
 }
 
-export function DraftLiftCard({ lift, exercise, units, lastTime, onSets }: DraftLiftCardProps): ReactElement {
-  const { newId } = useAccount().db;
+export function DraftLiftCard({
+  lift,
+  exercise,
+  units,
+  lastTime,
+  newId,
+  onSets,
+}: DraftLiftCardProps): ReactElement {
   const { sets } = lift;
   const names = setNames(sets);
   const headings = [

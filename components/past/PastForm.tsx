@@ -6,24 +6,24 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import type { SessionLog } from '@/core/model/session';
-import { draftOf, type Draft } from '@/core/past/draft';
+import { draftOf } from '@/core/past/draft';
 import type { Mend } from '@/core/past/mend';
 import { readDraft } from '@/core/past/readDraft';
 import { placeDone } from '@/core/session/slots';
-import type { DeviceDb } from '@/db/database';
-import { useLocalMutation } from '@/hooks/localQueries';
-import { useTraining } from '@/hooks/training';
 
-import { DraftFields } from './DraftFields';
+import { DraftFields, type DraftFieldsProps } from './DraftFields';
 
-interface PastFormProps {
+interface PastFormProps extends Omit<DraftFieldsProps, 'place' | 'minutesFault'> {
   readonly title: string;
   /** The session as it was when the form opened. */
   readonly log: SessionLog;
-  readonly draft: Draft;
-  readonly onChange: (draft: Draft) => void;
-  /** Gives a line for each target that moved, or null when the session is no longer in History. */
-  readonly save: (db: DeviceDb, mend: Mend) => Promise<readonly string[] | null>;
+  readonly saving: {
+    readonly isPending: boolean;
+    readonly error: Error | null;
+    /** Once saved, a line for each target that moved. Null when the session is no longer in History. */
+    readonly data: readonly string[] | null | undefined;
+  };
+  readonly onSave: (mend: Mend) => void;
   /** Goes under the exercises. */
   readonly children?: ReactNode;
 }
@@ -31,9 +31,9 @@ interface PastFormProps {
 const GONE = 'This session was deleted or reopened on another phone, so the changes were not saved.';
 
 /** Mends a session or logs a new one. Where a target follows, it says so before it closes. */
-export function PastForm({ title, log, draft, onChange, save, children }: PastFormProps): ReactElement {
-  const { catalogue, preferences } = useTraining();
-  const saving = useLocalMutation(save);
+export function PastForm({ title, log, saving, onSave, children, ...fields }: PastFormProps): ReactElement {
+  const { draft, state } = fields;
+  const { catalogue, preferences } = state;
   const [tried, setTried] = useState(false);
   const [told, setTold] = useState(false);
   const { mend, isChanged, minutesFault, problem } = readDraft(
@@ -49,7 +49,7 @@ export function PastForm({ title, log, draft, onChange, save, children }: PastFo
   function submit(): void {
     Keyboard.dismiss();
     setTried(true);
-    if (problem === undefined) saving.mutate(mend);
+    if (problem === undefined) onSave(mend);
   }
 
   return (
@@ -67,10 +67,9 @@ export function PastForm({ title, log, draft, onChange, save, children }: PastFo
       }
     >
       <DraftFields
-        draft={draft}
+        {...fields}
         place={placeDone(log)}
         minutesFault={tried || draft.minutesText !== '' ? minutesFault : undefined}
-        onChange={onChange}
       />
       {children}
       {telling && (

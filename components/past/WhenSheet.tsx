@@ -8,11 +8,11 @@ import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { space } from '@/constants/theme';
 import { movedToDay, stepped, type DatePart } from '@/core/past/when';
-import { useClockFact } from '@/hooks/today';
 import { fullDayText, monthName, timeText, weekdayText } from '@/utils/dateText';
 
 interface WhenSheetProps {
   readonly startedAt: number;
+  readonly now: number;
   readonly onChange: (startedAt: number) => void;
   readonly onClose: () => void;
 }
@@ -31,8 +31,7 @@ const RECENT_DAYS = [
 ];
 
 /** A date and a time by taps alone, so it is never mistyped or in the future. */
-export function WhenSheet({ startedAt, onChange, onClose }: WhenSheetProps): ReactElement {
-  const now = useClockFact((instant) => instant - (instant % 60_000));
+export function WhenSheet({ startedAt, now, onChange, onClose }: WhenSheetProps): ReactElement {
   const chosen = RECENT_DAYS.find(
     ({ value }) => fullDayText(movedToDay(startedAt, value, now)) === fullDayText(startedAt),
   );

@@ -4,18 +4,21 @@ import { PlaceSwitch } from '@/components/plan/PlaceSwitch';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import type { TrainingState } from '@/core/model/state';
 import type { UsualPlace } from '@/core/model/vocabulary';
-import { useHomeNews } from '@/hooks/sessionQueries';
-import { useTraining } from '@/hooks/training';
 
 interface WhichSessionProps {
+  readonly state: TrainingState;
+  readonly lastPlace: UsualPlace | null | undefined;
   /** The index is null for a session that is not in the plan. */
   readonly onChoose: (place: UsualPlace, templateIndex: number | null) => void;
 }
 
-export function WhichSession({ onChoose }: WhichSessionProps): ReactElement {
-  const { plan, profile } = useTraining();
-  const lastPlace = useHomeNews().data?.lastPlace;
+export function WhichSession({
+  state: { plan, profile },
+  lastPlace,
+  onChoose,
+}: WhichSessionProps): ReactElement {
   const [chosen, setChosen] = useState<UsualPlace>();
   const place = profile.location === 'both' ? (chosen ?? lastPlace ?? 'gym') : profile.location;
   return (

@@ -34,6 +34,11 @@ test('a trial unlocks the charts and every set, holds offline, and a deleted ses
   await launchApp('/history');
   await press('Session A, Tue 6 Jan, Home, 600 kg, Just right');
   await screen.findByText('10 reps × 60 kg');
+  await press('Edit session');
+  fireEvent.changeText(await screen.findByLabelText('Back squat, set 1, reps'), '11');
+  await press('Save');
+  await press('OK');
+  await screen.findByText('11 reps × 60 kg');
   await press('Delete session');
   await press('Delete');
   await press('Progress', 'tab');
