@@ -21,7 +21,7 @@ async function readAccount(sql: Sql): Promise<Account1> {
             (SELECT max(payload ->> 'startedAt') FROM records
              WHERE entity = 'session' AND payload ->> 'status' != 'in_progress') AS lastStartedAt`,
   );
-  const parsed = <T>(json?: string | null): T => (json ? JSON.parse(json) : undefined);
+  const parsed = <T>(json?: string | null): T | undefined => (json ? JSON.parse(json) : undefined);
   return {
     profile: parsed(row?.profile),
     preferences: parsed(row?.preferences),

@@ -9,7 +9,8 @@ import { completeSession, stopSession } from '@/services/session/ending';
 import { saveSet, startSession } from '@/services/session/logging';
 import { loadTrainingState } from '@/services/training/state';
 
-import { areRelated, EDITS, setUpEditor, tickFirstSets } from '../support/edits/all';
+import { areRelated, EDITS, lostOf, setUpEditor, tickFirstSets } from '../support/edits/all';
+import { SESSION_EDITS } from '../support/edits/session';
 import { nodeDatabase } from '../support/nodeDatabase';
 
 const START = Date.UTC(2026, 5, 1, 12);
@@ -70,9 +71,8 @@ async function lostIn(image, edits, isWanted = (_a, _b) => true) {
       if (sessions.some((slots) => new Set(slots.map(({ exerciseId }) => exerciseId)).size < slots.length)) {
         lost.push(`${a.name}, then ${b.name}: an exercise twice`);
       }
-      for (const edit of areRelated(a, b) ? [] : [a, b]) {
-        if (!(await edit.holds(db))) lost.push(`${a.name}, then ${b.name}: lost "${edit.name}"`);
-      }
+      for (const name of await lostOf(db, areRelated(a, b) ? [] : [a, b]))
+        lost.push(`${a.name}, then ${b.name}: lost "${name}"`);
       await db.close();
     }
   }
@@ -81,6 +81,15 @@ async function lostIn(image, edits, isWanted = (_a, _b) => true) {
 
 test('of every ordered pair of edits on two offline phones, each unrelated pair keeps both', async () => {
   expect(await lostIn(await syncedImage(), EDITS)).toEqual([]);
+}, 180_000);
+
+test('so does each pair in which one or both are made in an open session', async () => {
+  const image = await syncedImage((db) => tickFirstSets(db, 1));
+  const others = EDITS.filter(({ touches }) => !touches.includes('open session'));
+  const isInSession = ({ name }) => SESSION_EDITS.some((edit) => edit.name === name);
+  expect(
+    await lostIn(image, [...SESSION_EDITS, ...others], (a, b) => isInSession(a) || isInSession(b)),
+  ).toEqual([]);
 }, 180_000);
 
 describe('a phone that is out of date', () => {

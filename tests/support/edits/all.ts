@@ -4,12 +4,23 @@ import { saveSet, startSession } from '@/services/session/logging';
 
 import { inputsFor } from '../plans';
 import { HISTORY_EDITS } from './history';
+import { PLAN_EDITS } from './plan';
 import { TRAINING_EDITS } from './training';
 
 /** Each edit has `make(db)`, and `holds(db)` says whether what the user meant by it is there. */
-export const EDITS = [...TRAINING_EDITS, ...HISTORY_EDITS];
+export const EDITS = [...TRAINING_EDITS, ...PLAN_EDITS, ...HISTORY_EDITS];
 
 export const areRelated = (a, b) => a.touches.some((touch) => b.touches.includes(touch));
+
+/** The names of those of these edits that the database has lost. */
+export async function lostOf(db, edits) {
+  const lost = [];
+  for (const edit of [...edits].sort((a, b) => Number(!a.reverse) - Number(!b.reverse))) {
+    if (!(await edit.holds(db))) lost.push(edit.name);
+    await edit.reverse?.(db);
+  }
+  return lost;
+}
 
 export async function tickFirstSets(db, count) {
   const open = await startSession(db, { place: 'gym' });

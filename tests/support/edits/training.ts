@@ -23,10 +23,10 @@ function preference(name, change) {
 }
 
 /** As Edit plan does it: every answer is saved, with one of them changed. */
-function answer(name, change, isIn, touches = []) {
+function answer(name, change, isIn) {
   return {
     name,
-    touches: [name, ...touches],
+    touches: [name],
     async make(db) {
       const { profile } = await loadTrainingState(db);
       await editPlan(db, { ...profile, ...change(profile) });
@@ -63,18 +63,20 @@ export const TRAINING_EDITS = [
     () => ({ sessionMinutes: 75 }),
     ({ profile }) => profile.sessionMinutes === 75,
   ),
-  // Another split has other sessions, so what was set for the old ones shows again only on the way back.
-  answer(
-    'days a week',
-    () => ({ daysPerWeek: 5 }),
-    ({ plan }) => plan.templates.length === 5,
-    ['split'],
-  ),
+  {
+    ...answer(
+      'days a week',
+      () => ({ daysPerWeek: 5 }),
+      ({ plan }) => plan.templates.length === 5,
+    ),
+    // Another split has other sessions, so what was set for the old ones shows again on the way back.
+    reverse: async (db) => editPlan(db, { ...(await loadTrainingState(db)).profile, daysPerWeek: 4 }),
+  },
   answer('gym kit', addKit('gym', 'bands'), ({ profile }) => profile.equipment.gym.includes('bands')),
   answer('home kit', addKit('home', 'bands'), ({ profile }) => profile.equipment.home.includes('bands')),
   {
     name: 'replace an exercise',
-    touches: ['gym pushdown'],
+    touches: ['remove the triceps lift'],
     make: (db) =>
       editTraining(db, (state) =>
         replacing(state, { place: 'gym', fromId: 'cable_triceps_pushdown', toId: 'cable_skull_crusher' }),

@@ -4,6 +4,7 @@ import assert from 'node:assert';
 import { readSessionLogs } from '@/db/sessionLogs';
 import { loadHistoryPage } from '@/services/history/sessions';
 
+import { lostOf } from '../edits/all';
 import type { Phone } from './phone';
 
 const recordsOn = (phone: Phone) =>
@@ -58,7 +59,5 @@ export async function assertTrainingKept(phone: Phone, memory) {
 }
 
 export async function assertEditsKept(phones: Phone[], edits) {
-  for (const phone of phones) {
-    for (const edit of edits) assert(await edit.holds(phone.db), `the edit "${edit.name}" was lost`);
-  }
+  for (const phone of phones) assert.deepEqual(await lostOf(phone.db, edits), [], 'an edit was lost');
 }
