@@ -54,7 +54,7 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
       <StatTiles
         tiles={[
           { icon: 'bar-chart-2', value: volumeNumber(volumeKg(sets), units), label: `Volume (${units})` },
-          { icon: 'layers', value: String(sets.length), label: 'Sets done' },
+          { icon: 'layers', value: String(sets.length), label: sets.length === 1 ? 'Set done' : 'Sets done' },
           {
             icon: 'clock',
             value: durationText((session.endedAt ?? session.startedAt) - session.startedAt),

@@ -11,10 +11,8 @@ import { useNavigationState } from 'expo-router/react-navigation';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { SessionLog } from '@/core/model/session';
-import type { PersonalBest } from '@/core/stats/bests';
 import type { Period } from '@/core/stats/week';
 import type { DeviceDb } from '@/db/database';
-import { personalBestsOf } from '@/services/history/bests';
 import {
   loadExerciseCharts,
   loadWorkCharts,
@@ -67,13 +65,6 @@ function useProgressQuery<T>(key: readonly unknown[], load: (db: DeviceDb) => Pr
 export function useEndedSession(sessionId: string): UseQueryResult<SessionLog | null> {
   return useLocalQuery(['history', 'session', sessionId], ['history'], (db) =>
     loadEndedSession(db, sessionId),
-  );
-}
-
-export function usePersonalBests(sessionId: string): UseQueryResult<PersonalBest[]> {
-  const { catalogue } = useTraining();
-  return useLocalQuery(['history', 'bests', sessionId], ['history', 'device'], (db) =>
-    db.read((sql) => personalBestsOf(sql, sessionId, catalogue)),
   );
 }
 

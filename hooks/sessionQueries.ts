@@ -27,7 +27,7 @@ export function useSaveNote(): UseMutationResult<void, Error, { id: string; text
 }
 
 export function useRecap(sessionId: string): UseQueryResult<Recap | null> {
-  return useLocalQuery(['recap', sessionId], [...TRAINING_TOPICS, 'session'], (db) =>
+  return useLocalQuery(['recap', sessionId], [...TRAINING_TOPICS, 'session', 'device'], (db) =>
     loadRecap(db, sessionId),
   );
 }

@@ -8,7 +8,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { doneSetsOf } from '@/core/session/slots';
 import { workOf } from '@/core/stats/totals';
-import { usePersonalBests } from '@/hooks/history';
 import type { Recap } from '@/services/session/overview';
 import { milestoneText } from '@/utils/milestoneText';
 
@@ -17,9 +16,8 @@ interface HighlightsProps {
 }
 
 /** What the summary's tiles cannot show: bodyweight work, milestones and personal bests. It never names a decline. */
-export function Highlights({ recap: { log, training, milestonesKg } }: HighlightsProps): ReactElement {
+export function Highlights({ recap: { log, training, milestonesKg, bests } }: HighlightsProps): ReactElement {
   const { units } = training.preferences;
-  const bests = usePersonalBests(log.session.id).data ?? [];
   return (
     <>
       <BodyweightRow work={workOf(doneSetsOf(log))} />

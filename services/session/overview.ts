@@ -1,11 +1,13 @@
 import type { SessionLog } from '@/core/model/session';
 import type { TrainingState } from '@/core/model/state';
 import type { UsualPlace } from '@/core/model/vocabulary';
+import type { PersonalBest } from '@/core/stats/bests';
 import { savedPlace, savePlace } from '@/db/openSession';
 import { readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
 import type { DeviceDb } from '@/db/database';
 import { requireTrainingState } from '@/db/trainingState';
+import { personalBestsOf } from '@/services/history/bests';
 import { milestonesReachedBy } from '@/services/history/milestones';
 
 import { readRevocable } from './reopening';
@@ -37,6 +39,7 @@ export interface Recap {
   /** Read together with the session, so that the changes shown are never those of the state before it. */
   readonly training: TrainingState;
   readonly milestonesKg: readonly number[];
+  readonly bests: readonly PersonalBest[];
   readonly revocable: boolean;
 }
 
@@ -45,9 +48,11 @@ export function loadRecap(db: DeviceDb, sessionId: string): Promise<Recap | null
     const log = await readSessionLog(sql, sessionId);
     if (!log) return null;
     const revocable = (await readRevocable(sql, sessionId)) !== undefined;
+    const training = await requireTrainingState(sql);
     return {
       log,
-      training: await requireTrainingState(sql),
+      training,
+      bests: await personalBestsOf(sql, sessionId, training.catalogue),
       milestonesKg: await milestonesReachedBy(sql, sessionId),
       revocable,
     };

@@ -17,7 +17,10 @@ export async function readRevocable(sql: Sql, sessionId: string): Promise<LastFi
   const finish = await lastFinish.read(sql);
   if (finish?.sessionId !== sessionId || (await readOpenSession(sql))) return undefined;
   const [latest] = await readRecentSessions(sql);
-  return latest?.id === sessionId && latest.rating !== null ? finish : undefined;
+  if (latest?.id !== sessionId || latest.rating === null) return undefined;
+  // An exercise that was added afterwards has no prescription for the session's screen to show.
+  const log = await readSessionLog(sql, sessionId);
+  return log?.exercises.every(({ repMax }) => repMax > 0) ? finish : undefined;
 }
 
 async function revoke(tx: Transaction, sessionId: string): Promise<{ log: SessionLog; feedback: Feedback }> {
