@@ -29,6 +29,13 @@ function redraws(figure) {
   );
 }
 
+function setVisibility(page, state) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+}
+
 const expectMoving = (figure) => expect.poll(() => redraws(figure)).toBeGreaterThan(2);
 async function expectStopped(figure) {
   await expect.poll(() => redraws(figure)).toBe(0);
@@ -60,6 +67,10 @@ test('a first outing shows how, and the figure moves only while it can be seen',
   await expectMoving(large);
   await expectStopped(figure);
   await audit(page, 'moving-sheet', large);
+  await setVisibility(page, 'hidden');
+  await expectStopped(large);
+  await setVisibility(page, 'visible');
+  await expectMoving(large);
   await button(page, 'Pause the figure').click();
   await expectStopped(large);
 });
