@@ -4,7 +4,16 @@ import type { RepRange } from '../model/vocabulary';
 import { sameWeight } from '../weights/units';
 
 import { effortOf, type Effort } from './scale';
-import { capacityOf, fewestReps, heaviestKg, rampTo, setsForCeiling, workSets } from './sets';
+import {
+  capacityOf,
+  fewestReps,
+  fits,
+  heaviestKg,
+  NEXT_SET_SHARE,
+  rampTo,
+  setsForCeiling,
+  workSets,
+} from './sets';
 
 /** With this many reps to spare on its last answer, a lift goes on finding its weight. */
 const STILL_FINDING_SPARE = 6;
@@ -25,6 +34,8 @@ export interface Evidence {
   readonly kind: 'sets' | 'best' | 'aim' | 'carried';
   /** For a best set, how many of its reps were spare and not done. */
   readonly spare?: number;
+  /** The best set only just reached the bottom, by the user's own word, so the sets after it would not. */
+  readonly isTight?: boolean;
   /** The fewest reps of all the prescribed sets, if all were done. */
   readonly everySet?: number;
   /** What was asked. `usual` is the goal's range or the user's own, which a bridge or fewer reps had changed. */
@@ -155,8 +166,11 @@ function fromFirstOuting(outing: Outing, asked: Asked, effort: Effort): Evidence
     tooHardKg: undefined,
     isGuess,
   };
-  const isFar = capacityOf(best) < asked.repMin || capacityOf(best) >= asked.repMax + 3 * effort.rep;
-  return isFar ? { ...found, kind: 'best', reps: capacityOf(best), spare: best.spare } : found;
+  if (!fits(best, asked, effort))
+    return { ...found, kind: 'best', reps: capacityOf(best), spare: best.spare };
+  const lastSetReps = Math.round(capacityOf(best) * NEXT_SET_SHARE ** (asked.sets - 1));
+  const isTight = best.spare !== undefined && outing.rating !== 'hard' && lastSetReps < asked.repMin;
+  return isTight ? { ...found, kind: 'best', reps: capacityOf(best), isTight } : found;
 }
 
 function isSlip(kg: number, asked: Asked, exercise: Exercise, effort: Effort): boolean {

@@ -11,9 +11,17 @@ export const MANY_SPARE = 16;
 export const BIGGEST_RISE = 4 / 3;
 
 /** One set is all that was shown, and later sets come out shorter, so the weight is fitted to the top of the range. */
-function fromBestSet(shown: Evidence, { scale, range }: Today): Evidence {
+function fromBestSet(shown: Evidence, { scale, range, exercise }: Today): Evidence {
   const { weightKg, reps, decided, spare = 0, everySet = 0 } = shown;
-  if (fits({ weightKg, reps }, range, scale)) return shown;
+  // How much weight suits a bodyweight lift depends on the body, so the first is added at a ceiling and not by formula.
+  const isUnweighted = exercise.load === 'bodyweight' && weightKg === 0;
+  if (isUnweighted) return shown;
+  if (fits({ weightKg, reps }, range, scale)) {
+    const middleKg = scale.roundDown(scale.weightFor(weightKg, reps, (range.repMin + range.repMax) / 2));
+    const isEased =
+      shown.isTight && scale.isHarder(weightKg, middleKg) && scale.ratio(weightKg, middleKg) > 0.85;
+    return isEased ? { ...shown, weightKg: middleKg, kind: 'aim', weightsKey: scale.key } : shown;
+  }
   const stepFollows = decided !== 'hold' || everySet >= range.repMax;
   const converted = scale.weightFor(weightKg, reps, range.repMax);
   const rise = Math.max(scale.ratio(weightKg, converted), spare >= MANY_SPARE ? BIGGEST_RISE : 0);

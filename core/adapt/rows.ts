@@ -7,7 +7,7 @@ import { sameWeight } from '../weights/units';
 
 import { BIGGEST_RISE, MANY_SPARE, ROUNDING_UP } from './restate';
 import { scaleOf, type Scale } from './scale';
-import { capacityOf, fits, withinRange } from './sets';
+import { capacityOf, fits, NEXT_SET_SHARE, withinRange } from './sets';
 
 /** The answers to "How many more could you have done?", and the count that each stands for. */
 export const SPARE_ANSWERS = [
@@ -17,9 +17,6 @@ export const SPARE_ANSWERS = [
   { label: '6–9', spare: 8 },
   { label: '10+', spare: MANY_SPARE },
 ] as const;
-
-/** Each set leaves about this share of the reps for the next. */
-const NEXT_SET_SHARE = 0.94;
 
 /** What a row is filled in with, and what the set above it has to say. */
 export interface NextRow extends DoneSet {

@@ -3,6 +3,9 @@ import type { RepRange } from '../model/vocabulary';
 
 import type { Effort } from './scale';
 
+/** Each set leaves about this share of the reps for the next. */
+export const NEXT_SET_SHARE = 0.94;
+
 /** The prescribed sets. Light sets logged ahead of them were warm-ups, and sets after them were added. */
 export function workSets({ sets, asked }: Outing, { isHarder }: Effort): readonly DoneSet[] {
   if (!asked) return sets;

@@ -153,3 +153,26 @@ test('rows that are not ticked follow new units and weights, to something that c
   expect(await pounds(id)).toEqual(['132.3', '130', '130']);
   expect((await pounds('barbell_bench_press')).map((text) => Number(text) % 5)).toEqual([0, 0, 0]);
 });
+
+test('a best set at the bottom with nothing to spare is too heavy for straight sets', async () => {
+  const user = await lifting('barbell_bench_press', STRONG);
+  expect(
+    (
+      await user.train([
+        [185, 6],
+        [205, 4, 0],
+      ])
+    ).weight,
+  ).toBe(195);
+});
+
+test('reps to spare on a bodyweight lift raise its reps, and add no weight by formula', async () => {
+  const user = await lifting('chin_up', { goal: 'strength' });
+  expect(
+    await user.train([
+      [0, 4, 16],
+      [0, 6, 16],
+      [0, 6, 8],
+    ]),
+  ).toMatchObject({ weight: 0, reps: 6 });
+});
