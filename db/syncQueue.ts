@@ -1,6 +1,7 @@
 import type { RecordVersion } from '@/core/sync/merge';
 import type { QueueCounts } from '@/core/sync/status';
 
+import { cachedRead } from './cachedRead';
 import type { Sql } from './connection';
 
 function writesOf(versions: readonly RecordVersion[]): string {
@@ -22,6 +23,8 @@ export async function countQueue(sql: Sql): Promise<QueueCounts> {
   );
   return counts!;
 }
+
+export const readQueueCounts = cachedRead(['queue'], countQueue);
 
 /** The oldest items that are not held. */
 export async function readQueued(sql: Sql, limit: number): Promise<RecordVersion[]> {

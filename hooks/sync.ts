@@ -1,3 +1,4 @@
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
@@ -5,12 +6,18 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { QueueCounts, SyncStatus } from '@/core/sync/status';
+import type { DeviceDb } from '@/db/database';
 import { loadHistoryFetched, loadQueueCounts } from '@/services/sync/state';
+import { afterPaint } from '@/utils/afterPaint';
 
-import { useLocalQuery } from './localQueries';
+import { localQuery, useLocalQuery } from './localQueries';
+
+export function queueCountsQuery(db: DeviceDb): UseQueryOptions<QueueCounts> {
+  return localQuery(db, ['queue'], ['queue'], loadQueueCounts);
+}
 
 export function useQueueCounts(): QueueCounts | undefined {
-  return useLocalQuery(['queue'], ['queue'], loadQueueCounts).data;
+  return useQuery(queueCountsQuery(useAccount().db)).data;
 }
 
 export function useSyncStatus(): SyncStatus & { readonly retry: () => void } {
@@ -23,10 +30,13 @@ export function usePullWhenShown(everyMs?: number): void {
   const { sync } = useAccount();
   useFocusEffect(
     useCallback(() => {
-      sync.refresh();
-      if (!everyMs) return;
+      const cancel = afterPaint(sync.refresh);
+      if (!everyMs) return cancel;
       const timer = setInterval(() => AppState.currentState === 'active' && sync.refresh(), everyMs);
-      return () => clearInterval(timer);
+      return () => {
+        cancel();
+        clearInterval(timer);
+      };
     }, [sync, everyMs]),
   );
 }

@@ -1,4 +1,4 @@
-import { create, type AxiosRequestConfig, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
 
 import {
   FORMAT,
@@ -34,7 +34,6 @@ export function createApi(
   token?: string,
 ): Api {
   const headers = token ? { Authorization: `Bearer ${token}`, [FORMAT_HEADER]: FORMAT } : {};
-  const http = create({ headers, ...config });
 
   // On some platforms axios's own timeout counts only silence, so a reply that trickles would never end.
   async function sendInTime(request: AxiosRequestConfig): Promise<AxiosResponse> {
@@ -44,7 +43,7 @@ export function createApi(
     if (signal?.aborted) abort();
     signal?.addEventListener?.('abort', abort);
     try {
-      return await http.request({ ...request, signal: cut.signal });
+      return await axios.request({ headers, ...config, ...request, signal: cut.signal });
     } catch (error) {
       throw cut.signal.aborted ? new TimedOut() : readFailure(error as Parameters<typeof readFailure>[0]);
     } finally {

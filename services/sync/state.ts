@@ -1,11 +1,11 @@
 import type { QueueCounts } from '@/core/sync/status';
 import type { DeviceDb } from '@/db/database';
-import { countQueue } from '@/db/syncQueue';
+import { readQueueCounts } from '@/db/syncQueue';
 import { firstFetchDone, historyToFetch, lastRejection } from '@/db/syncState';
 
 export function loadQueueCounts(db: DeviceDb): Promise<QueueCounts> {
   return db.read(async (sql) => {
-    const counts = await countQueue(sql);
+    const counts = await readQueueCounts(sql);
     return counts.held > 0 ? { ...counts, rejection: await lastRejection.read(sql) } : counts;
   });
 }
