@@ -1,6 +1,11 @@
+import { markedText } from '@/core/plan/marked';
 import { rackSchema } from '@/core/model/preferences';
 import { addTyped, partsFor, removeWeight, withTyped } from '@/core/plan/rackDraft';
+import { unlistedDumbbells } from '@/core/plan/unlisted';
 import { parseWeights } from '@/core/plan/weightList';
+import { toKg } from '@/core/weights/units';
+
+import { catalogue, preferring, stateFor, trained } from '../../support/plans';
 
 const typed = (part, text, rack = {}) =>
   addTyped(withTyped({ rack: { units: 'kg', ...rack }, typed: {} }, part, text), part);
@@ -68,4 +73,29 @@ test('a list is refused just where the stored record would be', () => {
 test('only the weights that the kit has are asked for', () => {
   expect(partsFor(['barbell', 'cable'])).toEqual(['bar', 'plates', 'machineStep']);
   expect(partsFor(['bands'])).toEqual([]);
+});
+
+test('a new unit keeps the numbers only when the user says so', () => {
+  const draft = { rack: { units: 'kg', dumbbells: [6, 10, 20] }, typed: {} };
+  expect(markedIn(draft, 'lb', true).rack).toEqual({ units: 'lb', dumbbells: [6, 10, 20] });
+  expect(markedIn(draft, 'lb', false).rack).toEqual({ units: 'lb' });
+});
+
+test('a dumbbell marked in the other unit is named by its own number', () => {
+  const rack = { units: 'lb', dumbbells: [15, 25] };
+  const text = (kg, units) => markedText(kg, catalogue.get('dumbbell_curl'), rack, units);
+  expect([text(toKg(15, 'lb'), 'kg'), text(toKg(15, 'lb'), 'lb'), text(7, 'kg')]).toEqual([
+    '15 lb',
+    undefined,
+    undefined,
+  ]);
+});
+
+test('a new list is asked about a dumbbell that was lifted, but not about one that was just taken off it', () => {
+  const rack = (dumbbells) => ({ units: 'kg', dumbbells });
+  const state = trained(stateFor(), { lifted: { goblet_squat: { weightKg: 24 } } });
+  expect(unlistedDumbbells(state, 'home', rack([7, 10, 12, 16, 30]))).toEqual([24]);
+  expect(unlistedDumbbells(state, 'gym', rack([8]))).toEqual([]);
+  const listed = preferring(state, { racks: { home: rack([7, 10, 12, 24]) } });
+  expect(unlistedDumbbells(listed, 'home', rack([7, 10, 12]))).toEqual([]);
 });
