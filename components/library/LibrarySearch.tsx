@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +8,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { MUSCLE_LABELS } from '@/constants/muscles';
 import { EQUIPMENT_LABELS } from '@/constants/planWording';
-import { findExercises } from '@/core/library/search';
+import { findExercises, preparingSteps } from '@/core/library/search';
 import type { Exercise } from '@/core/model/exercise';
 import { MAX_NAME_LENGTH } from '@/core/model/ownExercise';
 import { counted } from '@/utils/format';
@@ -17,6 +17,7 @@ import { ExerciseRow } from './ExerciseRow';
 import { PillGroup } from './PillGroup';
 
 const PAGE = 15;
+const FRAME_MS = 16;
 const FILTERS = { ...EQUIPMENT_LABELS, none: 'No kit', own: 'Made by me' };
 type Filter = keyof typeof FILTERS;
 
@@ -52,6 +53,11 @@ export function LibrarySearch({
   const [isFiltering, setFiltering] = useState(false);
   const [shown, setShown] = useState(PAGE);
   const found = findExercises(exercises, query).filter((exercise) => passes(exercise, filter));
+
+  useEffect(() => {
+    const timers = preparingSteps(exercises).map((step, index) => setTimeout(step, index * FRAME_MS));
+    return () => timers.forEach(clearTimeout);
+  }, [exercises]);
 
   return (
     <>

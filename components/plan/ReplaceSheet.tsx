@@ -38,7 +38,7 @@ export function ReplaceSheet({ slot, onSaved, onClose }: ReplaceSheetProps): Rea
   function targetText(exercise: Exercise): string {
     const range = exercise.countedIn === from.countedIn ? slot : defaultRange(state.profile, exercise);
     const lift = prescribe(state, { ...slot, exerciseId: exercise.id, range });
-    const target = prescriptionText(lift, exercise, state.preferences.units);
+    const target = prescriptionText(lift, exercise, state.preferences.units, state.preferences.racks);
     // It stays out of a session that has it already, and going back reaches only the sessions that had it.
     const changed = templatesChanged(state.plan, { ...scope, toId: exercise.id }).map(({ name }) => name);
     return changed.length < holders.length && !isNarrowed

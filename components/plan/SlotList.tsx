@@ -30,7 +30,7 @@ export function SlotList({ state, planned }: SlotListProps): ReactElement {
             <ExerciseRow
               key={lift.exerciseId}
               exercise={exercise}
-              helper={prescriptionText(lift, exercise, state.preferences.units)}
+              helper={prescriptionText(lift, exercise, state.preferences.units, state.preferences.racks)}
               onPress={() => setOpened(slots[order])}
               onShow={show}
             />

@@ -62,3 +62,15 @@ export function findExercises(
     ];
   });
 }
+
+/** Few enough to leave most of a frame free. */
+const PREPARED_AT_ONCE = 40;
+
+/** The steps that get these exercises ready to be searched, so that the first key need not do it all. */
+export function preparingSteps(exercises: readonly Exercise[]): (() => void)[] {
+  return Array.from(
+    { length: Math.ceil(exercises.length / PREPARED_AT_ONCE) },
+    (_, step) => () =>
+      exercises.slice(step * PREPARED_AT_ONCE, (step + 1) * PREPARED_AT_ONCE).forEach(termsOf),
+  );
+}

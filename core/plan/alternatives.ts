@@ -10,7 +10,6 @@ interface Wanted {
   readonly exclude: readonly string[];
 }
 
-const STAND_INS_OFFERED = 4;
 /** Within these patterns, any exercise will do for any other. */
 const TRUNK: readonly Pattern[] = ['core', 'carry'];
 
@@ -45,6 +44,5 @@ export function alternativesFor(known: Known, { exerciseId, place, exclude }: Wa
     other.load !== current.load,
   ]);
   if (!isAvoided(known, current)) return closest;
-  const standIns = standInsFor(known, place, current).filter(({ id }) => !exclude.includes(id));
-  return [...new Set([...standIns.slice(0, STAND_INS_OFFERED), ...closest])];
+  return [...new Set([...standInsFor(known, place, current, exclude), ...closest])];
 }

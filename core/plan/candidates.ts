@@ -44,19 +44,19 @@ export function openSlots(
     const previousId = wentBack.find((choice) => choice.exerciseId === exerciseId)?.previousId;
     return { claim, exerciseId, generatedId, previousId };
   }
-  const taken = template.map(({ exercise }) => exercise);
+  const taken = template.map(({ exercise }) => exercise.id);
   return template.map((slot) => {
     const { key, sets, exercise, templateKey } = slot;
     const candidates = chosen(choices.get(slot) ?? [], exercise.id);
     if (isUsable(known, place, exercise) && suitsDumbbells(known, place, exercise)) {
       candidates.push(unchosen('generated', exercise.id, exercise.id));
     } else {
-      const standIns = standInsFor(known, place, exercise).filter((other) => !taken.includes(other));
+      const standIns = standInsFor(known, place, exercise, taken);
       const generatedId = standIns[0]?.id ?? exercise.id;
       const plain = standIns.map(({ id }) => unchosen('standIn', id, generatedId));
       const all = [...chosen(choicesOn(known, place, templateKey, generatedId), generatedId), ...plain];
       candidates.push(...all.map((candidate) => ({ ...candidate, standsInForId: exercise.id })));
-      taken.push(...standIns.slice(0, 1));
+      taken.push(generatedId);
     }
     return { key, sets, candidates };
   });

@@ -7,8 +7,8 @@ import { rankBy } from './ranking';
 export interface Pool {
   readonly exercises: readonly Exercise[];
   readonly experience: Experience;
-  /** Each job's candidates, best first, once they have been asked for. */
-  readonly ranked: Partial<Record<Family, readonly Exercise[]>>;
+  /** The candidates for each job and each stand-in, best first, once they have been asked for. */
+  readonly ranked: Record<string, readonly Exercise[]>;
 }
 
 export const HARDEST: Readonly<Record<Experience, number>> = { new: 2, some: 3, experienced: 4 };

@@ -14,8 +14,11 @@ export function slotsElsewhere(state: TrainingState, usual: readonly PlanSlot[])
   const taken = usual.map(({ exerciseId }) => exerciseId);
   return usual.flatMap((slot) => {
     const planned = catalogue.get(slot.exerciseId);
-    const best = standInsFor(state, 'elsewhere', planned).find(
-      ({ id }) => id === planned.id || !taken.includes(id),
+    const [best] = standInsFor(
+      state,
+      'elsewhere',
+      planned,
+      taken.filter((id) => id !== planned.id),
     );
     const usualLevel = Math.max(gearLevel(planned), gearLevel(catalogue.get(slot.generatedId)));
     const isBettered = best?.family === planned.family && !slot.isAdded && gearLevel(best) > usualLevel;

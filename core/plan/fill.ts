@@ -43,7 +43,8 @@ function filled(known: Known, place: UsualPlace, start: GeneratedSlot[], pace: n
   function grow(longer: GeneratedSlot[]): void {
     const lifts = longer.map(({ exercise, sets }) => {
       const restSec = preferences.defaultRestSec ?? exercise.defaultRestSec;
-      return { exercise, sets, restSec, ...defaultRange(profile, exercise) };
+      const { repMin, repMax } = defaultRange(profile, exercise);
+      return { exercise, sets, restSec, repMin, repMax };
     });
     if (longer.length <= MOST_EXERCISES && estimateMinutes(lifts, pace) <= profile.sessionMinutes)
       slots = longer;

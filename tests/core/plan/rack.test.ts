@@ -1,6 +1,6 @@
 import { markedText } from '@/core/plan/marked';
 import { rackSchema } from '@/core/model/preferences';
-import { addTyped, partsFor, removeWeight, withTyped } from '@/core/plan/rackDraft';
+import { addTyped, markedIn, partsFor, removeWeight, withTyped } from '@/core/plan/rackDraft';
 import { unlistedDumbbells } from '@/core/plan/unlisted';
 import { parseWeights } from '@/core/plan/weightList';
 import { toKg } from '@/core/weights/units';
