@@ -81,4 +81,5 @@ export async function copyTraining(from: Sql, tx: Transaction, withPlan: boolean
   )) {
     await tx.run('INSERT OR REPLACE INTO device_values VALUES (?, ?)', [key, value]);
   }
+  tx.announce('device');
 }

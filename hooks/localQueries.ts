@@ -3,6 +3,7 @@ import {
   useQuery,
   type QueryClient,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -21,13 +22,21 @@ export function localQueryOptions(topics: readonly Topic[]): {
 }
 
 /** `load` must not resolve to undefined: use null for "none". */
+export function localQuery<T>(
+  db: DeviceDb,
+  key: readonly unknown[],
+  topics: readonly Topic[],
+  load: (db: DeviceDb) => Promise<T>,
+): UseQueryOptions<T> {
+  return { queryKey: key, queryFn: () => load(db), ...localQueryOptions(topics) };
+}
+
 export function useLocalQuery<T>(
   key: readonly unknown[],
   topics: readonly Topic[],
   load: (db: DeviceDb) => Promise<T>,
 ): UseQueryResult<T> {
-  const { db } = useAccount();
-  return useQuery({ queryKey: key, queryFn: () => load(db), ...localQueryOptions(topics) });
+  return useQuery(localQuery(useAccount().db, key, topics, load));
 }
 
 export function useLocalMutation<Input = void, Result = void>(

@@ -1,5 +1,12 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
+import { useAccount } from '@/contexts/AccountContext';
+import type { DeviceDb } from '@/db/database';
 import type { UsualPlace } from '@/core/model/vocabulary';
 import { takeOffer, type OfferChoice } from '@/services/session/reopening';
 import { TRAINING_TOPICS } from '@/core/model/entities';
@@ -12,10 +19,14 @@ import {
   type Recap,
 } from '@/services/session/overview';
 
-import { useLocalMutation, useLocalQuery } from './localQueries';
+import { localQuery, useLocalMutation, useLocalQuery } from './localQueries';
+
+export function homeNewsQuery(db: DeviceDb): UseQueryOptions<HomeNews> {
+  return localQuery(db, ['home-news'], ['history', 'place'], loadHomeNews);
+}
 
 export function useHomeNews(): UseQueryResult<HomeNews> {
-  return useLocalQuery(['home-news'], ['history', 'place'], loadHomeNews);
+  return useQuery(homeNewsQuery(useAccount().db));
 }
 
 export function useRememberPlace(): UseMutationResult<void, Error, UsualPlace> {
