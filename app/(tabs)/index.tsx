@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 
 import { SyncChips } from '@/components/account/SyncChips';
 import { Greeting } from '@/components/home/Greeting';
@@ -30,6 +30,8 @@ export default function HomeScreen(): ReactElement {
   const news = useHomeNews();
   const { reload } = useSessionActions();
   const underWay = useSessionState(({ open }) => (open === undefined ? undefined : open !== null));
+  // After Start, the session screen is drawn first, and the card that it covers follows.
+  const wasUnderWay = useDeferredValue(underWay);
   const loadError = useSessionState((state) => state.loadError);
   const day = useToday();
   const query = {
@@ -48,7 +50,7 @@ export default function HomeScreen(): ReactElement {
               <Greeting daysSinceLast={days}>
                 <SyncChips />
               </Greeting>
-              {underWay ? (
+              {underWay && wasUnderWay !== false ? (
                 <Resume />
               ) : (
                 <NextSession

@@ -1,5 +1,8 @@
+import { planSession } from '@/core/session/planned';
 import { editPlan, finishSetup } from '@/services/plan/setup';
+import { startSession } from '@/services/session/logging';
 import { loadTrainingState } from '@/services/training/state';
+import { newTrainee } from '@/tools/trainee/trainee';
 
 import { PLAN_EDITS } from '../support/edits/plan';
 import { nodeDatabase } from '../support/nodeDatabase';
@@ -44,4 +47,29 @@ test('every edit can be stored, and all those that touch different things hold t
   }
   expect(made.length).toBeGreaterThan(15);
   for (const edit of made) expect([edit.name, await edit.holds(db)]).toEqual([edit.name, true]);
+});
+
+test('the estimate follows the pace of the sessions that were logged', async () => {
+  const places = { home: { equipment: ['dumbbells'] } };
+  const trainee = await newTrainee({
+    goal: 'muscle',
+    experience: 'some',
+    daysPerWeek: 1,
+    sessionMinutes: 45,
+    units: 'kg',
+    places,
+  });
+  const next = async () => planSession(await trainee.state(), { place: 'home' });
+  expect((await next()).estimatedMinutes).toBe(36);
+  for (let session = 0; session < 2; session++) {
+    const { exercises } = await next();
+    await startSession(trainee.db, { place: 'home' });
+    for (const { exerciseId, targetWeightKg } of exercises.flatMap((lift) => Array(3).fill(lift))) {
+      trainee.clock.now += 180_000;
+      await trainee.tick(exerciseId, { weightKg: targetWeightKg, reps: 10 });
+    }
+    await trainee.finish({ rating: 'right' });
+  }
+  // Fifteen sets, three minutes apart, and the warm-up.
+  expect(Math.abs((await next()).estimatedMinutes - 50)).toBeLessThanOrEqual(2);
 });
