@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { HistoryArriving } from '@/components/sync/HistoryArriving';
 import { DoneScreen } from '@/components/transfer/DoneScreen';
 import { FileActions, type FileAction } from '@/components/transfer/FileActions';
 import { FileProblem } from '@/components/transfer/FileProblem';
 import { PastImports } from '@/components/transfer/PastImports';
 import { PreviewScreen } from '@/components/transfer/PreviewScreen';
 import { RestoreDialog } from '@/components/transfer/RestoreDialog';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { SaveFailure } from '@/components/ui/SaveFailure';
@@ -14,12 +16,15 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useExport, useRestore } from '@/hooks/backups';
 import { useImport, usePastImports, useUndoImport } from '@/hooks/importing';
 import { useGoBack, useGoOn, useStage } from '@/hooks/stage';
+import { useHistoryFetched } from '@/hooks/sync';
 import { counted } from '@/utils/format';
 
 export default function Transfer(): ReactElement {
   const importing = useImport();
   const restoring = useRestore();
   const exporting = useExport();
+  // With older sessions missing, a backup would lack them and an import could add them twice.
+  const arriving = typeof useHistoryFetched() === 'number';
   const pastImports = usePastImports();
   const undo = useUndoImport();
   const stage = useStage();
@@ -77,7 +82,9 @@ export default function Transfer(): ReactElement {
       <FileProblem
         error={importing.error ?? exporting.error ?? (restoring.backup ? null : restoring.error)}
       />
-      <FileActions canExport={stage === 'training'} busy={busy} onPress={begin} />
+      <HistoryArriving />
+      {arriving && <AppText as="caption">Import and export open once all your sessions are here.</AppText>}
+      {!arriving && <FileActions canExport={stage === 'training'} busy={busy} onPress={begin} />}
       <Loaded query={pastImports}>
         {(imports) => (
           <PastImports imports={imports} busy={undo.isPending} error={undo.error} onUndo={undo.mutate} />
