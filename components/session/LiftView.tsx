@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ExactAlarmOffer } from '@/components/alerts/ExactAlarmOffer';
 import { HowTo } from '@/components/exercise/HowTo';
 import { useExerciseSheet } from '@/components/exercise/useExerciseSheet';
 import { KeyboardScroll } from '@/components/ui/KeyboardScroll';
@@ -22,15 +21,13 @@ import { placeSuffix } from '@/utils/liftText';
 import { CeilingMeter } from './CeilingMeter';
 import { EntrySteppers } from './EntrySteppers';
 import { LastSetPrompt } from './LastSetPrompt';
-import { LiftActions } from './LiftActions';
+import { LiftExtras } from './LiftExtras';
 import { LiftHeading } from './LiftHeading';
-import { LiftNotes } from './LiftNotes';
 import { AvoidedNotice, SkippedNotice } from './LiftNotices';
 import { PlatesLine } from './PlatesLine';
 import type { OverlayName } from './SessionOverlays';
 import { SetTable } from './SetTable';
 import { useRowInView } from './useRowInView';
-import { WarmUpOffer } from './WarmUpOffer';
 
 interface LiftViewProps {
   readonly position: string;
@@ -50,9 +47,11 @@ export function LiftView({ position, open, slot, logger, typing, onOverlay }: Li
   const refusals = useSessionState((state) => state.refusals);
   const { table, earlier, current } = logger;
   const { lift, exercise } = table;
-  const ticked = [...slot.warmUps, ...slot.rows].filter(isDone).length;
+  // The rows are drawn first, on arrival and after a tick. What is under them follows a moment later.
+  const drawn = useDeferredValue<Slot | null>(slot, null);
+  const ticked = drawn ? [...drawn.warmUps, ...drawn.rows].filter(isDone).length : 0;
   const { scrollRef, contentRef, rowRef, tableRef, onScroll, onLayout } = useRowInView(
-    typing || ticked + refusals === 0 ? undefined : `${ticked} ${refusals}`,
+    typing || !drawn || ticked + refusals === 0 ? undefined : `${ticked} ${refusals}`,
   );
   const lastTime = lastOuting(training, lift)?.sets;
   const howTo = <HowTo exercise={exercise} firstOuting={!lastTime} onOpen={show} />;
@@ -72,8 +71,8 @@ export function LiftView({ position, open, slot, logger, typing, onOverlay }: Li
           {barKg !== undefined && <PlatesLine place={lift.place} weightKg={barKg} />}
           {cramped && <LastSetPrompt open={open} slot={slot} due={logger.due} />}
           {cramped && current && <EntrySteppers entry={current} table={table} />}
-          {!open.session.lighter && (
-            <CeilingMeter training={training} outing={outingOf(open.session, slot)} />
+          {drawn && !open.session.lighter && (
+            <CeilingMeter training={training} outing={outingOf(open.session, drawn)} />
           )}
         </View>
         {earlier.map((before) => (
@@ -84,18 +83,15 @@ export function LiftView({ position, open, slot, logger, typing, onOverlay }: Li
             <SetTable table={before} rowRef={rowRef} named />
           </Section>
         ))}
-        {open.resume.rest && <ExactAlarmOffer />}
-        <LiftActions
-          liftId={lift.id}
-          finished={slot.left === 0}
-          rows={slot.rows.length}
-          onOverlay={onOverlay}
-        />
-        {barKg !== undefined && ticked + slot.warmUps.length === 0 && (
-          <WarmUpOffer lift={lift} weightKg={barKg} />
+        {drawn && (
+          <LiftExtras
+            slot={drawn}
+            exercise={exercise}
+            barKg={barKg}
+            howTo={lastTime && howTo}
+            onOverlay={onOverlay}
+          />
         )}
-        {lastTime && howTo}
-        <LiftNotes exercise={exercise} />
         {sheet}
       </View>
     </KeyboardScroll>

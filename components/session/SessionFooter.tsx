@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RestPanel } from '@/components/rest/RestPanel';
 import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { SaveFailure } from '@/components/ui/SaveFailure';
@@ -10,7 +9,7 @@ import type { SessionExercise } from '@/core/model/session';
 import type { Entry } from '@/core/session/entries';
 import { goToSlot } from '@/core/session/logging';
 import type { OpenSession } from '@/core/session/openSession';
-import { adjustRest, endRest, startHold } from '@/core/session/rest';
+import { startHold } from '@/core/session/rest';
 import type { Slot } from '@/core/session/slots';
 import { useToggleSet, type Logger } from '@/hooks/logger';
 import { useSessionActions, useSessionState } from '@/hooks/session';
@@ -19,6 +18,7 @@ import { useCramped } from '@/utils/cramped';
 
 import { EntrySteppers } from './EntrySteppers';
 import { LastSetPrompt } from './LastSetPrompt';
+import { RestArea } from './RestArea';
 import { rowName } from './rowName';
 import type { OverlayName } from './SessionOverlays';
 
@@ -46,7 +46,10 @@ function TimeHold({ entry }: { readonly entry: Entry }): ReactElement {
   );
 }
 
-/** The rest, the steppers, and one main button, which is always the next thing to do. With large text there is room for less, and the question and steppers go under the rows. */
+/**
+ * The rest, the steppers, and one main button, which is always the next thing to do. Large text leaves less room
+ * here, so the question and the steppers then go under the rows.
+ */
 export function SessionFooter({
   open,
   slot,
@@ -61,15 +64,12 @@ export function SessionFooter({
   const toggle = useToggleSet();
   const saveError = useSessionState((state) => state.saveError);
   const { table, current, due } = logger;
-  const { rest } = open.resume;
   const dueName = due && rowName(due).toLowerCase();
   const nextName = next && training.catalogue.get(next.exerciseId).name;
   const timeHold = due?.status === 'open' && table.exercise.countedIn === 'seconds' && (
     <TimeHold entry={due} />
   );
   const goOn = (): void => (next ? void edit((held) => goToSlot(held, next.order)) : onFinish());
-  const adjust = (bySec: number | undefined): void =>
-    void edit((held, { now }) => (bySec ? adjustRest(held, bySec, now) : endRest(held)));
   const main = due
     ? ({ label: `${due.status === 'edited' ? 'Save' : 'Tick'} ${dueName}`, icon: 'check' } as const)
     : next
@@ -78,13 +78,7 @@ export function SessionFooter({
   return (
     <>
       <SaveFailure error={saveError} />
-      {rest && (
-        <RestPanel
-          rest={rest}
-          upNext={`Up next: ${dueName ?? nextName ?? 'your rating'}`}
-          onAdjust={adjust}
-        />
-      )}
+      <RestArea rest={open.resume.rest} upNext={`Up next: ${dueName ?? nextName ?? 'your rating'}`} />
       {!cramped && <LastSetPrompt open={open} slot={slot} due={due} />}
       {cramped ? timeHold : current && <EntrySteppers entry={current} table={table} />}
       <View style={styles.actions}>

@@ -21,8 +21,6 @@ export interface OverlayProps {
   readonly onChange: (name: OverlayName | undefined) => void;
 }
 
-const OVERLAYS = { list: SlotSheet, swap: SwapSheet, more: MoreSheet, add: AddLiftSheet, stop: StopDialog };
-
 /** The one sheet or dialog that is over the session, if any is. */
 export function SessionOverlays({
   name,
@@ -30,7 +28,18 @@ export function SessionOverlays({
 }: OverlayProps & { readonly name: OverlayName | undefined }): ReactElement | null {
   const leftOpen = useClockFact((now) => wasLeftOpen(props.open, now));
   const failed = useSessionState((state) => state.saveError !== null);
-  if (name === undefined) return leftOpen && !failed ? <LeftOpenDialog {...props} /> : null;
-  const Overlay = OVERLAYS[name];
-  return <Overlay {...props} />;
+  switch (name) {
+    case 'list':
+      return <SlotSheet {...props} />;
+    case 'swap':
+      return <SwapSheet {...props} />;
+    case 'more':
+      return <MoreSheet {...props} />;
+    case 'add':
+      return <AddLiftSheet {...props} />;
+    case 'stop':
+      return <StopDialog {...props} />;
+    default:
+      return leftOpen && !failed ? <LeftOpenDialog {...props} /> : null;
+  }
 }

@@ -10,6 +10,7 @@ import type { Exercise } from '@/core/model/exercise';
 import type { Units } from '@/core/model/vocabulary';
 import type { Entry } from '@/core/session/entries';
 import { useSessionActions } from '@/hooks/session';
+import { useSteadyHandler } from '@/utils/steadyHandler';
 
 import { SetField } from './SetField';
 
@@ -66,11 +67,11 @@ export function SetEntry({
     touch(at);
   }
 
-  function toggle(): void {
+  const toggle = useSteadyHandler(() => {
     Keyboard.dismiss();
     setTypingIn(undefined);
     onToggle(entry);
-  }
+  });
 
   return (
     <View ref={ref} style={[styles.row, done && styles.done, current && styles.current]}>

@@ -11,32 +11,29 @@ interface StepperProps {
   readonly label: string;
   readonly lessName: string;
   readonly moreName: string;
-  /** Left out at the end of the range, which disables the button. */
-  readonly onLess?: () => void;
-  readonly onMore?: () => void;
+  /** At either end of the range, that button is disabled. */
+  readonly atLeast: boolean;
+  readonly atMost: boolean;
+  readonly onStep: (by: 1 | -1) => void;
 }
 
-function stepButton(icon: 'minus' | 'plus', name: string, step: (() => void) | undefined): ReactElement {
-  function press(): void {
+export function Stepper({ label, lessName, moreName, atLeast, atMost, onStep }: StepperProps): ReactElement {
+  function step(by: 1 | -1): void {
     feelChoice();
-    step?.();
+    onStep(by);
   }
 
   return (
-    <Tap repeats aria-label={name} disabled={!step} onPress={press} style={styles.button}>
-      <Icon name={icon} />
-    </Tap>
-  );
-}
-
-export function Stepper({ label, lessName, moreName, onLess, onMore }: StepperProps): ReactElement {
-  return (
     <View style={styles.stepper}>
-      {stepButton('minus', lessName, onLess)}
+      <Tap repeats aria-label={lessName} disabled={atLeast} onPress={() => step(-1)} style={styles.button}>
+        <Icon name="minus" />
+      </Tap>
       <AppText as="tag" center>
         {label}
       </AppText>
-      {stepButton('plus', moreName, onMore)}
+      <Tap repeats aria-label={moreName} disabled={atMost} onPress={() => step(1)} style={styles.button}>
+        <Icon name="plus" />
+      </Tap>
     </View>
   );
 }
