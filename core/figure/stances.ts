@@ -24,7 +24,7 @@ export const KNEES: Vec = [0, 6.2, 0];
 export const KNEELING: Pose = { at: [0, 49.2, 0], arms: HANGING, legs: kneelingLeg() };
 export const ALL_FOURS: Pose = { ...KNEELING, lean: 74, arms: grip(50, 4) };
 
-export const ARMS_ON_FLOOR = grip(8, 4, 27, [1, 0, 1]);
+const ARMS_ON_FLOOR = grip(8, 4, 27, [1, 0, 1]);
 export const ON_BACK: Pose = { at: [0, 11.4, 0], lean: -90, arms: ARMS_ON_FLOOR, legs: foot(50) };
 export const ON_BENCH: Pose = { ...ON_BACK, at: [0, 54, 0], legs: foot(46, 0, 20) };
 export const ON_INCLINE: Pose = { ...SEATED, lean: -58, legs: foot(48, 0, 18) };

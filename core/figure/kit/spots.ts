@@ -7,7 +7,6 @@ import { between, offset, type Vec } from '../vector';
 /** 0 is the figure's right, and 1 its left. */
 export type Side = 0 | 1;
 export const RIGHT: readonly Side[] = [0];
-export const LEFT: readonly Side[] = [1];
 export const BOTH: readonly Side[] = [0, 1];
 
 const SPOTS = {
