@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SetField } from '@/components/session/SetField';
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { colors, radius, space, TOUCH, type } from '@/constants/theme';
+import { colors, space, TOUCH } from '@/constants/theme';
 import { faultsIn, type DraftSet, type FieldReading, type SetReading } from '@/core/past/draftSet';
 
 /** Shared with the headings above the rows, so that the columns line up. */
@@ -46,24 +47,16 @@ export function DraftSetRow({
   function field({ text, parsed, changed }: FieldReading, key: 'typedWeight' | 'typedCount'): ReactElement {
     const isWeight = key === 'typedWeight';
     return (
-      <TextInput
-        aria-label={`${name}, ${headings[isWeight ? 0 : 1]}`}
-        aria-invalid={!parsed.ok}
+      <SetField
+        name={`${name}, ${headings[isWeight ? 0 : 1]}`}
+        settled={false}
+        invalid={!halfway && !parsed.ok}
         inputMode={isWeight ? 'decimal' : 'numeric'}
-        keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
-        maxLength={12}
-        selectTextOnFocus
         value={text}
         onChangeText={(typed) => onType({ [key]: typed })}
         onFocus={() => setTyping(true)}
         onBlur={() => setTyping(false)}
-        style={[
-          styles.input,
-          draftColumns[isWeight ? 'weight' : 'count'],
-          changed && styles.changed,
-          !halfway && !parsed.ok && styles.invalid,
-        ]}
+        style={[draftColumns[isWeight ? 'weight' : 'count'], changed && styles.changed]}
       />
     );
   }
@@ -89,17 +82,5 @@ export function DraftSetRow({
 
 const styles = StyleSheet.create({
   row: { gap: space.xs },
-  input: {
-    ...type.button,
-    minHeight: TOUCH,
-    padding: 0,
-    textAlign: 'center',
-    color: colors.white,
-    borderRadius: radius.sm,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.inset,
-  },
   changed: { borderColor: colors.accent },
-  invalid: { borderColor: colors.danger },
 });
