@@ -12,7 +12,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
-import { suggestedFeedback } from '@/core/adapt/suggest';
+import { suggestedFeedback } from '@/core/session/suggest';
 import type { Feedback } from '@/core/model/outing';
 import { outingsOf } from '@/core/session/outings';
 import type { Rating } from '@/core/model/vocabulary';

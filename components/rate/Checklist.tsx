@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
 import { changeFrom } from '@/core/adapt/changes';
 import { finishSession } from '@/core/adapt/finish';
-import { tickRows, type TickRow } from '@/core/adapt/suggest';
+import { tickRows, type TickRow } from '@/core/session/suggest';
 import { describeChange } from '@/core/adapt/wording';
 import type { Feedback, Outing } from '@/core/model/outing';
 import type { TrainingState } from '@/core/model/state';

@@ -4,6 +4,8 @@ import { MOST_REPS_COUNTED, type Today } from './scale';
 /** Why reps have to stand in for the next weight: it is too big a jump, or there is none. */
 export type Obstacle = 'bridge' | 'heaviest';
 
+export const BRIDGE_REPS = 3;
+
 /** No top rises past this. */
 export function mostReps({ scale, range }: Today): number {
   return Math.max(range.repMax, MOST_REPS_COUNTED * scale.rep);
@@ -31,10 +33,15 @@ export function obstacle(shown: Evidence, today: Today): Obstacle | undefined {
   return jump > widest || (jump > 1.2 && wasTooHard(shown, nextKg, today)) ? 'bridge' : undefined;
 }
 
-/** The top that has to be reached: the range's, unless a bridge is under way and is still needed. */
+/**
+ * The top that has to be reached: the range's, unless a bridge is under way and is still needed. Sets that went a
+ * whole bridge past their top have crossed it already.
+ */
 export function topOf(shown: Evidence, today: Today): number {
-  const askedTop = obstacle(shown, today) ? Math.min(mostReps(today), shown.asked?.repMax ?? 0) : 0;
-  return Math.max(today.range.repMax, askedTop);
+  const { everySet = 0, asked } = shown;
+  if (!obstacle(shown, today)) return today.range.repMax;
+  const top = Math.max(today.range.repMax, asked?.repMax ?? 0);
+  return Math.min(mostReps(today), everySet >= top + BRIDGE_REPS * today.scale.rep ? everySet : top);
 }
 
 export function atCeiling(shown: Evidence, today: Today): boolean {

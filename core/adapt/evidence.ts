@@ -1,10 +1,10 @@
-import type { Exercise } from '../model/exercise';
 import type { DoneSet, Option, Outing } from '../model/outing';
 import type { RepRange } from '../model/vocabulary';
 import { sameWeight } from '../weights/units';
 
-import { effortOf, type Effort } from './scale';
+import type { Effort } from './scale';
 import {
+  bestSet,
   capacityOf,
   fewestReps,
   fits,
@@ -17,10 +17,8 @@ import {
 
 /** With this many reps to spare on its last answer, a lift goes on finding its weight. */
 const STILL_FINDING_SPARE = 6;
-/** A weight under or over these shares of the one asked for is more likely a light day or a slip of the thumb. */
-const DOUBTED_UNDER = 0.85;
-const DOUBTED_OVER = 1.5;
-const SMALL_STEP_KG = 2.5;
+/** A set under this share of the weight asked for was a warm-up, or a light day. */
+export const LIGHT_SHARE = 0.85;
 const STALL_OUTINGS = 4;
 
 /** What the user last showed on a lift and what was decided, whatever today's weights, units and range are. */
@@ -45,6 +43,8 @@ export interface Evidence {
   readonly tooHardKg?: number;
   /** In this outing a heavier weight was tried, and fell short of the range. */
   readonly failedHeavier?: boolean;
+  /** The weight was a guess, so 10% off may not be enough. */
+  readonly wasGuess?: boolean;
   readonly isGuess?: boolean;
   /** They were asked to add weight to a bodyweight lift, and did not. */
   readonly declinedWeight?: boolean;
@@ -74,19 +74,19 @@ export function stallOf({
   return flatOutings >= STALL_OUTINGS - 1 ? 'flat' : undefined;
 }
 
-type Asked = NonNullable<Outing['asked']>;
+export type Asked = NonNullable<Outing['asked']>;
 
-function usualKg({ usual, targetWeightKg }: Asked): number {
+export function usualKg({ usual, targetWeightKg }: Asked): number {
   return usual?.weightKg ?? targetWeightKg;
 }
 
-function decidedIn({ rating, decision, sets }: Outing): Evidence['decided'] {
+export function decidedIn({ rating, decision, sets }: Outing): Evidence['decided'] {
   if (!decision?.ratingApplied) return 'hold';
   return rating === 'hard' ? 'easier' : rating === 'easy' && sets.length > 0 ? 'harder' : 'hold';
 }
 
 /** The prescription as it stood, for an outing that shows nothing new. */
-function asAsked(outing: Outing, asked: Asked): Evidence {
+export function asAsked(outing: Outing, asked: Asked): Evidence {
   const { repMin, repMax, targetReps: reps, usual = asked, weightsKey, tooHardKg, isGuess, rampKg } = asked;
   return {
     sequence: outing.sequence,
@@ -103,32 +103,32 @@ function asAsked(outing: Outing, asked: Asked): Evidence {
   };
 }
 
-function bestSet(sets: readonly DoneSet[], { weightFor, isHarder }: Effort): DoneSet | undefined {
-  const single = (set: DoneSet): number => weightFor(set.weightKg, capacityOf(set), 0);
-  // A count of spare reps is rough, so a heavier set that came after it is believed first.
-  const isOutdated = ({ spare = 0, weightKg }: DoneSet, index: number): boolean =>
-    spare > 0 && sets.slice(index).some((later) => later.reps > 0 && isHarder(later.weightKg, weightKg));
-  const lifted = sets.filter((set, index) => set.reps > 0 && !isOutdated(set, index));
-  return lifted.reduce<DoneSet | undefined>(
-    (best, set) => (best && isHarder(single(best), single(set)) ? best : set),
-    undefined,
+/**
+ * The weight that counts is the heaviest at which a prescribed set reached the bottom of the range. Light sets on the
+ * way up to the weight asked for don't count, even when that weight then falls short.
+ */
+function baseKg(
+  sets: readonly DoneSet[],
+  { targetWeightKg, repMin, isGuess }: Asked,
+  effort: Effort,
+): number {
+  const firstFull = sets.findIndex(({ weightKg }) => !effort.isHarder(targetWeightKg, weightKg));
+  const counted = sets.filter(
+    ({ weightKg }, index) => index >= firstFull || effort.ratio(targetWeightKg, weightKg) >= LIGHT_SHARE,
   );
-}
-
-/** The weight that counts: the heaviest at which a prescribed set reached the bottom of the range. */
-function baseKg(sets: readonly DoneSet[], asked: Asked, effort: Effort): number {
-  const reached = heaviestKg(
-    sets.filter((set) => set.reps >= asked.repMin),
-    effort,
-  );
-  const lightestTried = sets.reduce(
+  const lightestKg = counted.reduce(
     (kg, set) => (effort.isHarder(kg, set.weightKg) ? set.weightKg : kg),
-    asked.targetWeightKg,
+    isGuess ? counted[0]!.weightKg : targetWeightKg,
   );
-  return reached ?? lightestTried;
+  return (
+    heaviestKg(
+      counted.filter(({ reps }) => reps >= repMin),
+      effort,
+    ) ?? lightestKg
+  );
 }
 
-function fromSets(outing: Outing, asked: Asked, effort: Effort): Evidence {
+export function fromSets(outing: Outing, asked: Asked, effort: Effort): Evidence {
   const sets = workSets(outing, effort);
   const weightKg = baseKg(sets, asked, effort);
   const atBase = sets.filter((set) => sameWeight(set.weightKg, weightKg));
@@ -148,108 +148,25 @@ function fromSets(outing: Outing, asked: Asked, effort: Effort): Evidence {
 }
 
 /** A first outing goes by its best set, with the reps that the user said were left in it. */
-function fromFirstOuting(outing: Outing, asked: Asked, effort: Effort): Evidence {
+export function fromFirstOuting(outing: Outing, asked: Asked, effort: Effort): Evidence {
   const shown = fromSets(outing, asked, effort);
-  const best = bestSet(outing.sets, effort);
-  const isGuess = (outing.sets.findLast((set) => set.spare !== undefined)?.spare ?? 0) >= STILL_FINDING_SPARE;
-  // The user said that this was not the hard one, so it keeps the weight that they lifted.
-  const keepsWeight =
-    outing.rating === 'hard' && shown.decided === 'hold' && (best?.reps ?? 0) < asked.repMin;
-  if (keepsWeight) return shown;
+  const prescribed = workSets(outing, effort);
+  const sets = outing.sets.filter((set) => prescribed.includes(set) || set.reps >= asked.repMin);
+  const best = bestSet(sets, effort);
+  // After "too hard" a lift is eased once if it was ticked, and not at all if it was not.
+  if (shown.decided === 'easier' || (outing.rating === 'hard' && (best?.reps ?? 0) < asked.repMin))
+    return { ...shown, wasGuess: true };
   if (!best) return { ...shown, kind: 'best', reps: 0, isGuess: true };
-  const atBest = outing.sets.filter((set) => sameWeight(set.weightKg, best.weightKg));
+
   const found = {
     ...shown,
     weightKg: best.weightKg,
-    reps: fewestReps(atBest),
+    reps: fewestReps(sets.filter((set) => sameWeight(set.weightKg, best.weightKg))),
     rampKg: [],
-    tooHardKg: undefined,
-    isGuess,
+    isGuess: (sets.findLast((set) => set.spare !== undefined)?.spare ?? 0) >= STILL_FINDING_SPARE,
   };
-  if (!fits(best, asked, effort))
-    return { ...found, kind: 'best', reps: capacityOf(best), spare: best.spare };
   const lastSetReps = Math.round(capacityOf(best) * NEXT_SET_SHARE ** (asked.sets - 1));
   const isTight = best.spare !== undefined && outing.rating !== 'hard' && lastSetReps < asked.repMin;
-  return isTight ? { ...found, kind: 'best', reps: capacityOf(best), isTight } : found;
-}
-
-function isSlip(kg: number, asked: Asked, exercise: Exercise, effort: Effort): boolean {
-  // A guess can be far out, so there the test is a weight that hardly anyone lifts.
-  const limitKg = asked.isGuess
-    ? 4 * exercise.startWeightKg.experienced || Infinity
-    : usualKg(asked) + SMALL_STEP_KG;
-  return kg > limitKg && effort.ratio(usualKg(asked), kg) > DOUBTED_OVER + 1e-9;
-}
-
-function gainsOn(before: Evidence, now: Evidence, effort: Effort): boolean {
-  return (
-    before.kind !== 'sets' ||
-    !sameWeight(before.weightKg, now.weightKg) ||
-    now.reps >= before.reps + effort.rep
-  );
-}
-
-function afterPlanned(
-  before: Evidence | undefined,
-  outing: Outing,
-  asked: Asked,
-  exercise: Exercise,
-): Evidence {
-  const effort = effortOf(exercise);
-  const { ratio, isHarder } = effort;
-  const decided = decidedIn(outing);
-  const standing =
-    before && decided === 'hold' ? { ...before, doubtedKg: undefined } : asAsked(outing, asked);
-  const isAgreed = (kg: number): boolean => {
-    const again = before?.doubtedKg === undefined ? 0 : ratio(before.doubtedKg, kg);
-    return outing.decision?.option === 'lifted' || (again >= DOUBTED_UNDER && again <= 1 / DOUBTED_UNDER);
-  };
-
-  const slips = workSets(outing, effort).filter(
-    ({ weightKg }) => isSlip(weightKg, asked, exercise, effort) && !isAgreed(weightKg),
-  );
-  const sets = outing.sets.map((set) =>
-    slips.includes(set) ? { ...set, weightKg: asked.targetWeightKg } : set,
-  );
-  if (sets.length === 0 || (outing.rating === null && !asked.isGuess)) return standing;
-  const read = asked.isGuess ? fromFirstOuting : fromSets;
-  const shown = { ...read({ ...outing, sets }, asked, effort), doubtedKg: heaviestKg(slips, effort) };
-  const share = ratio(usualKg(asked), shown.weightKg);
-  if (
-    outing.lighter &&
-    !isHarder(shown.weightKg, usualKg(asked)) &&
-    !(asked.isGuess && shown.kind === 'best')
-  ) {
-    return decided === 'harder' ? (before ?? { ...standing, decided: 'hold' }) : standing;
-  }
-  if (asked.isGuess) return shown;
-
-  const isLight =
-    share < DOUBTED_UNDER && !shown.failedHeavier && !isAgreed(shown.weightKg) && decided !== 'easier';
-  if (isLight) return { ...standing, doubtedKg: shown.weightKg };
-  if (outing.rating === 'hard' && decided === 'hold' && share < 1 && !isAgreed(shown.weightKg))
-    return standing;
-  return {
-    ...shown,
-    flatOutings: before && !gainsOn(before, shown, effort) ? (before.flatOutings ?? 0) + 1 : 0,
-  };
-}
-
-/** The evidence after one more outing. One that shows nothing new leaves it as it was. */
-export function afterOuting(
-  before: Evidence | undefined,
-  outing: Outing,
-  exercise: Exercise,
-): Evidence | undefined {
-  if (outing.asked) return afterPlanned(before, outing, outing.asked, exercise);
-  const best = bestSet(outing.sets, effortOf(exercise));
-  if (!best) return before;
-  return {
-    sequence: outing.sequence,
-    weightKg: best.weightKg,
-    reps: best.reps,
-    decided: 'hold',
-    kind: 'best',
-    isGuess: before?.isGuess ?? !before,
-  };
+  if (fits(best, asked, effort) && !isTight) return found;
+  return { ...found, kind: 'best', reps: capacityOf(best), spare: best.spare, isTight };
 }

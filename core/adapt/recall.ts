@@ -3,7 +3,8 @@ import type { KnownWeight, Outing } from '../model/outing';
 import { OUTINGS_READ, type TrainingState } from '../model/state';
 import { PLACES, type Place } from '../model/vocabulary';
 
-import { afterOuting, type Evidence } from './evidence';
+import { afterOuting } from './believe';
+import type { Evidence } from './evidence';
 
 export type LiftName = Pick<Prescription, 'place' | 'exerciseId'>;
 

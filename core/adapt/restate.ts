@@ -29,8 +29,15 @@ function fromBestSet(shown: Evidence, { scale, range, exercise }: Today): Eviden
   // Where no weight is as far off as the reps ask for, the reps stay with the weight that was lifted.
   const isStuck = reps > range.repMax ? !scale.isHarder(fitted, weightKg) : !scale.isHarder(weightKg, fitted);
   if (isStuck) return shown;
-  const spareReps = Math.max(0, scale.repsAt(weightKg, reps, fitted) - range.repMax);
-  return { ...shown, weightKg: fitted, reps: range.repMin + spareReps, kind: 'aim', weightsKey: scale.key };
+  const spareReps = reps === 0 ? 0 : Math.max(0, scale.repsAt(weightKg, reps, fitted) - range.repMax);
+  return {
+    ...shown,
+    weightKg: fitted,
+    reps: range.repMin + spareReps,
+    spare: 0,
+    kind: 'aim',
+    weightsKey: scale.key,
+  };
 }
 
 /** The goal or the user's own range has changed since the lift was done. */
@@ -43,7 +50,8 @@ function fromOtherRange(shown: Evidence, { scale, range }: Today): Evidence {
     decided === 'easier' && scale.isHarder(converted, weightKg) ? weightKg : converted,
   );
   const fittedReps = sameWeight(fitted, weightKg) ? reps : scale.repsAt(weightKg, reps, fitted);
-  return { ...shown, weightKg: fitted, reps: fittedReps, rampKg: [], weightsKey: scale.key };
+  const everySet = shown.everySet && Math.max(shown.everySet, sameWeight(fitted, weightKg) ? reps : 0);
+  return { ...shown, everySet, weightKg: fitted, reps: fittedReps, rampKg: [], weightsKey: scale.key };
 }
 
 /** The evidence restated for today's range, by Epley's formula. A ceiling that was earned stays earned. */

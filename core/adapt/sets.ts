@@ -56,3 +56,16 @@ export function fits(set: DoneSet, { repMin, repMax }: RepRange, { rep }: Effort
 export function withinRange(reps: number, { repMin, repMax }: RepRange): number {
   return Math.min(repMax, Math.max(repMin, reps));
 }
+
+/** By Epley's formula. */
+export function bestSet(sets: readonly DoneSet[], { weightFor, isHarder }: Effort): DoneSet | undefined {
+  const single = (set: DoneSet): number => weightFor(set.weightKg, capacityOf(set), 0);
+  // A count of spare reps is rough, so a heavier set that came after it is believed first.
+  const isOutdated = ({ spare = 0, weightKg }: DoneSet, index: number): boolean =>
+    spare > 0 && sets.slice(index).some((later) => later.reps > 0 && isHarder(later.weightKg, weightKg));
+  const lifted = sets.filter((set, index) => set.reps > 0 && !isOutdated(set, index));
+  return lifted.reduce<DoneSet | undefined>(
+    (best, set) => (best && isHarder(single(best), single(set)) ? best : set),
+    undefined,
+  );
+}

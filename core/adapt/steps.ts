@@ -1,13 +1,12 @@
 import type { RepRange } from '../model/vocabulary';
 import { fromKg, sameWeight } from '../weights/units';
 
-import { atCeiling, bridgeEnds, mostReps, obstacle, topOf, type Obstacle } from './ceiling';
+import { atCeiling, BRIDGE_REPS, bridgeEnds, mostReps, obstacle, topOf, type Obstacle } from './ceiling';
 import type { Evidence } from './evidence';
 import { inRange } from './restate';
 import type { Today } from './scale';
 import { withinRange } from './sets';
 
-const BRIDGE_REPS = 3;
 const FEWER_REPS = 2;
 /** After a rise of more than this, the reps start again at the bottom. */
 const BIG_RISE = 1.11;
@@ -32,6 +31,10 @@ function stepAt(
     repMax,
     targetReps: withinRange(Math.floor(reps / rep + 1e-9) * rep, { repMin, repMax }),
   };
+}
+
+function doneIn({ reps, spare = 0 }: Evidence): number {
+  return reps - spare;
 }
 
 /** A weight that was lifted can be loaded, until the user's weights or units change. */
@@ -72,7 +75,7 @@ export function moreReps(shown: Evidence, today: Today): Step | undefined {
   const now = holding(shown, today);
   if (today.scale.isHarder(shown.weightKg, now.weightKg) && today.scale.harder(shown.weightKg) !== undefined)
     return undefined;
-  const doneReps = Math.max(shown.reps, shown.asked?.reps ?? 0);
+  const doneReps = Math.max(doneIn(shown), shown.asked?.reps ?? 0);
   const reps = doneReps + (shown.decided === 'harder' ? 2 : 1) * rep;
   if (doneReps < now.repMax) return { ...now, targetReps: Math.max(now.targetReps, withinRange(reps, now)) };
   const repMax = Math.min(mostReps(today), now.repMax + BRIDGE_REPS * rep);
@@ -119,7 +122,8 @@ function moreWeight(shown: Evidence, today: Today): Step | undefined {
 function madeHarder(shown: Evidence, today: Today): Step {
   const { range, exercise } = today;
   const isUnweighted = exercise.load === 'band' || (exercise.load === 'bodyweight' && obstacle(shown, today));
-  const isUnready = shown.reps < range.repMin || (shown.failedHeavier === true && shown.reps < range.repMax);
+  const isUnready =
+    shown.reps < range.repMin || (shown.failedHeavier === true && doneIn(shown) < range.repMax);
   const reps = isUnweighted || isUnready ? moreReps(shown, today) : undefined;
   return reps ?? moreWeight(shown, today) ?? withoutMoreWeight(shown, today);
 }
@@ -140,8 +144,10 @@ function fewerReps(shown: Evidence, today: Today): Step {
 /** 10% less, and one weight at least. After a far bigger drop the reps rise to suit, though never past the top. */
 function lessWeight(shown: Evidence, today: Today): Step | undefined {
   const { scale, range } = today;
-  const weightKg = scale.eased(shown.weightKg);
-  if (weightKg === undefined) return undefined;
+  const easedKg = scale.eased(shown.weightKg);
+  if (easedKg === undefined) return undefined;
+  const fittedKg = scale.roundDown(scale.weightFor(shown.weightKg, shown.reps, range.repMin + scale.rep));
+  const weightKg = shown.wasGuess && scale.isHarder(easedKg, fittedKg) ? fittedKg : easedKg;
   const suited = scale.repsAt(scale.times(shown.weightKg, 0.85), shown.reps, weightKg);
   const reps = suited > shown.reps ? suited : Math.min(shown.reps, shown.asked?.reps ?? range.repMin);
   return { ...stepAt(weightKg, reps, range, today), tooHardKg: shown.weightKg };

@@ -63,7 +63,7 @@ function lineFor(change: Change, { catalogue, preferences: { units } }: Training
 }
 
 function variationNote({ next, fromKg, cause }: Change, from: Exercise, to: Exercise): string | undefined {
-  if (!needsWeight(from.load) || !needsWeight(to.load)) return undefined;
+  if (needsWeight(from.load) !== needsWeight(to.load)) return undefined;
   if (cause === 'hard' || cause === 'found') {
     if (next.weightKg <= fromKg) return undefined;
     return takesTwoDumbbells(from) && !takesTwoDumbbells(to)
@@ -115,6 +115,8 @@ export function ceilingText({ outing, next, fromKg }: Change, { catalogue }: Tra
   const { load } = catalogue.get(outing.exerciseId);
   const addsWeight =
     next.exerciseId === outing.exerciseId && (load === 'band' || !sameWeight(fromKg, next.weightKg));
+  if (next.held)
+    return next.held === 'bridge' ? 'Top of the range: add reps first, then add weight' : 'Top of the range';
   if (!addsWeight) return 'Top of the range: time to add weight or step up';
   return load === 'assisted'
     ? 'Top of the range: add weight by taking less help'

@@ -63,7 +63,11 @@ export async function replaySet(trainee: Trainee, { id, weight, reps, spare }: S
 function changeReply(change: Change, state: TrainingState): object {
   const { outing, next, cause, addWeight } = change;
   const text = describeChange(change, state);
-  const sentences = [changeSentence(text), cause && REASONS[cause], addWeight && ceilingText(change, state)];
+  const sentences = [
+    changeSentence(text),
+    cause && cause !== 'ceiling' && REASONS[cause],
+    addWeight && ceilingText(change, state),
+  ];
   return {
     exerciseId: outing.exerciseId,
     nextExerciseId: next.exerciseId,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { changeFrom, type Change } from '@/core/adapt/changes';
-import { suggestedFeedback } from '@/core/adapt/suggest';
+import { suggestedFeedback } from '@/core/session/suggest';
 import type { DoneSet, Option } from '@/core/model/outing';
 import type { TrainingState } from '@/core/model/state';
 import type { Rating } from '@/core/model/vocabulary';

@@ -1,4 +1,5 @@
 import { aimOf } from '@/core/adapt/aim';
+import { targetFor } from '@/core/adapt/target';
 import { outingsOf } from '@/core/session/outings';
 
 import { lifting, times } from './gym';
@@ -159,4 +160,18 @@ test('a ceiling under a weight that was too hard puts it back on, where the step
   const user = await lifting('dumbbell_romanian_deadlift', { settled: [7, 8] });
   await user.train(times(3, 7, 7), 'hard', { option: 'weight' });
   expect(await user.train(times(3, 6, 12))).toMatchObject({ id: 'dumbbell_romanian_deadlift', weight: 7 });
+});
+
+test('sets that went a whole bridge past the top have crossed it, under a new goal too', async () => {
+  expect(await (await raise([8, 14], [8, 10])).train(times(3, 8, 20))).toMatchObject({
+    weight: 14,
+    range: '8–12',
+  });
+  const user = await raise([4, 8], [4, 15], { goal: 'general' });
+  await user.train(times(3, 4, 15));
+  await user.train(times(3, 4, 18));
+  await user.change({ goal: 'strength' });
+  expect(targetFor(await user.state(), { place: 'gym', exerciseId: 'dumbbell_lateral_raise' })).toMatchObject(
+    { weightKg: 8, targetReps: 4 },
+  );
 });

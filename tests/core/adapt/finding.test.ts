@@ -176,3 +176,36 @@ test('reps to spare on a bodyweight lift raise its reps, and add no weight by fo
     ]),
   ).toMatchObject({ weight: 0, reps: 6 });
 });
+
+test.each([
+  ['reps far over the top', times(3, 30, 20), 27.5],
+  ['reps to spare', [[30, 8, 10], ...times(2, 30, 8)], 27.5],
+  ['a rep short', times(3, 60, 7), 55],
+  ['no full rep', times(3, 60, 0), 45],
+])('"too hard" on a first outing with %s eases it once', async (_, sets, weight) => {
+  expect((await (await lifting('barbell_bench_press')).train(sets, 'hard')).weight).toBe(weight);
+});
+
+test('"too hard" on a first outing tries fewer reps before half the weight', async () => {
+  const user = await lifting('dumbbell_lateral_raise', { units: 'lb' });
+  expect(await user.train(times(3, 10, 7), 'hard')).toMatchObject({ weight: 10, reps: 5 });
+});
+
+test('an added single lowers nothing on a first outing, and a slip leaves the weight to be found', async () => {
+  const user = await lifting('barbell_bench_press');
+  expect((await user.train(times(3, 460, 10))).isGuess).toBe(true);
+  expect(await user.train([...times(3, 60, 10), [80, 1]])).toMatchObject({ weight: 60, reps: 11 });
+});
+
+test('"too easy" on a first outing does not go back to the weight that was failed', async () => {
+  const user = await lifting('dumbbell_lateral_raise', { units: 'lb', goal: 'general', experience: 'new' });
+  expect(
+    await user.train(
+      [
+        [10, 0, 0],
+        [5, 10, 10],
+      ],
+      'easy',
+    ),
+  ).toMatchObject({ weight: 5, reps: 15, range: '10–15' });
+});

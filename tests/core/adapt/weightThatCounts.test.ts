@@ -135,3 +135,19 @@ test('deleting the session that was the evidence takes its target with it', asyn
   await deleteSession(user.db, (await loadHistoryPage(user.db, null)).sessions[0].id);
   expect(await user.planned()).toMatchObject({ weight: 60, reps: 10 });
 });
+
+test('a ramp whose top set falls short does not make its warm-up the target', async () => {
+  const ramp = [
+    [20, 12],
+    [40, 12],
+    [60, 7],
+  ];
+  expect((await (await bench(60)).train(ramp)).weights).toEqual([20, 40, 60]);
+  expect((await (await bench(60)).train(ramp, 'hard')).weights).toEqual([20, 35, 55]);
+});
+
+test('a failed try at a far heavier weight is no slip, and its reps ease nothing', async () => {
+  const user = await lifting('dumbbell_lateral_raise', { dumbbells: [6, 8, 14], settled: [8, 10] });
+  expect(await user.train(times(3, 14, 5))).toMatchObject({ weight: 8, range: '8–12' });
+  expect((await user.said()).note).toBeUndefined();
+});

@@ -1,5 +1,5 @@
 import { prescribe } from '@/core/adapt/prescribe';
-import { suggestedFeedback } from '@/core/adapt/suggest';
+import { suggestedFeedback } from '@/core/session/suggest';
 import { addRow, setSkipped } from '@/core/session/logging';
 import { outingsOf } from '@/core/session/outings';
 import { carryOn, pauseSession, tallyOf } from '@/core/session/pause';

@@ -1,4 +1,4 @@
-import { tickRows } from '@/core/adapt/suggest';
+import { tickRows } from '@/core/session/suggest';
 
 const did = (id, reps, setsDue = 3) => ({
   id,
