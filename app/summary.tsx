@@ -15,6 +15,7 @@ import { StatTiles } from '@/components/ui/StatTiles';
 import { RATING_LOOK } from '@/constants/ratings';
 import type { Option, Outing } from '@/core/model/outing';
 import { volumeKg } from '@/core/model/session';
+import { durationSec } from '@/core/session/length';
 import { doneSetsOf } from '@/core/session/slots';
 import { outingsOf } from '@/core/session/outings';
 import type { Recap } from '@/services/session/overview';
@@ -57,7 +58,7 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
           { icon: 'layers', value: String(sets.length), label: sets.length === 1 ? 'Set done' : 'Sets done' },
           {
             icon: 'clock',
-            value: durationText((session.endedAt ?? session.startedAt) - session.startedAt),
+            value: durationText((durationSec(log) ?? 0) * 1000),
             label: 'Time',
           },
         ]}
