@@ -1,6 +1,7 @@
 import { needsWeight } from '../model/vocabulary';
 import { estimateMinutes, FEWEST_EXERCISES, withShorterRests, type Timed } from './time';
 
+/** A weighted compound lift loses sets, and never rest under this. */
 const HEAVY_REST_SEC = 120;
 
 function heavyRestSec({ exercise }: Timed): number | undefined {
@@ -12,10 +13,10 @@ function withoutLast<T>(lifts: readonly T[], fewest: number): T[] | undefined {
 }
 
 /** Takes a set from the lift with the most, the later of equals, so that the first lift keeps most. */
-function withoutSet<T extends Timed>(lifts: readonly T[], fewest: number): T[] | undefined {
+function withoutSet<T extends Timed>(lifts: readonly T[]): T[] | undefined {
   const counts = lifts.map(({ sets }) => sets);
   const most = Math.max(...counts);
-  if (most <= fewest) return undefined;
+  if (most <= 1) return undefined;
   return lifts.map((lift, index) =>
     index === counts.lastIndexOf(most) ? { ...lift, sets: most - 1 } : lift,
   );
@@ -27,9 +28,7 @@ export function shorten<T extends Timed>(lifts: readonly T[], minutes: number, p
   const cut =
     withoutLast(lifts, FEWEST_EXERCISES) ??
     withShorterRests(lifts, heavyRestSec) ??
-    withoutSet(lifts, 2) ??
-    withShorterRests(lifts) ??
-    withoutSet(lifts, 1) ??
+    withoutSet(lifts) ??
     withoutLast(lifts, 1);
   return cut ? shorten(cut, minutes, pace) : lifts;
 }
