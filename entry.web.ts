@@ -1,12 +1,8 @@
-import { launch } from '@/services/account/current';
-import { presence } from '@/services/account/presence';
+import { openSavedAhead, startLaunch } from '@/services/account/start';
 
-// Opening the database is a chain of short steps on this thread, and setting up the screens would hold up each
-// one. So the screens start once there is something to show: the outcome, or that another tab has the data.
-const stopWaiting = presence.subscribe(({ launched, launchFailure, inOtherTab }) => {
-  if (!launched && !launchFailure && !inOtherTab) return;
-  stopWaiting();
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- import() would split the bundle
-  require('expo-router/entry');
-});
-void launch();
+// This small script starts the database worker while the browser is still loading the large one with the screens.
+const started = startLaunch();
+started.then(openSavedAhead, () => undefined);
+
+// The built page names both scripts, and this event follows the second.
+addEventListener('DOMContentLoaded', async () => (await import('./entry.screens')).launch(started));

@@ -12,6 +12,7 @@ import { TapShield } from '@/components/ui/TapShield';
 import { colors } from '@/constants/theme';
 import { AccountProvider, usePresence } from '@/contexts/AccountContext';
 import { AccountQueries } from '@/hooks/accountQueries';
+import { useHomeAhead, useSyncWaking } from '@/hooks/launch';
 import { StageContext, useGoOn, useStageWatch, type Stage } from '@/hooks/stage';
 
 export { Breakdown as ErrorBoundary };
@@ -45,6 +46,7 @@ function Closed(): null {
 }
 
 function Screens({ stage }: { readonly stage: Stage }): ReactElement {
+  useSyncWaking();
   const ruledOut = usePresence().account?.email ? 'sign-in' : 'set-password';
   const isOpen = (name: string): boolean =>
     stage === 'training' || name in SCREENS || ALWAYS_OPEN.includes(name);
@@ -65,6 +67,7 @@ function Screens({ stage }: { readonly stage: Stage }): ReactElement {
 function Launch(): ReactElement {
   const fontsReady = useAppFonts();
   const { launched, launchFailure, inOtherTab } = usePresence();
+  useHomeAhead();
   const stage = useStageWatch();
   // The screens wait for the first read, so that a deep link is judged by the right guard. Then they stay.
   const [shown, setShown] = useState(false);

@@ -10,7 +10,7 @@ export interface Sql {
   readonly cache?: ReadCache;
 }
 
-/** One open SQLite file. Its calls must not overlap: `openStore` queues them. */
+/** One open SQLite file. Transactions must not overlap, nor two runs of one statement: `openDeviceDb` queues them. */
 export interface Connection extends Sql {
   exec(script: string): Promise<void>;
   close(): Promise<void>;

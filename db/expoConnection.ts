@@ -18,7 +18,7 @@ const PRAGMAS = `
   PRAGMA synchronous = FULL;
   PRAGMA temp_store = MEMORY;`;
 
-export async function openDeviceFile(name: string): Promise<Connection> {
+async function open(name: string): Promise<Connection> {
   const database = await openDatabaseAsync(name);
   try {
     await database.execAsync(PRAGMAS);
@@ -48,6 +48,21 @@ export async function openDeviceFile(name: string): Promise<Connection> {
       await database.closeAsync();
     },
   };
+}
+
+const ahead = new Map<string, Promise<Connection>>();
+
+/** Starts opening a file for the next `openDeviceFile` of that name, which also reports a failure. */
+export function openAhead(name: string): void {
+  const opening = open(name);
+  opening.catch(() => undefined);
+  ahead.set(name, opening);
+}
+
+export function openDeviceFile(name: string): Promise<Connection> {
+  const opening = ahead.get(name) ?? open(name);
+  ahead.delete(name);
+  return opening;
 }
 
 /** The file must be closed. */

@@ -10,7 +10,7 @@ import { finishWeb } from './finish-web';
 const SOURCES = [
   ...APP_FOLDERS,
   ...['assets', 'public', 'scripts', 'app.json', 'babel.config.js', 'metro.config.js', 'package-lock.json'],
-  ...['entry.ts', 'entry.web.ts'],
+  ...['entry.ts', 'entry.web.ts', 'entry.screens.ts'],
 ];
 const STAMP = '.sources';
 

@@ -5,14 +5,19 @@ import { filesUnder, fingerprint } from './files';
 
 const COMPRESSIBLE = /\.(html|js|css|json|wasm|ttf)$/;
 
-/** The first screen waits for the fonts, so they load beside the script and not after it. */
+/** The first screen waits for the fonts and for its own script, so they load beside the first script and not after it. */
 function extendPage(page: string, urls: readonly string[]): void {
+  const html = readFileSync(page, 'utf8');
   const fonts = urls.filter((url) => url.endsWith('.ttf'));
-  const tags = [
-    ...fonts.map((url) => `<link rel="preload" as="font" href="${url}" crossorigin>`),
-    '<script src="/offline.js" defer></script>',
-  ];
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${tags.join('\n')}</head>`));
+  const preloads = fonts.map((url) => `<link rel="preload" as="font" href="${url}" crossorigin>`);
+  const screens = urls.filter((url) => /\/entry-\w+\.js$/.test(url) && !html.includes(url));
+  const scripts = [...screens, '/offline.js'].map((url) => `<script src="${url}" defer></script>`);
+  writeFileSync(
+    page,
+    html
+      .replace('</head>', `${preloads.join('\n')}</head>`)
+      .replace('</body>', `${scripts.join('\n')}</body>`),
+  );
 }
 
 function serviceWorker(build: string, urls: readonly string[]): string {

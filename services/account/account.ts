@@ -1,11 +1,12 @@
 import type { DeviceDb } from '@/db/database';
+import { checkpointWhenIdle } from '@/db/idleCheckpoint';
+import { readAhead } from '@/db/readAhead';
 
 import { serverAddress } from '../api/address';
 import { createApi, type Api } from '../api/client';
 import { startSync, type SyncEngine } from '../sync/engine';
-import { wakeOnDeviceEvents } from '../sync/triggers';
-import { LOCAL, openDb } from './files';
-import type { Saved } from './saved';
+import { openDb } from './files';
+import { LOCAL, type Saved } from './saved';
 
 /** Whose training is open: its database, and its sync. */
 export interface Account {
@@ -26,10 +27,11 @@ export async function openAccount(
   onSignedOut: () => void,
 ): Promise<Account> {
   const db = await openDb(token ? userId! : LOCAL);
+  await db.read(readAhead);
+  const stopCheckpoints = checkpointWhenIdle(db);
   const baseURL = serverAddress();
   const calls = new AbortController();
   const sync = startSync(db, createApi({ baseURL, signal: calls.signal }, token), onSignedOut);
-  const stopWaking = token ? wakeOnDeviceEvents(sync) : undefined;
   if (!token) sync.setOnline(false);
   return {
     email: token && email,
@@ -37,7 +39,7 @@ export async function openAccount(
     sync,
     api: createApi({ baseURL }, token),
     async close() {
-      stopWaking?.();
+      stopCheckpoints();
       calls.abort();
       await sync.stop();
       await db.close();

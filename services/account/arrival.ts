@@ -4,8 +4,8 @@ import { firstFetchDone, markFirstFetchDone, syncPosition } from '@/db/syncState
 import { readTrainingState } from '@/db/trainingState';
 
 import { signedOutApi } from './account';
-import { eraseDb, LOCAL, withDb } from './files';
-import type { Saved } from './saved';
+import { eraseDb, withDb } from './files';
+import { LOCAL, type Saved } from './saved';
 import { makeRoomFor } from './storage';
 
 const owner = deviceValue<string>('accountId');

@@ -6,16 +6,10 @@ import { prepareDb, readOwner } from './arrival';
 import { eraseDb } from './files';
 import { presence, type Departure } from './presence';
 import { deleted, readSaved, writeSaved, type Saved } from './saved';
-import { claimStorage } from './storage';
+import { startLaunch, waitForStorage } from './start';
 
 /** A 401 can land in the middle of any other change, so each waits for the one before. */
 export const inOrder = serialQueue();
-
-async function waitForStorage(): Promise<boolean> {
-  const waited = await claimStorage(() => presence.setState({ inOtherTab: true }));
-  if (waited) presence.setState({ inOtherTab: false });
-  return waited;
-}
 
 function failLaunch(launchFailure: Error): void {
   console.warn(launchFailure);
@@ -35,14 +29,10 @@ async function carryOut({ erasing, arrival, ...saved }: Saved, departure?: Depar
   presence.setState({ launched: true, account, joining, hasErrands, lastEmail, departure }, true);
 }
 
-/** Uses nothing but the device. */
-export function launch(): Promise<void> {
+/** Uses nothing but the device. `started` is given where its first steps are already under way. */
+export function launch(started?: Promise<Saved>): Promise<void> {
   return inOrder(async () => {
-    if (presence.getState().launched) return;
-    const saved = await readSaved();
-    const waited = (saved.token || saved.local || saved.erasing) && (await waitForStorage());
-    // The tab that was waited for may have signed out.
-    await carryOut(waited ? await readSaved() : saved);
+    if (!presence.getState().launched) await carryOut(await (started ?? startLaunch()));
   }).catch(failLaunch);
 }
 

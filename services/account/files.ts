@@ -3,9 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import { openDeviceDb, type DeviceDb } from '@/db/database';
 import { deleteDeviceFile, openDeviceFile } from '@/db/expoConnection';
 
-/** The name of the database that belongs to no account. An account's is its user id. */
-export const LOCAL = 'local';
-
 export async function openDb(name: string): Promise<DeviceDb> {
   const connection = await openDeviceFile(`${name}.db`);
   try {

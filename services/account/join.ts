@@ -6,7 +6,8 @@ import type { Transaction } from '@/db/transaction';
 
 import type { Account } from './account';
 import { inOrder, move } from './current';
-import { LOCAL, withDb } from './files';
+import { withDb } from './files';
+import { LOCAL } from './saved';
 import { presence } from './presence';
 
 export type PlanSide = 'phone' | 'account';

@@ -2,6 +2,9 @@ import type { SignInReply } from '@/core/account/protocol';
 
 import { readVault, writeVault } from './vault';
 
+/** The name of the database that belongs to no account. An account's is its user id. */
+export const LOCAL = 'local';
+
 export type Arrival = 'signedIn' | 'created';
 
 /**

@@ -1,0 +1,4 @@
+import '@/components/shell/useAppFonts';
+import 'expo-router/entry';
+
+export { launch } from '@/services/account/current';
