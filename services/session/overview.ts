@@ -3,6 +3,7 @@ import type { TrainingState } from '@/core/model/state';
 import type { UsualPlace } from '@/core/model/vocabulary';
 import type { PersonalBest } from '@/core/stats/bests';
 import { savedPlace, savePlace } from '@/db/openSession';
+import { readAhead } from '@/db/readAhead';
 import { readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
 import type { DeviceDb } from '@/db/database';
@@ -45,6 +46,7 @@ export interface Recap {
 
 export function loadRecap(db: DeviceDb, sessionId: string): Promise<Recap | null> {
   return db.read(async (sql) => {
+    await readAhead(sql);
     const log = await readSessionLog(sql, sessionId);
     if (!log) return null;
     const revocable = (await readRevocable(sql, sessionId)) !== undefined;
