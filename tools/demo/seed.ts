@@ -6,7 +6,19 @@ import { createApi } from '@/services/api/client';
 import { exchange } from '@/services/sync/exchange';
 
 import { sessionStarts } from './calendar';
+import { repeatAt } from './repeats';
 import { trainAt } from './training';
+
+/** Playing a session through the use cases takes a while, so any before these are copies. */
+const PLAYED_SESSIONS = 300;
+
+/** The database of a phone with this many sessions. */
+export async function demoDb(sessions: number): Promise<DeviceDb> {
+  const starts = sessionStarts(sessions, Date.now());
+  const db = await trainAt(starts.slice(-PLAYED_SESSIONS));
+  if (sessions > PLAYED_SESSIONS) await repeatAt(db, starts.slice(0, -PLAYED_SESSIONS));
+  return db;
+}
 
 /** Registers a new account and sends it all that this phone holds. */
 export async function uploadAccount(baseURL: string, credentials: Credentials, db: DeviceDb): Promise<void> {
@@ -20,6 +32,6 @@ export async function uploadAccount(baseURL: string, credentials: Credentials, d
 /** Each count has its own address, so that one server can hold several. */
 export async function seedDemo(serverUrl: string, sessions: number): Promise<Credentials> {
   const credentials = { email: `demo${sessions}@example.com`, password: 'night shift demo' };
-  await uploadAccount(serverUrl, credentials, await trainAt(sessionStarts(sessions, Date.now())));
+  await uploadAccount(serverUrl, credentials, await demoDb(sessions));
   return credentials;
 }
