@@ -6,6 +6,7 @@ import { buzz } from '@/services/device/buzz';
 import { loadChime } from '@/services/device/chime';
 import { notifications } from '@/services/device/notifications';
 import type { AlertText } from '@/types/notifications';
+import { afterPaint } from '@/utils/afterPaint';
 
 import { readAlertSettings } from './settings';
 
@@ -76,8 +77,8 @@ AppState.addEventListener('change', countDown);
  */
 export function setRestAlert(endsAt: number, db: DeviceDb, text: AlertText = REST_OVER): void {
   pending = { endsAt, text, db };
-  // A browser starts audio only just after a tap, so the chime is loaded now.
-  void wantedChime(db);
+  // A browser starts audio only just after a tap, so the chime is loaded as soon as that tap's result has shown.
+  afterPaint(() => void wantedChime(db));
   countDown();
   updateNotification();
 }
