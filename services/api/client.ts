@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import {
   FORMAT,
@@ -30,7 +30,7 @@ export interface Api extends AccountCalls {
 }
 
 export function createApi(
-  { timeout: deadlineMs = DEADLINE_MS, signal, ...config }: CreateAxiosDefaults,
+  { timeout: deadlineMs = DEADLINE_MS, signal, ...config }: AxiosRequestConfig,
   token?: string,
 ): Api {
   const headers = token ? { Authorization: `Bearer ${token}`, [FORMAT_HEADER]: FORMAT } : {};
