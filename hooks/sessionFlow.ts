@@ -6,6 +6,7 @@ import { reopenSession } from '@/services/session/reopening';
 import { moveSession, startSession, swapInSession, type StartOptions } from '@/services/session/logging';
 
 import { useSessionActions } from './session';
+import { useRecapAhead } from './sessionQueries';
 
 /** Each resolves to whether it was saved. */
 export interface SessionFlow {
@@ -20,13 +21,15 @@ export interface SessionFlow {
 
 export function useSessionFlow(): SessionFlow {
   const { commit, pointAt } = useSessionActions();
+  const withRecap = useRecapAhead();
   return {
     start: (options) => commit((db) => startSession(db, options)),
     reopen: (sessionId) => commit((db) => reopenSession(db, sessionId)),
     swap: (choice) => commit((db) => swapInSession(db, choice)),
     move: (place) => commit((db) => moveSession(db, place)),
     finish: () => commit((db) => requestRating(db, pointAt)),
-    complete: (sessionId, feedback) => commit((db) => completeSession(db, sessionId, feedback)),
+    complete: (sessionId, feedback) =>
+      commit((db) => withRecap(sessionId, completeSession(db, sessionId, feedback))),
     stop: (sessionId) => commit((db) => stopSession(db, sessionId)),
   };
 }
