@@ -12,6 +12,11 @@ export function jobChosenFor({ catalogue }: Known, { madeIn, generatedId }: Exer
   return madeIn ? jobOf(madeIn.slotKey) : catalogue.get(generatedId).family;
 }
 
+/** Without a real deadlift, both hinges are one job. */
+function jobDone(job: string, family: string): string {
+  return job === 'deadlift' && family !== job ? 'romanian' : job;
+}
+
 function covers(choice: ExerciseChoice, templateKey: string): boolean {
   return (choice.templateKey ?? templateKey) === templateKey;
 }
@@ -64,14 +69,19 @@ export function choicesBySlot(
   // The order of the records differs between phones, and the plan must not.
   for (const choice of loose.sort((a, b) => (a.id < b.id ? -1 : 1))) {
     const isForAll = choice.templateKey === null;
+    const job = jobChosenFor(known, choice);
+    const { family } = known.catalogue.get(choice.generatedId);
     const free = slots.filter(
       (slot) =>
-        slot.job === jobChosenFor(known, choice) &&
+        (slot.job === job ||
+          slot.exercise.family === family ||
+          jobDone(slot.job, slot.exercise.family) === jobDone(job, family)) &&
         covers(choice, slot.templateKey) &&
         !isOutgrown(known, choice, slot) &&
         !bySlot.get(slot)!.some((held) => (held.templateKey === null) === isForAll && fits(held)),
     );
     const [heir] = rankBy(free, (slot) => [
+      slot.job !== job,
       slot.templateKey !== choice.madeIn?.templateKey,
       slot.key !== choice.madeIn?.slotKey,
     ]);

@@ -58,15 +58,17 @@ function choicesFor(
   const change = { exerciseId: toId, previousId: slot.exerciseId };
   const isOwn = templateIndex !== undefined || Boolean(slot.choice?.templateKey);
   const exact = { ...choiceIn(state.plan, slot, isOwn), ...change };
+  const isWaitingForJob = (choice: ExerciseChoice): boolean =>
+    slot.choice !== undefined &&
+    jobChosenFor(state, choice) === jobOf(slot.key) &&
+    state.plan.slots.every((other) => other.choice?.id !== choice.id);
   const sources = state.records.exerciseChoice.filter(
     (choice) =>
       choice.place === slot.place &&
       choice.templateKey === exact.templateKey &&
       choice.exerciseId === slot.exerciseId &&
-      jobChosenFor(state, choice) === jobOf(slot.key) &&
-      slot.choice !== undefined &&
-      (choice.id === slot.choice.id || state.plan.slots.every((other) => other.choice?.id !== choice.id)) &&
-      choice.id !== exact.id,
+      choice.id !== exact.id &&
+      (choice.id === slot.choice?.id || isWaitingForJob(choice)),
   );
   const carriesIt = sources.some(({ id, generatedId }) => id === slot.choice?.id && generatedId !== toId);
   return [...sources.map((source) => ({ ...source, ...change })), ...(carriesIt ? [] : [exact])];

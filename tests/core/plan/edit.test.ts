@@ -131,6 +131,12 @@ describe('editing the answers', () => {
     expect(column(answered(equipped, { home: [] }), 1)[0]).toBe('knee_push_up');
   });
 
+  test('a choice for an exercise that does two jobs holds in both', () => {
+    const answers = { home: [], experience: 'new', daysPerWeek: 4, sessionMinutes: 60 };
+    const state = replaced(stateFor(answers), 'glute_bridge', 'single_leg_hip_thrust');
+    expect(rotationIds(answered(state, { home: [] }))[0]).toContain('single_leg_hip_thrust');
+  });
+
   test('carries a choice into another split', () => {
     const ids = rotationIds(
       answered(replaced(stateFor(), 'goblet_squat', 'paused_squat'), { daysPerWeek: 4 }),
