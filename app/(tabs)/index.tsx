@@ -30,7 +30,7 @@ export default function HomeScreen(): ReactElement {
   const news = useHomeNews();
   const { reload } = useSessionActions();
   const underWay = useSessionState(({ open }) => (open === undefined ? undefined : open !== null));
-  // After Start, the session screen is drawn first, and the card that it covers follows.
+  // After Start or the rating, the next screen is drawn first, and the card that it covers follows.
   const wasUnderWay = useDeferredValue(underWay);
   const loadError = useSessionState((state) => state.loadError);
   const day = useToday();
@@ -50,7 +50,7 @@ export default function HomeScreen(): ReactElement {
               <Greeting daysSinceLast={days}>
                 <SyncChips />
               </Greeting>
-              {underWay && wasUnderWay !== false ? (
+              {(wasUnderWay ?? underWay) ? (
                 <Resume />
               ) : (
                 <NextSession
