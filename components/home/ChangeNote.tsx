@@ -9,6 +9,7 @@ import { latestChanges, type Change } from '@/core/adapt/changes';
 import { changeSentence, describeChange, REASONS } from '@/core/adapt/wording';
 import type { TrainingState } from '@/core/model/state';
 import { nextSlotOf } from '@/core/plan/templates';
+import { isAvoided } from '@/core/plan/usable';
 import type { PlannedSession } from '@/core/session/planned';
 
 interface ChangeNoteProps {
@@ -29,9 +30,12 @@ function whereText(
   return planned.lighter ? ' (lighter today)' : '';
 }
 
-/** Every change from the last session, under its reason. */
+/** Every change from the last session, under its reason, unless the user now avoids that exercise. */
 export function ChangeNote(props: ChangeNoteProps): ReactElement | null {
-  const changes = latestChanges(props.training);
+  const { training } = props;
+  const changes = latestChanges(training).filter(
+    ({ next }) => !isAvoided(training, training.catalogue.get(next.exerciseId)),
+  );
   if (changes.length === 0) return null;
   return (
     <View style={styles.note}>
@@ -50,7 +54,7 @@ export function ChangeNote(props: ChangeNoteProps): ReactElement | null {
             .filter((change) => change.cause === cause)
             .map((change) => (
               <AppText key={change.outing.id} as="caption">
-                {changeSentence(describeChange(change, props.training))}
+                {changeSentence(describeChange(change, training))}
                 <AppText as="caption" tone="muted">
                   {whereText(props, change)}
                 </AppText>

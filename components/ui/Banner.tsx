@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space, type Tone } from '@/constants/theme';
+import { useCramped } from '@/utils/cramped';
 
 import { AppText } from './AppText';
 import { Disc } from './Disc';
@@ -16,12 +17,13 @@ interface BannerProps {
   readonly level?: 1 | 2;
 }
 
-/** A centred disc, title and line. */
+/** A centred disc, title and line. With large text the disc makes way for what follows. */
 export function Banner({ icon, title, text, tone, level = 1 }: BannerProps): ReactElement {
+  const cramped = useCramped();
   return (
     <View style={styles.banner}>
-      <Disc icon={icon} tone={tone} size={level === 1 ? 72 : 56} />
-      <AppText as={level === 1 ? 'title' : 'section'} heading={level} center style={styles.title}>
+      {!cramped && <Disc icon={icon} tone={tone} size={level === 1 ? 72 : 56} />}
+      <AppText as={level === 1 && !cramped ? 'title' : 'section'} heading={level} center style={styles.title}>
         {title}
       </AppText>
       {text !== undefined && (

@@ -15,6 +15,10 @@ interface ChoiceCardProps {
   readonly role: 'radio' | 'checkbox';
   readonly checked: boolean;
   readonly onPress: () => void;
+  /** At the start of the card, beside the part that is tapped. */
+  readonly lead?: ReactNode;
+  /** More lines in the part that is tapped. */
+  readonly detail?: ReactNode;
   /** More of the card, under the part that is tapped. */
   readonly children?: ReactNode;
 }
@@ -25,6 +29,8 @@ export function ChoiceCard({
   role,
   checked,
   onPress,
+  lead,
+  detail,
   children,
 }: ChoiceCardProps): ReactElement {
   function choose(): void {
@@ -34,22 +40,26 @@ export function ChoiceCard({
 
   return (
     <View style={[styles.card, checked && styles.cardOn]}>
-      <Tap role={role} aria-checked={checked} onPress={choose} style={styles.head}>
-        <View style={styles.words}>
-          <AppText as="button" tone={checked ? 'accent' : 'plain'}>
-            {label}
-          </AppText>
-          {helper !== undefined && (
-            <AppText as="caption" tone="muted">
-              {helper}
+      <View style={styles.across}>
+        {lead}
+        <Tap role={role} aria-checked={checked} onPress={choose} style={[styles.head, !!lead && styles.led]}>
+          <View style={styles.words}>
+            <AppText as="button" tone={checked ? 'accent' : 'plain'}>
+              {label}
             </AppText>
-          )}
-        </View>
-        <View style={[styles.mark, styles[role], checked && styles.markOn]}>
-          {checked && <Icon name="check" size={16} tone="inverse" />}
-        </View>
-      </Tap>
-      {children ? <View style={styles.more}>{children}</View> : null}
+            {helper !== undefined && (
+              <AppText as="caption" tone="muted">
+                {helper}
+              </AppText>
+            )}
+            {detail}
+          </View>
+          <View style={[styles.mark, styles[role], checked && styles.markOn]}>
+            {checked && <Icon name="check" size={16} tone="inverse" />}
+          </View>
+        </Tap>
+      </View>
+      {children}
     </View>
   );
 }
@@ -62,15 +72,17 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   cardOn: { borderColor: colors.accent, backgroundColor: tones.accent.fill },
+  across: { flexDirection: 'row', alignItems: 'center' },
   head: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.gutter,
     paddingVertical: 14,
   },
+  led: { paddingLeft: space.md },
   words: { flex: 1, gap: 2 },
-  more: { paddingHorizontal: space.gutter, paddingBottom: 14, gap: space.sm },
   mark: {
     width: 26,
     height: 26,

@@ -22,10 +22,10 @@ export function StatTiles({ tiles, inset }: StatTilesProps): ReactElement {
         <View
           key={label}
           accessible
-          style={[styles.tile, !cramped && styles.column, inset ? styles.inset : styles.card]}
+          style={[styles.tile, inset ? styles.inset : styles.card, cramped ? styles.line : styles.column]}
         >
-          {icon && <Icon name={icon} size={18} tone="accent" />}
-          <AppText as={long ? 'row' : 'section'} center>
+          {icon && !cramped && <Icon name={icon} size={18} tone="accent" />}
+          <AppText as={long || cramped ? 'row' : 'section'} center>
             {value}
           </AppText>
           <AppText as="tag" tone="muted" center>
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   column: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.xs },
   card: {
     paddingVertical: space.lg,
     backgroundColor: colors.card,
