@@ -21,6 +21,7 @@ import { tallyOf } from '@/core/session/pause';
 import { useSessionActions, useSessionState, useShownSession } from '@/hooks/session';
 import { useSessionFlow } from '@/hooks/sessionFlow';
 import { useTraining } from '@/hooks/training';
+import { useCramped } from '@/utils/cramped';
 import { counted } from '@/utils/format';
 
 interface RatingFormProps {
@@ -30,6 +31,7 @@ interface RatingFormProps {
 
 function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
   const training = useTraining();
+  const cramped = useCramped();
   const { edit } = useSessionActions();
   const saveError = useSessionState((state) => state.saveError);
   const [feedback, setFeedback] = useState(open.resume.feedback);
@@ -66,7 +68,7 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
         }
       />
       {feedback && (
-        <AppText as="section" heading={1}>
+        <AppText as={cramped ? 'row' : 'section'} heading={1}>
           How was it?
         </AppText>
       )}

@@ -59,7 +59,7 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
           {
             icon: 'clock',
             value: durationText((durationSec(log) ?? 0) * 1000),
-            label: 'Time',
+            label: 'Duration',
           },
         ]}
       />

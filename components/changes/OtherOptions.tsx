@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -19,17 +19,24 @@ interface OtherOptionsProps {
   readonly change: Change;
   readonly session: readonly Outing[];
   readonly onTake: (option: Option) => void;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
 /** The other ways in which a lift could change, out of the way until they are wanted. */
-export function OtherOptions({ training, change, session, onTake }: OtherOptionsProps): ReactElement | null {
+export function OtherOptions({
+  training,
+  change,
+  session,
+  onTake,
+  style,
+}: OtherOptionsProps): ReactElement | null {
   const [isOpen, setOpen] = useState(false);
   const offers = offersFor(training, change, session);
   if (offers.length === 0) return null;
   const { name } = training.catalogue.get(change.outing.exerciseId);
   const shown = offers.filter(({ option }) => isOpen || ASKED_FOR.includes(option));
   return (
-    <View style={styles.options}>
+    <View style={[styles.options, style]}>
       {shown.map((offer) => {
         const label = describeOffer(offer, change, training);
         return (
@@ -48,10 +55,10 @@ export function OtherOptions({ training, change, session, onTake }: OtherOptions
       })}
       {shown.length < offers.length && (
         <Tap aria-label={`${name}: Other options`} onPress={() => setOpen(true)} style={styles.more}>
-          <AppText as="caption" tone="muted">
+          <AppText as="tag" tone="accent">
             Other options
           </AppText>
-          <Icon name="chevron-down" size={16} tone="muted" />
+          <Icon name="chevron-down" size={16} tone="accent" />
         </Tap>
       )}
     </View>

@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Segments } from '@/components/ui/Segments';
 import { space } from '@/constants/theme';
-import { asksAbout, nextRow, SPARE_ANSWERS } from '@/core/adapt/rows';
+import { asksAbout, nextRow } from '@/core/adapt/rows';
 import type { SessionLog } from '@/core/model/session';
 import type { TrainingState } from '@/core/model/state';
 import { shownSets } from '@/core/session/outings';
 import type { Slot } from '@/core/session/slots';
 import { loadText } from '@/core/weights/text';
 
-const ANSWERS = SPARE_ANSWERS.map(({ label, spare }) => ({ label, value: spare as number | undefined }));
-const QUESTION = 'How many more could you have done?';
+import { SpareAnswers } from './SpareAnswers';
 
 interface FindingPromptProps {
   readonly training: TrainingState;
@@ -45,19 +42,7 @@ export function FindingPrompt({
   if (!asks && lighterKg === undefined && toId === undefined) return null;
   return (
     <View style={styles.prompt}>
-      {asks && (
-        <>
-          <AppText as="caption" center>
-            {QUESTION}
-          </AppText>
-          <Segments
-            name={QUESTION}
-            options={ANSWERS}
-            value={last.spare}
-            onChange={(spare = 0) => onSpare(last.id, spare)}
-          />
-        </>
-      )}
+      {asks && <SpareAnswers given={last.spare} onAnswer={(spare) => onSpare(last.id, spare)} />}
       {lighterKg !== undefined && (
         <Button
           small

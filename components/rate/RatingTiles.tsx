@@ -8,6 +8,7 @@ import { Tap } from '@/components/ui/Tap';
 import { RATING_LOOK } from '@/constants/ratings';
 import { colors, radius, space, tones } from '@/constants/theme';
 import { RATINGS, type Rating } from '@/core/model/vocabulary';
+import { useCramped } from '@/utils/cramped';
 import { feelChoice } from '@/utils/haptics';
 
 interface RatingTilesProps {
@@ -16,6 +17,7 @@ interface RatingTilesProps {
 }
 
 export function RatingTiles({ chosen, onChoose }: RatingTilesProps): ReactElement {
+  const cramped = useCramped();
   return (
     <ButtonRow>
       {RATINGS.map((rating) => {
@@ -28,7 +30,11 @@ export function RatingTiles({ chosen, onChoose }: RatingTilesProps): ReactElemen
               feelChoice();
               onChoose(rating);
             }}
-            style={[styles.tile, on && { backgroundColor: tones[tone].fill, borderColor: tones[tone].text }]}
+            style={[
+              styles.tile,
+              cramped && styles.low,
+              on && { backgroundColor: tones[tone].fill, borderColor: tones[tone].text },
+            ]}
           >
             <Icon name={on ? 'check' : icon} size={26} tone={tone} />
             <AppText as="row" tone={on ? tone : 'plain'} center>
@@ -52,4 +58,5 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  low: { flexDirection: 'row', justifyContent: 'center', paddingVertical: space.sm },
 });

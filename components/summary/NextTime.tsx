@@ -53,14 +53,13 @@ export function NextTime({ training, outings, onTake }: NextTimeProps): ReactEle
                   </AppText>
                 )}
                 {onTake && (
-                  <View style={styles.options}>
-                    <OtherOptions
-                      training={training}
-                      change={change}
-                      session={outings}
-                      onTake={(option) => onTake(outing, option)}
-                    />
-                  </View>
+                  <OtherOptions
+                    training={training}
+                    change={change}
+                    session={outings}
+                    onTake={(option) => onTake(outing, option)}
+                    style={styles.options}
+                  />
                 )}
               </View>
             </View>
