@@ -26,7 +26,7 @@ interface ExerciseSheetProps {
 }
 
 function kitLabels({ equipment, dumbbells }: Exercise): string[] {
-  if (equipment.length === 0) return ['No gym kit'];
+  if (equipment.length === 0) return ['No kit'];
   return equipment.map((item) =>
     item === 'dumbbells' && dumbbells === 1 ? 'One dumbbell' : EQUIPMENT_LABELS[item],
   );
@@ -46,7 +46,7 @@ export function ExerciseSheet({
   const browsing = shownId !== exerciseId;
   return (
     <Sheet title={exercise.name} scrollKey={shownId} onClose={onClose}>
-      <FigureStage exercise={exercise} />
+      {!exercise.own && <FigureStage exercise={exercise} />}
       <Wrap>
         {exercise.muscles.map((muscle) => (
           <Chip key={muscle} tone="accent" label={MUSCLE_LABELS[muscle]} />

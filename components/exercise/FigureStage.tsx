@@ -10,11 +10,11 @@ import type { Exercise } from '@/core/model/exercise';
 /** The large figure at the top of an exercise's sheet, with a button to stop it at any point of the rep. */
 export function FigureStage({ exercise }: { readonly exercise: Exercise }): ReactElement {
   const [paused, setPaused] = useState(false);
-  const still = useReducedMotion() || exercise.own;
+  const still = useReducedMotion();
   const name = `A figure doing ${exercise.name}`;
   return (
-    <View style={[styles.stage, exercise.own && styles.low]}>
-      <View accessible role="img" aria-label={name} aria-hidden={exercise.own} style={styles.figure}>
+    <View style={styles.stage}>
+      <View accessible role="img" aria-label={name} style={styles.figure}>
         <ExerciseFigure exercise={exercise} paused={paused} />
       </View>
       {!still && (
@@ -32,7 +32,6 @@ export function FigureStage({ exercise }: { readonly exercise: Exercise }): Reac
 
 const styles = StyleSheet.create({
   stage: { height: 232, padding: space.md, borderRadius: radius.lg, backgroundColor: colors.inset },
-  low: { height: 88 },
   figure: { flex: 1 },
   corner: { position: 'absolute', top: space.xs, right: space.xs },
 });

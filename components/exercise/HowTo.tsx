@@ -21,15 +21,15 @@ const CUES_BESIDE = 2;
 
 interface HowToProps {
   readonly exercise: Exercise;
-  readonly firstOuting: boolean;
+  readonly unfolded: boolean;
   readonly onOpen: (exerciseId: string) => void;
 }
 
-/** The figure and cues on a lift's first outing, and one line after that. A tap opens the exercise's sheet. */
-export const HowTo = memo(function HowTo({ exercise, firstOuting, onOpen }: HowToProps): ReactElement {
+/** The figure and cues until a lift's first set is done, and one line after that. A tap opens the exercise's sheet. */
+export const HowTo = memo(function HowTo({ exercise, unfolded, onOpen }: HowToProps): ReactElement {
   const cramped = useCramped();
   const reduced = useReducedMotion();
-  const cues = firstOuting && !cramped ? guideFor(exercise).cues : [];
+  const cues = unfolded && !cramped ? guideFor(exercise).cues : [];
   const open = (): void => onOpen(exercise.id);
   if (cues.length === 0) {
     return (

@@ -13,13 +13,21 @@ interface ExerciseRowProps {
   readonly onPress: () => void;
   /** Opens the exercise's sheet, from its picture. */
   readonly onShow: (exerciseId: string) => void;
+  readonly badge?: ReactNode;
   readonly children?: ReactNode;
 }
 
 /** With large text the picture makes way for the name. */
-export function ExerciseRow({ exercise, helper, onPress, onShow, children }: ExerciseRowProps): ReactElement {
+export function ExerciseRow({
+  exercise,
+  helper,
+  onPress,
+  onShow,
+  badge,
+  children,
+}: ExerciseRowProps): ReactElement {
   const row = (
-    <Row label={exercise.name} helper={helper} onPress={onPress}>
+    <Row label={exercise.name} helper={helper} badge={badge} onPress={onPress}>
       {children}
     </Row>
   );

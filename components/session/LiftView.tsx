@@ -50,11 +50,13 @@ export function LiftView({ position, open, slot, logger, typing, onOverlay }: Li
   // The rows are drawn first, on arrival and after a tick. What is under them follows a moment later.
   const drawn = useDeferredValue<Slot | null>(slot, null);
   const ticked = drawn ? [...drawn.warmUps, ...drawn.rows].filter(isDone).length : 0;
+  const warmUps = drawn?.warmUps.length ?? 0;
   const { scrollRef, contentRef, rowRef, tableRef, onScroll, onLayout } = useRowInView(
-    typing || !drawn || ticked + refusals === 0 ? undefined : `${ticked} ${refusals}`,
+    typing || !drawn || ticked + refusals + warmUps === 0 ? undefined : `${ticked} ${refusals} ${warmUps}`,
   );
   const lastTime = lastOuting(training, lift)?.sets;
-  const howTo = <HowTo exercise={exercise} firstOuting={!lastTime} onOpen={show} />;
+  const isNew = !lastTime && !(drawn ?? slot).rows.some(isDone);
+  const howTo = <HowTo exercise={exercise} unfolded={isNew} onOpen={show} />;
   const barKg = exercise.load === 'barbell' ? current?.set.weightKg : undefined;
 
   return (

@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { Wrap } from '@/components/ui/Wrap';
 import { goToSlot } from '@/core/session/logging';
 import { canChangePlace, placeNow } from '@/core/session/place';
 import { slotsOf } from '@/core/session/slots';
@@ -51,11 +50,8 @@ export function SlotSheet({ open, slot, onChange }: OverlayProps): ReactElement 
               )}
               onShow={show}
               onPress={() => void edit((held) => goToSlot(held, lift.order)).then(close)}
-            >
-              <Wrap>
-                <Chip label={status} tone={here ? 'inverse' : status === 'Done' ? 'accent' : 'muted'} />
-              </Wrap>
-            </ExerciseRow>
+              badge={<Chip label={status} tone={here ? 'inverse' : status === 'Done' ? 'accent' : 'muted'} />}
+            />
           );
         })}
       </RowGroup>

@@ -73,6 +73,11 @@ test('a first outing shows how, and the figure moves only while it can be seen',
   await expectMoving(large);
   await button(page, 'Pause the figure').click();
   await expectStopped(large);
+
+  await button(page, 'Close').click();
+  await tick(page, 1);
+  await expect(howTo).toBeHidden();
+  await expect(button(page, 'How to do Goblet squat')).toBeVisible();
 });
 
 test('the sheet leads through the variations, and shows start and end under reduced motion', async ({
