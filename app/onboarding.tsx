@@ -88,11 +88,12 @@ export default function Onboarding(): ReactElement {
             hasListedWeights={weights.isListed}
             onUnits={setUnits}
             onOpenWeights={() => setListing(true)}
-          />
-          <KnownWeightsRow
-            setup={{ inputs, units, racks: weights.racks, knownWeights }}
-            onChange={setKnownWeights}
-          />
+          >
+            <KnownWeightsRow
+              setup={{ inputs, units, racks: weights.racks, knownWeights }}
+              onChange={setKnownWeights}
+            />
+          </SetupExtras>
         </>
       )}
       {inputs && listing && (

@@ -42,6 +42,7 @@ export default function SettingsTab(): ReactElement {
           <SoundRow />
         </RowGroup>
         <SaveFailure error={change.error} />
+        <AlertHint permission={alertPermission} />
       </Section>
       <Loaded query={premium}>
         {(status) => (
@@ -56,7 +57,6 @@ export default function SettingsTab(): ReactElement {
           />
         )}
       </Loaded>
-      <AlertHint permission={alertPermission} />
       <TransferSection />
       <AccountSection />
     </Screen>

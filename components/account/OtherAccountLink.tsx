@@ -11,8 +11,7 @@ import { CallProblem } from './CallProblem';
 export function OtherAccountLink(): ReactElement {
   const { email } = useAccount();
   const signOut = useSignOut();
-  if (!email)
-    return <Button kind="link" label="Sign in to an account" onPress={() => router.push('/sign-in')} />;
+  if (!email) return <Button kind="link" label="Sign in instead" onPress={() => router.push('/sign-in')} />;
   return (
     <>
       <CallProblem error={signOut.error} />

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -69,6 +70,11 @@ function KnownWeightsSheet({
   );
   return (
     <Sheet title="I know my weights" onClose={onClose}>
+      {lifts.size > 0 && (
+        <AppText tone="muted">
+          One or two lifts are enough. The other guesses follow them, and your first session finds the rest.
+        </AppText>
+      )}
       <RowGroup>
         {[...lifts].map(([id, lift]) => {
           const exercise = catalogue.get(lift.exerciseId);
@@ -97,15 +103,15 @@ export function KnownWeightsRow(props: KnownWeightsRowProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const count = props.setup.knownWeights?.length ?? 0;
   return (
-    <RowGroup>
+    <>
       <Row
         icon="crosshair"
         label="I know my weights"
-        helper="Otherwise your first session finds them"
+        helper="Start from what you lift now"
         value={count > 0 ? `${count} given` : 'Optional'}
         onPress={() => setOpen(true)}
       />
       {isOpen && <KnownWeightsSheet {...props} onClose={() => setOpen(false)} />}
-    </RowGroup>
+    </>
   );
 }

@@ -37,7 +37,7 @@ interface LibrarySearchProps {
   readonly onShow: (exerciseId: string) => void;
   /** Given what was typed, as the new exercise's name. */
   readonly onMake: (name: string) => void;
-  /** Shown under the count, to say what the list leaves out. */
+  /** Says what the list leaves out. */
   readonly children?: ReactNode;
 }
 
@@ -58,6 +58,14 @@ export function LibrarySearch({
     const timers = preparingSteps(exercises).map((step, index) => setTimeout(step, index * FRAME_MS));
     return () => timers.forEach(clearTimeout);
   }, [exercises]);
+
+  // Once something is typed these follow the matches, which would otherwise be under the keyboard.
+  const otherWays = (
+    <>
+      {children}
+      <Button small kind="tinted" icon="plus" label="Make your own" onPress={() => onMake(query)} />
+    </>
+  );
 
   return (
     <>
@@ -90,11 +98,10 @@ export function LibrarySearch({
         {counted(found.length, 'exercise')}
         {filter && ` · ${FILTERS[filter]}`}
       </AppText>
-      {children}
       {found.length === 0 && (
         <Notice title="Nothing found" text="Try another word or filter, or make your own." />
       )}
-      <Button small kind="tinted" icon="plus" label="Make your own" onPress={() => onMake(query)} />
+      {query === '' && otherWays}
       {found.length > 0 && (
         <RowGroup testID="library-results">
           {found.slice(0, shown).map((exercise) => (
@@ -111,6 +118,7 @@ export function LibrarySearch({
       {found.length > shown && (
         <Button kind="link" label="Show more" onPress={() => setShown(shown + 2 * PAGE)} />
       )}
+      {query !== '' && otherWays}
     </>
   );
 }

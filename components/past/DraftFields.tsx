@@ -75,7 +75,7 @@ export function DraftFields({
           onSets={(sets) => onChange(withLiftSets(draft, lift.id, sets))}
         />
       ))}
-      <Button small kind="tinted" icon="plus" label="Add exercise" onPress={() => setSheet('library')} />
+      <Button small kind="tinted" icon="plus" label="Add an exercise" onPress={() => setSheet('library')} />
       {sheet === 'when' && (
         <WhenSheet
           startedAt={draft.startedAt}
@@ -84,7 +84,7 @@ export function DraftFields({
           onClose={close}
         />
       )}
-      {sheet === 'library' && <LibrarySheet title="Add exercise" onPick={add} onClose={close} />}
+      {sheet === 'library' && <LibrarySheet onPick={add} onClose={close} />}
     </>
   );
 }

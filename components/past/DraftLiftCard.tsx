@@ -80,8 +80,8 @@ export function DraftLiftCard({
         <Button
           kind="link"
           icon="plus"
-          label="Add set"
-          name={`Add set to ${exercise.name}`}
+          label="Add a set"
+          name={`Add a set to ${exercise.name}`}
           onPress={() => onSets(withOneMoreSet(lift, newId))}
         />
         <Button

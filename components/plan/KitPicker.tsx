@@ -51,16 +51,18 @@ export function KitChecklist({ title, kit, onChange }: KitChecklistProps): React
   );
 }
 
-/** A checklist for each place that the user trains at. */
+/** A checklist for each place that the user trains at. Home leads, since only the gym's starts filled in. */
 export function KitPicker({ location, equipment, onChange }: KitPickerProps): ReactElement[] {
-  return placesOf(location).map((place) => (
-    <KitChecklist
-      key={place}
-      title={`${PLACE_LABELS[place]} equipment`}
-      kit={equipment[place]}
-      onChange={(kit) => onChange({ ...equipment, [place]: kit })}
-    />
-  ));
+  return [...placesOf(location)]
+    .reverse()
+    .map((place) => (
+      <KitChecklist
+        key={place}
+        title={`${PLACE_LABELS[place]} equipment`}
+        kit={equipment[place]}
+        onChange={(kit) => onChange({ ...equipment, [place]: kit })}
+      />
+    ));
 }
 
 const styles = StyleSheet.create({

@@ -58,7 +58,7 @@ export function PlanSlotSheet({ slot, onClose }: PlanSlotSheetProps): ReactEleme
         <Row
           icon="repeat"
           label="Replace"
-          helper="With a like exercise, or any other"
+          helper="With a similar exercise, or any other"
           onPress={() => setStep('replace')}
         />
         {templateSlots(plan, slot.place, slot.templateIndex).length > 1 && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -11,6 +11,8 @@ interface SetupExtrasProps {
   readonly hasListedWeights: boolean;
   readonly onUnits: (units: Units) => void;
   readonly onOpenWeights: () => void;
+  /** More rows. */
+  readonly children: ReactNode;
 }
 
 export function SetupExtras({
@@ -18,6 +20,7 @@ export function SetupExtras({
   hasListedWeights,
   onUnits,
   onOpenWeights,
+  children,
 }: SetupExtrasProps): ReactElement {
   return (
     <Section title="Weights">
@@ -26,10 +29,11 @@ export function SetupExtras({
         <Row
           icon="sliders"
           label="My weights"
-          helper="List what you have, and only that is suggested"
+          helper="The dumbbells and plates you have"
           value={hasListedWeights ? 'Listed' : 'Optional'}
           onPress={onOpenWeights}
         />
+        {children}
       </RowGroup>
     </Section>
   );

@@ -19,7 +19,7 @@ export const FEATURES = {
 export function statusWords(status: PremiumStatus): { title: string; text: string } {
   if (!status.unlocked) {
     return status.phase === 'new'
-      ? { title: 'Free plan', text: 'Your plan, logging and full history.' }
+      ? { title: 'Free version', text: 'Your plan, logging and full history.' }
       : { title: 'Premium has ended', text: 'Everything you logged is still here.' };
   }
   const title = { trial: 'Premium trial', paid: 'Premium', grace: 'Premium is ending' }[status.phase];
