@@ -10,35 +10,23 @@ import { audit } from './support/audit';
 import { openTab } from './support/history';
 import { heading } from './support/journey';
 import { onboard } from './support/onboarding';
+import { CRAMPED, runAt, USUAL } from './support/sizes';
 import { test } from './support/test';
 import { uploadAccount } from '@/tools/demo/seed';
 import { phoneWith } from '../support/history';
 
 const row = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) });
-const SIZES = [
-  { width: 390, height: 844, text: '100%' },
-  { width: 320, height: 640, text: '200%' },
-];
 
-for (const { width, height, text } of SIZES) {
-  test.describe(`at ${width} wide with ${text} text`, () => {
-    test.use({
-      viewport: { width, height },
-      userAgent: 'Mozilla/5.0 (Linux; Android 15) Chrome/140 Mobile',
-      contextOptions: { reducedMotion: 'reduce' },
-    });
+for (const size of [USUAL, CRAMPED]) {
+  test.describe(`at ${size.width} wide with ${size.text} text`, () => {
+    runAt(size);
+    test.use({ userAgent: 'Mozilla/5.0 (Linux; Android 15) Chrome/140 Mobile' });
 
     test('axe finds nothing on the way from no account, through a first link, to a chosen plan', async ({
       page,
-      context,
       server,
     }) => {
       test.slow();
-      await context.addInitScript((size) => {
-        const sheet = new CSSStyleSheet();
-        sheet.replaceSync(`html { font-size: ${size} }`);
-        document.adoptedStyleSheets = [sheet];
-      }, text);
       await uploadAccount(server.url, { email: EMAIL, password: PASSWORD }, await phoneWith([]));
       await page.goto('/');
       await audit(page, 'welcome-start', button(page, 'Start without an account'));

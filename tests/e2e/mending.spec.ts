@@ -2,6 +2,7 @@ import { logOf } from '../support/history';
 import { audit } from './support/audit';
 import { chart, openTab, sessionRows, startTrial, tile, userWith } from './support/history';
 import { button, heading, leaveSummary, plannedLifts, rate, shown, start, tick } from './support/journey';
+import { CRAMPED, runAt } from './support/sizes';
 import { expect, test } from './support/test';
 
 const NOW = '2026-03-11T12:00Z';
@@ -16,22 +17,8 @@ async function squatTarget(page) {
   return (await plannedLifts(page)).find(({ name }) => name === 'Back squat').target;
 }
 
-// LARGE_TEXT=1 runs these at 320 wide with 200% text.
-const largeText = Boolean(process.env.LARGE_TEXT);
-test.use({
-  contextOptions: { reducedMotion: 'reduce' },
-  ...(largeText && { viewport: { width: 320, height: 640 } }),
-});
-
-test.beforeEach(async ({ page, context }) => {
-  await page.clock.setFixedTime(NOW);
-  if (!largeText) return;
-  await context.addInitScript(() => {
-    const sheet = new CSSStyleSheet();
-    sheet.replaceSync('html { font-size: 200% }');
-    document.adoptedStyleSheets = [sheet];
-  });
-});
+runAt(CRAMPED);
+test.beforeEach(({ page }) => page.clock.setFixedTime(NOW));
 
 test('a free user mends sets, date and duration, and totals and the target follow', async ({
   page,
@@ -49,7 +36,7 @@ test('a free user mends sets, date and duration, and totals and the target follo
   await button(page, 'Keep editing').click();
   for (const set of [1, 2]) await field(page, `Back squat, set ${set}, kg`).fill('62,5');
   await button(page, 'Remove Back squat, set 3').click();
-  await button(page, 'Add set to Plank').click();
+  await button(page, 'Add a set to Plank').click();
   await field(page, 'Plank, set 2, sec').fill('45');
   await field(page, 'Duration in minutes').fill('50');
   await audit(page, 'mend', button(page, 'Save'));
@@ -112,7 +99,7 @@ test('yesterday’s session is logged today, and bodyweight work, holds and help
   await button(page, 'Log a past session').click();
   await audit(page, 'log-which', heading(page, 'What did you do?'));
   await page.getByRole('button', { name: /^Session A Full body · Next/ }).click();
-  await button(page, 'Add exercise').click();
+  await button(page, 'Add an exercise').click();
   await dialog(page).getByRole('textbox').or(dialog(page).getByRole('searchbox')).fill('assisted pull');
   await dialog(page)
     .getByRole('button', { name: /^Assisted pull-up/ })

@@ -2,6 +2,7 @@ import { startWithoutAccount } from './support/account';
 import { audit } from './support/audit';
 import { button, heading, leaveSummary, rate, shown, start, tick } from './support/journey';
 import { onboard } from './support/onboarding';
+import { CRAMPED, runAt } from './support/sizes';
 import { expect, test } from './support/test';
 
 const row = (scope, label) => scope.getByRole('button', { name: new RegExp(`^${label}`) });
@@ -11,15 +12,9 @@ const slots = (page) => page.getByTestId('plan-slots').filter({ visible: true })
 const lifts = (page) => page.getByTestId('planned-lifts');
 const tab = (page, name) => page.getByRole('tab', { name }).click();
 
-// The narrowest phone with the largest text, where a layout breaks first.
-test.use({ viewport: { width: 320, height: 640 }, contextOptions: { reducedMotion: 'reduce' } });
+runAt(CRAMPED);
 test.slow();
-test.beforeEach(async ({ context, page }) => {
-  await context.addInitScript(() =>
-    addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
-  );
-  await startWithoutAccount(page);
-});
+test.beforeEach(({ page }) => startWithoutAccount(page));
 
 test('a session is edited in every way, stays so after a reload, and goes back to the generated one', async ({
   page,
@@ -113,8 +108,11 @@ test('an own exercise is made, planned, trained and hidden', async ({ page }) =>
   await audit(page, 'library', box(page, 'Made by me'));
   await box(page, 'Made by me').click();
   await row(page.getByTestId('library-results'), 'Sandbag squat').click();
+  await audit(page, 'own-sheet', button(page, 'Hide'));
   await button(page, 'Hide').click();
-  await expect(button(page, '1 hidden')).toBeVisible();
+  await button(page, '1 hidden').click();
+  await audit(page, 'hidden', heading(page, 'Hidden exercises'));
+  await button(page, 'Close').click();
   await button(page, 'Back').click();
   await tab(page, 'Home');
   await expect(lifts(page)).toContainText('Goblet squat');

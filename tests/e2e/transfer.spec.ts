@@ -6,6 +6,7 @@ import { audit } from './support/audit';
 import { openTab } from './support/history';
 import { button, heading, shown } from './support/journey';
 import { onboard } from './support/onboarding';
+import { CRAMPED, runAt } from './support/sizes';
 import { expect, test } from './support/test';
 import { pickFile, row } from './support/transfer';
 
@@ -66,6 +67,7 @@ test('an import sets the first weights, goes out as CSV and as a backup, and can
   await button(page, 'Done').click();
 
   await row(page, '2 sessions').click();
+  await audit(page, 'undo-import', heading(page, 'Undo this import?'));
   await button(page, 'Undo').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await button(page, 'Back').click();
@@ -86,14 +88,9 @@ test('an import sets the first weights, goes out as CSV and as a backup, and can
 });
 
 test.describe('at 320 wide with 200% text', () => {
-  test.use({ viewport: { width: 320, height: 640 } });
+  runAt(CRAMPED);
 
   test('nothing of an import is cut off', async ({ page }) => {
-    await page.addInitScript(() => {
-      const sheet = new CSSStyleSheet();
-      sheet.replaceSync('html { font-size: 200% }');
-      document.adoptedStyleSheets = [sheet];
-    });
     await importHistory(page);
     await openTransfer(page);
   });
