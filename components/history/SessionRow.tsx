@@ -27,10 +27,10 @@ export function SessionRow({ session, units, onOpen }: SessionRowProps): ReactEl
   const day = dayText(session.startedAt);
   const place = PLACE_LABELS[session.place];
   const work = workText(session, units);
+  // A hold may carry a weight, so time alone is not called bodyweight.
+  const kind = session.bodyweightReps > 0 ? 'Bodyweight: ' : '';
   const bodyweight =
-    session.bodyweightSets > 0
-      ? `Bodyweight: ${repsAndTime(session.bodyweightReps, session.heldSec).join(' · ')}`
-      : '';
+    session.bodyweightSets > 0 ? kind + repsAndTime(session.bodyweightReps, session.heldSec).join(' · ') : '';
   const outcome = outcomeOf(session);
   return (
     <Tap

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { countTile } from '@/components/history/TotalsTiles';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -13,7 +14,6 @@ import { isSettled, type Answers } from '@/core/import/readHistory';
 import type { ImportPreview } from '@/services/transfer/preview';
 import { dateText } from '@/utils/dateText';
 import { counted } from '@/utils/format';
-import { groupedNumber } from '@/utils/groupedNumber';
 
 import { FileProblem } from './FileProblem';
 import { LongList } from './LongList';
@@ -63,8 +63,8 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
       <FileProblem error={error} />
       <StatTiles
         tiles={[
-          { value: groupedNumber(adds.sessions), label: heldSets > 0 ? 'New sessions' : 'Sessions' },
-          { value: groupedNumber(adds.sets), label: heldSets > 0 ? 'New sets' : 'Sets' },
+          countTile(adds.sessions, heldSets > 0 ? 'New session' : 'Session'),
+          countTile(adds.sets, heldSets > 0 ? 'New set' : 'Set'),
         ]}
       />
       {dates && (
@@ -78,6 +78,9 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
         />
       )}
       {!isSaving && <Questions history={history} answers={answers} onAnswer={onAnswer} />}
+      {adds.sets > 0 && adds.unknown.length + history.leftOut.length === 0 && (
+        <Notice icon="check" text="Every row was read, and every exercise is in the library." />
+      )}
       <LongList
         title="Not in the library"
         items={adds.unknown}
