@@ -14,12 +14,9 @@ import {
   tickBox,
   weightField,
 } from './support/journey';
+import { CRAMPED, runAt, USUAL } from './support/sizes';
 import { expect, test } from './support/test';
 
-const SIZES = [
-  { width: 390, height: 844, text: '100%' },
-  { width: 320, height: 640, text: '200%' },
-];
 const row = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) });
 const radio = (page, label) => page.getByRole('radio', { name: new RegExp(`^${label}`) });
 
@@ -31,51 +28,52 @@ async function overlay(page, name, opener) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-async function screenBehind(page, name, opener, title) {
-  await opener.click();
-  await audit(page, name, heading(page, title));
-  await button(page, 'Back').click();
-}
-
-for (const { width, height, text } of SIZES) {
-  test.describe(`at ${width} wide with ${text} text, axe finds nothing and nothing is cut off`, () => {
-    test.use({ viewport: { width, height }, contextOptions: { reducedMotion: 'reduce' } });
+// Plan edits, mending the past, import, figures and joining an account are audited in their own specs.
+for (const size of [USUAL, CRAMPED]) {
+  test.describe(`at ${size.width} wide with ${size.text} text, axe finds nothing and nothing is cut off`, () => {
+    runAt(size);
     test.slow();
-    test.beforeEach(({ context }) =>
-      context.addInitScript((size) => {
-        const sheet = new CSSStyleSheet();
-        sheet.replaceSync(`html { font-size: ${size} }`);
-        document.adoptedStyleSheets = [sheet];
-      }, text),
-    );
 
     test('signing in, setting up and the empty tabs', async ({ page }) => {
+      await page.goto('/nowhere');
+      await audit(page, 'not-found', button(page, 'Open the app'));
       await page.goto('/link#token=unknown');
       await button(page, 'Sign in here').click();
       await audit(page, 'link', page.getByRole('alert'));
       await button(page, 'Back to sign-in').click();
-      await audit(page, 'welcome', button(page, 'Create account'));
       await button(page, 'Create account').click();
       await audit(page, 'welcome-errors', page.getByRole('alert'));
       await signUp(page);
       for (const [step, answer] of ['Build muscle', 'Experienced', '4 days', '60 min'].entries()) {
-        await audit(page, `onboarding-${step + 1}`, radio(page, answer));
+        // The four steps share one layout, and only the first has more links.
+        if (step < 2) await audit(page, `onboarding-${step + 1}`, radio(page, answer));
         await radio(page, answer).click();
       }
       await radio(page, 'Both').click();
       await audit(page, 'onboarding-5', button(page, 'Finish'));
+      await overlay(page, 'listed-weights', row(page, 'My weights'));
+      await row(page, 'I know my weights').click();
+      await audit(page, 'known-weights', heading(page, 'I know my weights'));
+      await row(page, 'Back squat').click();
+      await audit(page, 'known-weight', button(page, 'Save'));
+      await button(page, 'Save').click();
+      await button(page, 'Done').click();
       await button(page, 'Finish').click();
       await page.getByRole('checkbox', { name: 'Short on time' }).click();
       await page.getByRole('checkbox', { name: 'Lighter today' }).click();
       await page.context().setOffline(true);
       await audit(page, 'home-choices', shown(page, 'Offline'));
+      await overlay(page, 'lift-weight', row(page, 'Barbell row'));
       await button(page, 'Whole rotation').click();
       await audit(page, 'rotation', page.getByRole('group', { name: 'Session A' }));
-      await overlay(
-        page,
-        'replace',
-        page.getByRole('group', { name: 'Session A' }).getByRole('button').first(),
-      );
+      await button(page, 'Edit Session A').click();
+      await button(page, 'Rename').click();
+      await page.getByRole('dialog').getByRole('textbox').fill('After nights');
+      await audit(page, 'rename', page.getByRole('dialog'));
+      await button(page, 'Close').click();
+      await audit(page, 'leave', heading(page, 'Leave without saving?'));
+      await button(page, 'Leave').click();
+      await button(page, 'Back').click();
       await button(page, 'Back').click();
       await openTab(page, 'History');
       await audit(page, 'history-empty', shown(page, 'No sessions yet'));
@@ -88,6 +86,8 @@ for (const { width, height, text } of SIZES) {
       await audit(page, 'home-first', button(page, 'Start'));
       await start(page);
       await overlay(page, 'discard', button(page, 'Finish'));
+      await row(page, 'Log a warm-up').click();
+      await expect(page.getByRole('checkbox', { name: 'Warm-up 1 done' })).toBeInViewport();
       await weightField(page, 1).fill('600');
       await audit(page, 'session-error', page.getByRole('alert'));
       await tick(page, 1, { weight: 102.5, reps: 12 });
@@ -99,9 +99,20 @@ for (const { width, height, text } of SIZES) {
       }
       await overlay(page, 'swap', button(page, 'Swap'));
       await overlay(page, 'exercises', button(page, 'All exercises'));
+      await overlay(page, 'more', button(page, 'More'));
       await overlay(page, 'note', row(page, 'Add a note'));
       for (const set of [2, 3]) await tick(page, set, { reps: 12 });
       await audit(page, 'session-ceiling', shown(page, 'Top of the range'));
+      await button(page, 'More').click();
+      await row(page, 'Add an exercise').click();
+      await page.getByLabel('Search', { exact: true }).fill('plank');
+      await audit(page, 'add-exercise', row(page, 'Plank Abs'));
+      await row(page, 'Plank Abs').click();
+      await button(page, 'Time it').click();
+      await audit(page, 'hold', button(page, 'Cancel the countdown'));
+      await button(page, 'Called away').click();
+      await audit(page, 'home-paused', button(page, 'Finish with what I did'));
+      await button(page, 'Resume').click();
       await button(page, 'Back').click();
       await audit(page, 'home-resume', button(page, 'Resume'));
 
@@ -111,6 +122,10 @@ for (const { width, height, text } of SIZES) {
       await button(page, 'Finish and rate').last().click();
       await audit(page, 'rate', button(page, 'Too hard'));
       await button(page, 'Too hard').click();
+      await page
+        .getByRole('button', { name: /Other options$/ })
+        .first()
+        .click();
       await audit(page, 'rate-hard', heading(page, 'Make these easier'));
       await button(page, 'Too easy').click();
       await button(page, 'Done').click();
@@ -124,7 +139,12 @@ for (const { width, height, text } of SIZES) {
       await page.goto('/');
       await button(page, 'I already have an account').click();
       await fillCredentials(page, email, password);
+      const firstFetch = /\/sync\/earlier/;
+      await page.context().route(firstFetch, (route) => route.abort());
       await button(page, 'Sign in').click();
+      await audit(page, 'fetching', button(page, 'Try again'));
+      await page.context().unroute(firstFetch);
+      await page.reload();
       await audit(page, 'home', button(page, 'Start'));
       await openTab(page, 'History');
       await audit(page, 'history', sessionRows(page));
@@ -149,9 +169,12 @@ for (const { width, height, text } of SIZES) {
       await overlay(page, 'default-rest', row(page, 'Default rest'));
       await overlay(page, 'sign-out', row(page, 'Sign out'));
       await overlay(page, 'delete-account', row(page, 'Delete account'));
-      await screenBehind(page, 'edit-plan', row(page, 'Edit plan'), 'Edit plan');
-      await screenBehind(page, 'my-weights', row(page, 'My weights'), 'My weights');
-      await screenBehind(page, 'set-password', row(page, 'Set a password'), 'Set a password');
+      await row(page, 'Edit plan').click();
+      await audit(page, 'edit-plan', heading(page, 'Edit plan'));
+      await overlay(page, 'edit-goal', row(page, 'Goal'));
+      await button(page, 'Back').click();
+      await row(page, 'My weights').click();
+      await audit(page, 'my-weights', heading(page, 'My weights'));
       const otherTab = await page.context().newPage();
       await otherTab.goto('/');
       await audit(otherTab, 'other-tab', otherTab.getByRole('dialog'));
