@@ -30,9 +30,9 @@ export function Counter({
 }: CounterProps): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={useCramped() ? styles.ownLine : styles.words}>
-        <AppText as="row">{label}</AppText>
-        <AppText as="caption" tone={isSet ? 'accent' : 'muted'} aria-live="polite">
+      <View style={[styles.words, useCramped() ? styles.ownLine : styles.beside]}>
+        <AppText>{label}</AppText>
+        <AppText as="row" tone={isSet ? 'accent' : 'plain'} aria-live="polite">
           {value}
         </AppText>
       </View>
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  beside: { flex: 1, marginRight: space.xs },
   ownLine: { width: '100%' },
 });
