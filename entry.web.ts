@@ -8,5 +8,10 @@ import { openSavedAhead, startLaunch } from '@/services/account/start';
 const started = startLaunch();
 started.then(openSavedAhead, () => undefined);
 
-// The built page names both scripts, and this event follows the second.
-addEventListener('DOMContentLoaded', async () => (await import('./entry.screens')).showScreens(started));
+async function showScreens(): Promise<void> {
+  (await import('./entry.screens')).showScreens(started);
+}
+
+// The built page names both scripts, and this event follows the second. The worker needs a turn on this thread
+// before it can run, so the screens' long first task joins the queue behind it.
+addEventListener('DOMContentLoaded', () => setTimeout(showScreens));

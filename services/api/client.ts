@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import {
   FORMAT,
@@ -43,7 +43,8 @@ export function createApi(
     if (signal?.aborted) abort();
     signal?.addEventListener?.('abort', abort);
     try {
-      return await axios.request({ headers, ...config, ...request, signal: cut.signal });
+      // Making the client here keeps axios from being evaluated before the first call.
+      return await create({ headers, ...config }).request({ ...request, signal: cut.signal });
     } catch (error) {
       throw cut.signal.aborted ? new TimedOut() : readFailure(error as Parameters<typeof readFailure>[0]);
     } finally {
