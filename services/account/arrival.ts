@@ -24,14 +24,20 @@ export function readOwner(db: DeviceDb): Promise<string | undefined> {
 export async function prepareDb({ token, userId, accountId, arrival }: Saved): Promise<void> {
   const name = token ? userId! : LOCAL;
   await makeRoomFor(name);
-  const before = await withDb(name, readOwner);
-  if (before && before !== accountId && (await signedOutApi().wasDeleted(before))) await eraseDb(name);
-  await withDb(name, (db) =>
+  const claim = (db: DeviceDb): Promise<void> =>
     db.write(async (tx) => {
       if (token) await owner.write(tx, accountId!);
       // A new account has nothing to fetch. Any other may have been set up on another phone meanwhile.
       if (arrival === 'created') await markFirstFetchDone(tx);
       else if (!(await readTrainingState(tx))) await firstFetchDone.clear(tx);
-    }),
-  );
+    });
+  const isLeftOver = await withDb(name, async (db) => {
+    const before = await readOwner(db);
+    if (before && before !== accountId && (await signedOutApi().wasDeleted(before))) return true;
+    await claim(db);
+    return false;
+  });
+  if (!isLeftOver) return;
+  await eraseDb(name);
+  await withDb(name, claim);
 }
