@@ -27,7 +27,8 @@ import { phone } from './phone';
 jest.mock('@/db/expoConnection', () => jest.requireActual('./phone').files);
 jest.mock('@/services/account/vault', () => jest.requireActual('./phone').vault);
 jest.mock('@/services/rest/alert', () => ({ cancelRestAlert() {} }));
-jest.mock('@/services/sync/triggers', () => ({ wakeOnDeviceEvents: () => () => undefined }));
+// Its timer would outlive a killed phone.
+jest.mock('@/db/idleCheckpoint', () => ({ checkpointWhenIdle: () => () => undefined }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@/services/api/address', () => ({ serverAddress: () => mockAddress }));
 jest.setTimeout(120_000);
