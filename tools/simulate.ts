@@ -9,7 +9,7 @@ import { train, type Judged } from './simulate/train';
 
 const { values } = parseArgs({
   options: {
-    seed: { type: 'string', default: 'a' },
+    seed: { type: 'string', default: 'b' },
     lifters: { type: 'string', default: '30' },
     sessions: { type: 'string', default: '60' },
     trace: { type: 'string' },

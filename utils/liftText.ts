@@ -5,7 +5,7 @@ import type { Prescription } from '@/core/model/prescription';
 import { needsWeight, type Place, type Units } from '@/core/model/vocabulary';
 import { markedText } from '@/core/plan/marked';
 import { loadText, rangeText, takesTwoDumbbells } from '@/core/weights/text';
-import { sameWeight, weightNumber } from '@/core/weights/units';
+import { sameWeight } from '@/core/weights/units';
 
 /** "3 × 8–12 · 60 kg". With the user's racks it adds the number on the weight, as in "6.8 kg each (15 lb)". */
 export function prescriptionText(
@@ -19,13 +19,15 @@ export function prescriptionText(
   return `${lift.sets} × ${rangeText(lift, exercise)} · ${load}`;
 }
 
-/** "60 kg × 10, 10, 9", or "60 × 10, 55 × 9 (kg)" when the weight changed between sets. */
+/** "60 kg × 10, 10, 9", or "60 kg × 10, 10 · 55 kg × 9" when the weight changed between sets. */
 export function setsText(sets: readonly DoneSet[], exercise: Exercise, units: Units): string {
   const kg = sets[0]?.weightKg ?? 0;
+  const changeAt = sets.findIndex((set) => !sameWeight(set.weightKg, kg));
+  if (changeAt > 0)
+    return [sets.slice(0, changeAt), sets.slice(changeAt)]
+      .map((run) => setsText(run, exercise, units))
+      .join(' · ');
   const timed = exercise.countedIn === 'seconds' ? ' s' : '';
-  if (sets.some((set) => !sameWeight(set.weightKg, kg))) {
-    return `${sets.map((set) => `${weightNumber(set.weightKg, units)} × ${set.reps}${timed}`).join(', ')} (${units})`;
-  }
   const reps = sets.map((set) => set.reps).join(', ');
   if (kg === 0 && !needsWeight(exercise.load)) return reps + (timed || ' reps');
   return `${loadText(kg, exercise, units)} × ${reps}${timed}`;

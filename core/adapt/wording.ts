@@ -57,7 +57,9 @@ function lineFor(change: Change, { catalogue, preferences: { units } }: Training
   // On a bridge, the note says which weight to stay at.
   const isPlainAim = isUnloaded(fromKg, exercise) || (change.cause && change.thenKg !== undefined);
   if (sameWeight(fromKg, next.weightKg))
-    return isPlainAim ? `Aim for ${countText(next.targetReps, exercise)}` : `Stay at ${aim}`;
+    return isPlainAim
+      ? `Aim for ${countText(next.targetReps, exercise)}`
+      : `Stay at ${loadText(fromKg, exercise, units)}, aim for ${countText(next.targetReps, exercise)}`;
   if (exercise.load !== 'bodyweight') return `${weightNumber(fromKg, units)} → ${aim}`;
   return `Move to ${loadText(next.weightKg, exercise, units)}, ${countText(next.targetReps, exercise)}`;
 }

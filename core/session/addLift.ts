@@ -8,6 +8,9 @@ import { placeNow } from './place';
 import { openRows, slotsOf } from './slots';
 import { newLift, withLift } from './takeOver';
 
+const FIRST_ADDED_ORDER = 100;
+const ADDED_ORDERS = 800;
+
 /** Adds an exercise to this session alone, and goes to it. One that is already there gets a row if it has none open. */
 export function addLift(
   state: TrainingState,
@@ -23,7 +26,11 @@ export function addLift(
     return goToSlot(openRows(there) > 0 ? taken : addRow(taken, there.exercise.id), there.exercise.order);
   }
   const planned = nextSlotOf(state.plan, { place, exerciseId });
-  const order = (slots.at(-1)?.exercise.order ?? -1) + 1;
+  // The order follows from the exercise where it can, so two offline phones that each add one take different slots.
+  const ownOrder =
+    FIRST_ADDED_ORDER +
+    (state.catalogue.exercises.findIndex((each) => each.id === exerciseId) % ADDED_ORDERS);
+  const order = Math.max(ownOrder, (slots.at(-1)?.exercise.order ?? -1) + 1);
   const sets = planned?.sets ?? SETS_BY_EXPERIENCE[state.profile.experience];
   const lift = newLift(state, open, { exerciseId, place, sets }, { id, order, swapNumber: 0 });
   return goToSlot(withLift(open, { ...lift, added: { inPlan: planned !== undefined } }), order);

@@ -48,7 +48,7 @@ test('check 4: a lift with every set at the top is pre-ticked for "too easy", an
     await expect(row(page, name)).toBeChecked({ checked: index < 2 });
   await expect(shown(page, '→ Dumbbell front squat, 8 kg each, 8 reps')).toBeVisible();
   await expect(shown(page, 'One dumbbell becomes two, so each is lighter.')).toBeVisible();
-  await expect(shown(page, 'Stay at 12 kg, 9 reps').first()).toBeVisible();
+  await expect(shown(page, 'Stay at 12 kg, aim for 9 reps').first()).toBeVisible();
 
   await button(page, 'Dumbbell floor press: Other options').click();
   await button(page, 'Dumbbell floor press: Use 11 kg each, 8 reps').click();

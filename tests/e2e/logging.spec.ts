@@ -165,7 +165,7 @@ test('a barbell lift has steppers, plates, a warm-up, a ceiling meter and a note
   await start(page);
   await expect(shown(page, 'Pins on <b>7</b>')).toBeVisible();
   await expect(shown(page, 'Stepped up')).toBeVisible();
-  await expect(shown(page, 'Last time: 102.5 × 12, 100 × 12, 100 × 12 (kg)')).toBeVisible();
+  await expect(shown(page, 'Last time: 102.5 kg × 12 · 100 kg × 12, 12')).toBeVisible();
 });
 
 test('sets can be added and removed, and a skipped exercise taken back', async ({ page }) => {

@@ -4,7 +4,9 @@ import { loadHistoryPage } from '@/services/history/sessions';
 import { exchange } from '@/services/sync/exchange';
 import { loadTrainingState } from '@/services/training/state';
 import { sessionStarts } from '@/tools/demo/calendar';
+import { repeatAt } from '@/tools/demo/repeats';
 import { seedDemo } from '@/tools/demo/seed';
+import { trainAt } from '@/tools/demo/training';
 
 import { nodeDatabase } from '../support/nodeDatabase';
 import { startStandIn } from '../support/standIn';
@@ -42,3 +44,14 @@ test('a phone that signs in to the demo finds its sessions and the plan that the
     await server.close();
   }
 }, 30_000);
+
+test('copies lengthen the history at the times given, and leave the next targets alone', async () => {
+  const starts = sessionStarts(20, NOW);
+  const db = await trainAt(starts.slice(-8));
+  const latest = async () => Object.values((await loadTrainingState(db)).outings).map(([outing]) => outing);
+  const before = await latest();
+  await repeatAt(db, starts.slice(0, -8));
+  const { sessions } = await loadHistoryPage(db, null);
+  expect(sessions.map(({ startedAt }) => startedAt).reverse()).toEqual(starts);
+  expect(await latest()).toEqual(before);
+});

@@ -56,7 +56,7 @@ test('light sets logged ahead of the prescribed ones were warm-ups', async () =>
 test('a lift that stays says what its reps will be', async () => {
   const user = await bench(60);
   await user.train(times(3, 60, 10));
-  expect((await user.said()).line).toBe('Stay at 60 kg, 11 reps');
+  expect((await user.said()).line).toBe('Stay at 60 kg, aim for 11 reps');
 });
 
 describe('over 15% under', () => {

@@ -1,3 +1,6 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
 import type * as Library from 'expo-router/testing-library';
 import { launchServer, type TestServer } from '../../e2e/support/server';
 import { phone } from './phone';
@@ -20,6 +23,18 @@ function forceQuit() {
   unmount = undefined;
   phone.killApp();
 }
+
+// With an empty cache, compiling the app takes longer than any test should, so it has a time limit of its own.
+beforeAll(() => {
+  jest.isolateModules(() => {
+    jest.requireActual('expo-router/testing-library');
+    const routes = join(__dirname, '../../../app');
+    for (const file of readdirSync(routes, { recursive: true, encoding: 'utf8' })) {
+      if (file.endsWith('.tsx')) jest.requireActual(join(routes, file));
+    }
+  });
+  phone.killApp();
+}, 600_000);
 
 beforeEach(async () => {
   server = await launchServer();
