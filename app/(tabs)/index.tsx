@@ -32,6 +32,7 @@ export default function HomeScreen(): ReactElement {
   const underWay = useSessionState(({ open }) => (open === undefined ? undefined : open !== null));
   // After Start or the rating, the next screen is drawn first, and the card that it covers follows.
   const wasUnderWay = useDeferredValue(underWay);
+  const showsResume = wasUnderWay ?? underWay;
   const loadError = useSessionState((state) => state.loadError);
   const day = useToday();
   const query = {
@@ -41,7 +42,7 @@ export default function HomeScreen(): ReactElement {
   };
 
   return (
-    <Screen backdrop="fade">
+    <Screen backdrop="fade" scrollKey={showsResume ? 'resume' : 'next'}>
       <Loaded query={query}>
         {(data) => {
           const days = data.lastStartedAt === null ? undefined : daysSince(data.lastStartedAt, day);
@@ -50,7 +51,7 @@ export default function HomeScreen(): ReactElement {
               <Greeting daysSinceLast={days}>
                 <SyncChips />
               </Greeting>
-              {(wasUnderWay ?? underWay) ? (
+              {showsResume ? (
                 <Resume />
               ) : (
                 <NextSession

@@ -98,7 +98,7 @@ test('Start, a tick and Done tapped twice give one session, one set and one adju
   await button(page, 'Finish').click();
   await button(page, 'Too easy').click();
   await button(page, 'Goblet squat: Other options').click();
-  await page.getByRole('button', { name: /^Goblet squat: Use/ }).click();
+  await button(page, `Goblet squat: Use ${weight + 1} kg, 8 reps`).click();
   await button(page, 'Done').dblclick({ delay: 40 });
   await expect(heading(page, 'Session A done')).toBeVisible();
   await leaveSummary(page);
