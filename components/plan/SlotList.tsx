@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useExerciseSheet } from '@/components/exercise/useExerciseSheet';
 import { ExerciseRow } from '@/components/library/ExerciseRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import type { PlanSlot } from '@/core/model/plan';
 import type { TrainingState } from '@/core/model/state';
 import { templateSlots } from '@/core/plan/templates';
 import type { PlannedSession } from '@/core/session/planned';
@@ -19,8 +18,9 @@ interface SlotListProps {
 /** One session's lifts. A row opens what can be done to its lift. */
 export function SlotList({ state, planned }: SlotListProps): ReactElement {
   const { show, sheet } = useExerciseSheet();
-  const [opened, setOpened] = useState<PlanSlot>();
+  const [openedKey, setOpenedKey] = useState<string>();
   const slots = templateSlots(state.plan, planned.place, planned.templateIndex);
+  const opened = slots.find(({ key }) => key === openedKey);
   return (
     <>
       <RowGroup testID="plan-slots">
@@ -31,14 +31,14 @@ export function SlotList({ state, planned }: SlotListProps): ReactElement {
               key={lift.exerciseId}
               exercise={exercise}
               helper={prescriptionText(lift, exercise, state.preferences.units, state.preferences.racks)}
-              onPress={() => setOpened(slots[order])}
+              onPress={() => setOpenedKey(slots[order]?.key)}
               onShow={show}
             />
           );
         })}
       </RowGroup>
       {sheet}
-      {opened && <PlanSlotSheet slot={opened} onClose={() => setOpened(undefined)} />}
+      {opened && <PlanSlotSheet slot={opened} onClose={() => setOpenedKey(undefined)} />}
     </>
   );
 }
