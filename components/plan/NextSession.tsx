@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ChangeNote } from '@/components/home/ChangeNote';
 import { HeroCard } from '@/components/home/HeroCard';
@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { StatTiles } from '@/components/ui/StatTiles';
+import type { UsualPlace } from '@/core/model/vocabulary';
 import { lighterNote, shortNote } from '@/core/session/dayNotes';
 import { WELCOME_BACK_DAYS } from '@/core/session/gap';
 import { planSession, type SessionOptions } from '@/core/session/planned';
@@ -37,7 +38,9 @@ export function NextSession({ lastStartedAt, daysSinceLast, onStarted }: NextSes
   const saveError = useSessionState((state) => state.saveError);
   const edit = useTrainingEdit();
   const rememberPlace = useRememberPlace();
-  const place = useCurrentPlace();
+  // The switch answers at once. If it waited for the disk, a quick Start would begin at the other place.
+  const [picked, setPicked] = useState<UsualPlace>();
+  const place = useCurrentPlace(picked);
   const [today, choose] = useTodayChoices();
 
   const { minutes, lighter, isElsewhere = false } = today;
@@ -66,7 +69,14 @@ export function NextSession({ lastStartedAt, daysSinceLast, onStarted }: NextSes
         focus={isElsewhere ? `${planned.focus} · somewhere else` : planned.focus}
       >
         {!isElsewhere && (
-          <PlaceSwitch location={training.profile.location} place={place} onChange={rememberPlace.mutate} />
+          <PlaceSwitch
+            location={training.profile.location}
+            place={place}
+            onChange={(to) => {
+              setPicked(to);
+              rememberPlace.mutate(to);
+            }}
+          />
         )}
         <StatTiles
           inset
