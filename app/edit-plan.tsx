@@ -11,21 +11,21 @@ import { Sheet } from '@/components/ui/Sheet';
 import { saving } from '@/core/model/edits';
 import { answersOf, sameInputs } from '@/core/model/profile';
 import { withEdits } from '@/core/plan/state';
+import { positionOf } from '@/core/plan/templates';
 import { useEditPlan } from '@/hooks/plan';
 import { useSessionState } from '@/hooks/session';
 import { useTraining } from '@/hooks/training';
 
 export default function EditPlan(): ReactElement {
   const state = useTraining();
-  const { profile, records } = state;
+  const { profile } = state;
   const [changes, setChanges] = useState<Answers>({});
   const [asking, setAsking] = useState<Question>();
   const editing = useEditPlan();
 
   const inputs = { ...profile, ...changes };
   const underWay = useSessionState(({ open }) => open?.session.templateIndex);
-  const position =
-    typeof underWay === 'number' ? underWay + 1 : (records.rotation[0]?.nextTemplateIndex ?? 0);
+  const position = typeof underWay === 'number' ? underWay + 1 : positionOf(state).nextTemplateIndex;
   const next = withEdits(state, saving('planAnswer', answersOf(inputs))).plan.templates[
     position % inputs.daysPerWeek
   ]!;

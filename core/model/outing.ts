@@ -45,6 +45,8 @@ export interface Outing {
   readonly id: string;
   readonly sessionId: string;
   readonly sequence: number;
+  /** Given where the session moved the rotation on from this template. */
+  readonly templateIndex?: number;
   readonly order: number;
   readonly exerciseId: string;
   readonly place: Place;

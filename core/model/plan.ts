@@ -8,7 +8,12 @@ export const MAX_SETS = 10;
 export const MAX_SLOTS = 20;
 
 /** The position in the rotation. It is wrapped on reading, so fewer days and back again leaves it where it was. */
-const rotationSchema = z.object({ id: identifier, nextTemplateIndex: smallCount });
+const rotationSchema = z.object({
+  id: identifier,
+  nextTemplateIndex: smallCount,
+  /** The `sequence` of the latest session that it took into account. */
+  asOf: z.optional(instant),
+});
 
 /** What the user does in place of a generated exercise, by a replacement, a kept swap or an earned variation. */
 const exerciseChoiceSchema = z.object({
@@ -108,5 +113,7 @@ export interface PlanSlot extends RepRange {
 export interface Plan {
   readonly templates: readonly Template[];
   readonly nextTemplateIndex: number;
+  /** The `sequence` of the latest session that the position takes into account. */
+  readonly asOf: number;
   readonly slots: readonly PlanSlot[];
 }

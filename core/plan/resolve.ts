@@ -7,7 +7,7 @@ import { defaultRange, SETS_BY_EXPERIENCE } from './dose';
 import { generatedSlots } from './fill';
 import { ownDoseOf } from './ownDose';
 import { rankBy } from './ranking';
-import { generatedTemplates, type TemplateAddress } from './templates';
+import { positionOf, generatedTemplates, type TemplateAddress } from './templates';
 import { fitRests } from './time';
 import type { Known } from './usable';
 
@@ -88,10 +88,12 @@ export function resolvePlan(known: Known): Plan {
     ...template,
     name: records.templateName.find(({ id }) => id === template.key)?.name ?? template.name,
   }));
+  const { nextTemplateIndex, asOf } = positionOf(known);
   const keys = templates.map(({ key }) => key);
   return {
     templates,
     slots: placesOf(profile.location).flatMap((place) => slotsAt(known, place, keys)),
-    nextTemplateIndex: (records.rotation[0]?.nextTemplateIndex ?? 0) % templates.length,
+    nextTemplateIndex: nextTemplateIndex % templates.length,
+    asOf,
   };
 }

@@ -2,6 +2,7 @@ import { saving, type Edit } from '../model/edits';
 import type { Plan, PlanSlot, Template } from '../model/plan';
 import type { Prescription } from '../model/prescription';
 import { SINGLE_ID } from '../model/profile';
+import type { TrainingState } from '../model/state';
 import type { Place, UsualPlace } from '../model/vocabulary';
 
 import { SPLITS } from './splits';
@@ -52,8 +53,27 @@ export function nextSlotOf(plan: Plan, lift: Lift): PlanSlot | undefined {
   return holding.find((slot) => slot.templateIndex >= plan.nextTemplateIndex) ?? holding[0];
 }
 
-export function makeNext(plan: Plan, templateIndex: number): Edit[] {
-  return saving('rotation', [{ id: SINGLE_ID, nextTemplateIndex: templateIndex % plan.templates.length }]);
+export function makeNext(plan: Plan, templateIndex: number, asOf = plan.asOf): Edit[] {
+  return saving('rotation', [
+    { id: SINGLE_ID, nextTemplateIndex: templateIndex % plan.templates.length, asOf },
+  ]);
+}
+
+/** The stored position, unless a phone that was out of date wrote it without knowing of a later session. */
+export function positionOf({
+  records,
+  outings,
+}: Pick<TrainingState, 'records' | 'outings'>): Pick<Plan, 'nextTemplateIndex' | 'asOf'> {
+  const { nextTemplateIndex = 0, asOf } = records.rotation[0] ?? {};
+  let position = { nextTemplateIndex, asOf: asOf ?? 0 };
+  for (const { templateIndex, sequence } of Object.values(outings).flat()) {
+    if (templateIndex === undefined || sequence <= position.asOf) continue;
+    position = {
+      nextTemplateIndex: asOf === undefined ? nextTemplateIndex : templateIndex + 1,
+      asOf: sequence,
+    };
+  }
+  return position;
 }
 
 /** The exercise that does a lift's job in the same session at the other place. An added lift may have none. */

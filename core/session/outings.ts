@@ -31,6 +31,9 @@ export function outingOf(session: Session, lift: Lift, cutShort = false): Outing
     id,
     sessionId,
     sequence: session.sequence,
+    // Mending a session's date does not move the rotation.
+    templateIndex:
+      session.rating && !session.firstStartedAt ? (session.templateIndex ?? undefined) : undefined,
     order,
     exerciseId,
     place,

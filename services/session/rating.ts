@@ -41,8 +41,13 @@ export async function applyFeedback(
 ): Promise<void> {
   const state = await requireTrainingState(tx);
   const { decisions, edits } = finishSession(state, outingsOf(log), feedback);
-  const { id, templateIndex } = log.session;
-  const planEdits = [...edits, ...(templateIndex === null ? [] : makeNext(state.plan, templateIndex + 1))];
+  const { id, templateIndex, sequence } = log.session;
+  const planEdits = [
+    ...edits,
+    ...(templateIndex === null
+      ? []
+      : makeNext(state.plan, templateIndex + 1, Math.max(sequence, state.plan.asOf))),
+  ];
   const session = { ...endedSession(log, 'completed', at), rating: feedback.rating, decisions };
   await tx.apply([...planEdits, ...logEdits({ ...log, session })]);
   const written = planEdits.map((edit) => ({ ...edit, replaced: heldFor(state, edit) }));

@@ -105,6 +105,19 @@ describe('a phone that is out of date', () => {
     }
   });
 
+  test('cannot move the rotation back by finishing a session that the other has long finished', async () => {
+    const finish = async (db, id) =>
+      completeSession(db, await id, { rating: 'right', ticked: [], options: {} });
+    let sessionId;
+    const image = await syncedImage(async (db) => void (sessionId = await tickFirstSets(db, 1)));
+    const ahead = await offline(image, 1, async (db) => {
+      await finish(db, sessionId);
+      await finish(db, tickFirstSets(db, 1));
+    });
+    const behind = await offline(image, 2, (db) => finish(db, sessionId));
+    expect((await loadTrainingState(await merged(ahead, behind))).plan.nextTemplateIndex).toBe(2);
+  });
+
   test('cannot take back a variation by doing the same session without that lift', async () => {
     const train = (order, rating) => async (db) => {
       const { session, exercises } = await startSession(db, { place: 'home' });
