@@ -191,8 +191,15 @@ test('My weights keeps each list at its place and in its unit', async ({ page })
   await button(page, 'Finish').click();
   await expect(button(page, 'Start')).toBeVisible();
 
-  await radio(page, 'Home').click();
-  await trainOneSet(page, '24');
+  // Start comes before the place is on disk, and must still begin at home.
+  await radio(page, 'Home').evaluate(async (home) => {
+    home.click();
+    await Promise.resolve();
+    document.querySelector('[aria-label=Start]').click();
+  });
+  await expect(heading(page, 'Goblet squat')).toBeVisible();
+  await tick(page, 1, { weight: '24' });
+  await finishJustRight(page);
   await openSetting(page, 'My weights');
   await expect(radio(page, 'Home')).toBeChecked();
   for (const weight of ['8 kg', '16 kg', '30 kg']) await box(page, weight).click();
