@@ -18,6 +18,7 @@ import { useSessionState } from '@/hooks/session';
 import { useSessionFlow } from '@/hooks/sessionFlow';
 import { useRememberPlace } from '@/hooks/sessionQueries';
 import { useTraining, useTrainingEdit } from '@/hooks/training';
+import { useCramped } from '@/utils/cramped';
 
 import { ElsewhereChoice } from './ElsewhereChoice';
 import { FillOffer } from './FillOffer';
@@ -36,6 +37,7 @@ export function NextSession({ lastStartedAt, daysSinceLast, onStarted }: NextSes
   const training = useTraining();
   const { start } = useSessionFlow();
   const saveError = useSessionState((state) => state.saveError);
+  const cramped = useCramped();
   const edit = useTrainingEdit();
   const rememberPlace = useRememberPlace();
   // The switch answers at once. If it waited for the disk, a quick Start would begin at the other place.
@@ -60,6 +62,17 @@ export function NextSession({ lastStartedAt, daysSinceLast, onStarted }: NextSes
         planned.exercises,
       ),
   ].filter(Boolean);
+  // With large text these follow Start, which they would push off the screen.
+  const figures = (
+    <StatTiles
+      inset
+      tiles={[
+        { value: String(planned.exercises.length), label: 'Exercises' },
+        { value: String(planned.exercises.reduce((sum, lift) => sum + lift.sets, 0)), label: 'Sets' },
+        { value: String(planned.estimatedMinutes), label: 'Minutes' },
+      ]}
+    />
+  );
 
   return (
     <>
@@ -78,14 +91,7 @@ export function NextSession({ lastStartedAt, daysSinceLast, onStarted }: NextSes
             }}
           />
         )}
-        <StatTiles
-          inset
-          tiles={[
-            { value: String(planned.exercises.length), label: 'Exercises' },
-            { value: String(planned.exercises.reduce((sum, lift) => sum + lift.sets, 0)), label: 'Sets' },
-            { value: String(planned.estimatedMinutes), label: 'Minutes' },
-          ]}
-        />
+        {!cramped && figures}
         <TodayChoices today={today} usualMinutes={whole.estimatedMinutes} onChange={choose} />
         <SaveFailure error={saveError ?? rememberPlace.error} />
         <Button
@@ -94,6 +100,7 @@ export function NextSession({ lastStartedAt, daysSinceLast, onStarted }: NextSes
           label="Start"
           onPress={() => void start(options).then((saved) => saved && onStarted())}
         />
+        {cramped && figures}
         {notes.length > 0 && (
           <AppText as="caption" tone="muted" aria-live="polite">
             {notes.join(' ')}

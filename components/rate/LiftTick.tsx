@@ -63,9 +63,7 @@ export function LiftTick({
       lead={!cramped && still}
       detail={
         <>
-          <AppText as={change?.cause ? 'row' : 'body'} tone={change?.cause ? 'plain' : 'muted'}>
-            {text?.line ?? 'Stays as it is'}
-          </AppText>
+          <AppText as={change?.cause ? 'row' : 'caption'}>{text?.line ?? 'Stays as it is'}</AppText>
           {note !== undefined && <AppText as="caption">{note}</AppText>}
           <AppText as="caption" tone="muted">
             {doneText(row, after)}

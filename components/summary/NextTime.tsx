@@ -14,6 +14,7 @@ import { changeFrom } from '@/core/adapt/changes';
 import { ceilingText, describeChange, REASONS } from '@/core/adapt/wording';
 import type { Option, Outing } from '@/core/model/outing';
 import type { TrainingState } from '@/core/model/state';
+import { useCramped } from '@/utils/cramped';
 import { placeSuffix } from '@/utils/liftText';
 
 interface NextTimeProps {
@@ -26,6 +27,7 @@ interface NextTimeProps {
 /** Each change once, as the next session would ask it now. */
 export function NextTime({ training, outings, onTake }: NextTimeProps): ReactElement {
   const { show, sheet } = useExerciseSheet();
+  const cramped = useCramped();
   const changes = outings
     .flatMap((outing) => changeFrom(training, outing) ?? [])
     .filter(({ cause, doubtedKg, stalled }) => cause || stalled || doubtedKg !== undefined);
@@ -38,7 +40,7 @@ export function NextTime({ training, outings, onTake }: NextTimeProps): ReactEle
           const { name, line, note } = describeChange(change, training);
           return (
             <View key={outing.id} style={styles.change}>
-              <StillButton exercise={training.catalogue.get(next.exerciseId)} onPress={show} />
+              {!cramped && <StillButton exercise={training.catalogue.get(next.exerciseId)} onPress={show} />}
               <View style={styles.words}>
                 <AppText as="row">{name + placeSuffix(outing.place, outings)}</AppText>
                 <AppText>{line}</AppText>
