@@ -88,7 +88,10 @@ function noteFor(change: Change, { catalogue, preferences: { units } }: Training
   if (stalled) return 'The same for four outings. Take 10% off and build back, or swap it for another.';
   if (next.exerciseId !== outing.exerciseId)
     return variationNote(change, exercise, catalogue.get(next.exerciseId));
-  if (!cause) return undefined;
+  if (!cause)
+    return outing.lighter && outing.decision?.ratingApplied
+      ? 'A lighter day leaves your usual target.'
+      : undefined;
   if (next.held === 'lightest')
     return needsWeight(exercise.load) ? 'There is no lighter weight, so the reps come down.' : undefined;
   if (next.held === 'bridge' && thenKg !== undefined)

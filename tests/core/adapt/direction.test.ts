@@ -167,6 +167,15 @@ describe('a lighter day', () => {
     }
   });
 
+  test('says why "too easy" changes nothing', async () => {
+    const user = await lifting('barbell_bench_press', { settled: [60, 8] });
+    await user.train(times(3, 55, 12), 'easy', { lighter: true });
+    expect(await user.said()).toMatchObject({
+      line: 'Stay at 60 kg, aim for 8 reps',
+      note: 'A lighter day leaves your usual target.',
+    });
+  });
+
   test('counts when more than the usual target is lifted', async () => {
     const user = await lifting('barbell_bench_press', { settled: [60, 8] });
     expect((await user.train(times(3, 65, 9), 'right', { lighter: true })).weight).toBe(65);
