@@ -1,8 +1,8 @@
-// These two install what `import()` and reloading need in development.
-import '@expo/metro-runtime';
-import 'expo';
-
 import { openSavedAhead, startLaunch } from '@/services/account/start';
+
+// In development the screens are fetched on demand, by a loader that this installs.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+if (__DEV__) require('expo');
 
 // This small script starts the database worker while the browser is still loading the large one with the screens.
 const started = startLaunch();
