@@ -69,7 +69,9 @@ const MIGRATIONS: readonly string[] = [
 ];
 
 /** What SQL alone cannot do, by the version that it leads to. */
-const CONVERSIONS: Readonly<Partial<Record<number, (sql: Sql) => Promise<void>>>> = { 2: (sql) => upgradeRecords(sql) };
+const CONVERSIONS: Readonly<Partial<Record<number, (sql: Sql) => Promise<void>>>> = {
+  2: (sql) => upgradeRecords(sql),
+};
 
 /** Each step is one transaction, so a kill leaves the file whole in one format or the next. */
 export async function migrate(connection: Connection): Promise<void> {
@@ -83,8 +85,8 @@ export async function migrate(connection: Connection): Promise<void> {
   for (const [index, script] of MIGRATIONS.entries()) {
     if (index < applied) continue;
     await inTransaction(connection, async () => {
- await connection.exec(`${script}; PRAGMA user_version = ${index + 1}`);
- await CONVERSIONS[index + 1]?.(connection);
-});
+      await connection.exec(`${script}; PRAGMA user_version = ${index + 1}`);
+      await CONVERSIONS[index + 1]?.(connection);
+    });
   }
 }

@@ -34,7 +34,9 @@ export function actionsFor(db: DeviceDb, { getState, setState }: StoreApi<Sessio
     const typings = open ? forRowsIn(open, also.typings ?? before) : {};
     const { touched } = getState();
     // The row that was touched stays the current one only until the user goes to another exercise.
-    const stays = open?.exercises.some(({ id, order }) => order === open.resume.order && touched?.startsWith(`${id}:`));
+    const stays = open?.exercises.some(
+      ({ id, order }) => order === open.resume.order && touched?.startsWith(`${id}:`),
+    );
     setState({ touched: stays ? touched : undefined, ...also, open, typings, saveError: null });
     if (open && typings !== before) saveTypings();
     return true;

@@ -129,7 +129,9 @@ describe('other kinds of set', () => {
 describe('an added exercise', () => {
   test('comes last, is shown, and cannot change a plan that lacks it', () => {
     const open = addLift(state, fresh, 'wall_sit', newId());
-    expect([open.resume.order, outingsOf(open).at(-1).standsIn]).toEqual([5, true]);
+    expect(slotsOf(open)).toHaveLength(6);
+    expect(slotsOf(open).at(-1).exercise).toMatchObject({ exerciseId: 'wall_sit', order: open.resume.order });
+    expect(outingsOf(open).at(-1).standsIn).toBe(true);
     const { exerciseId } = state.plan.slots.find((slot) =>
       fresh.exercises.every((lift) => lift.exerciseId !== slot.exerciseId),
     );

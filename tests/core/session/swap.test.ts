@@ -52,7 +52,9 @@ test('a swap takes the rows that are open, added and removed ones counted, and b
     (change) => slotsOf(swapped(change(open, id), 1, 'wall_push_up').open)[1],
   );
   expect(slots.map(({ left }) => left)).toEqual([3, 1]);
-  const squats = swapped(atGym(), 0, 'bodyweight_squat', false, both).open.exercises.filter(({ order }) => order === 0);
+  const squats = swapped(atGym(), 0, 'bodyweight_squat', false, both).open.exercises.filter(
+    ({ order }) => order === 0,
+  );
   expect(squats[1].restSec).toBe(catalogue.get('bodyweight_squat').defaultRestSec);
   expect(squats[1].restSec).toBeLessThan(squats[0].restSec);
 });
