@@ -1,13 +1,17 @@
 import { expect } from '@playwright/test';
 
 import { button } from './journey';
+import { tile } from './killedTraining';
 
 const field = (page, heading) => page.getByLabel(new RegExp(`, set 1, ${heading}`, 'i')).first();
 
 /** Opens the oldest session's form, and reads its first set and the volume that History gives it. */
 async function openOldest(page) {
   await page.goto('/history');
-  const row = page.getByRole('button', { name: /^Session A, / }).last();
+  const rows = page.getByRole('button', { name: /^Session [A-Z], / });
+  // The list draws its first eight rows before the rest, and the last row is the oldest only once all are there.
+  await expect(rows).toHaveCount(await tile(page, /^Sessions?$/));
+  const row = rows.last();
   const [, volume] = /([\d,]+) kg/.exec((await row.getAttribute('aria-label')).replaceAll(', ', '; '));
   await row.click();
   await button(page, 'Edit session').click();

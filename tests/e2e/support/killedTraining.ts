@@ -43,7 +43,7 @@ function trainFlatOut() {
   })();
 }
 
-const tile = async (page, label) =>
+export const tile = async (page, label) =>
   Number((await shown(page, label).locator('..').innerText()).replaceAll(',', '').match(/\d+/)[0]);
 
 /** Reads the screens after a launch: the sessions in History, and the sets in the open session. */
