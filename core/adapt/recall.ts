@@ -1,7 +1,9 @@
+import type { Catalogue } from '../model/exercise';
 import { liftId, type Prescription } from '../model/prescription';
 import type { KnownWeight, Outing } from '../model/outing';
 import { OUTINGS_READ, type TrainingState } from '../model/state';
 import { PLACES, type Place } from '../model/vocabulary';
+import { remembered } from '../remembered';
 
 import { afterOuting } from './believe';
 import type { Evidence } from './evidence';
@@ -28,11 +30,11 @@ function fromKnownWeight({ sequence, weightKg, reps, weightsKey, carried }: Know
 }
 
 function recall(
-  { catalogue, outings }: TrainingState,
-  id: string,
+  catalogue: Catalogue,
+  outings: readonly Outing[],
   known: KnownWeight | undefined,
 ): Recalled[] {
-  const since = (outings[id] ?? []).filter(({ sequence }) => sequence > (known?.sequence ?? -1));
+  const since = outings.filter(({ sequence }) => sequence > (known?.sequence ?? -1));
   const [latest] = since;
   const { place, exerciseId } = (latest ?? known)!;
   const evidence = since.reduceRight(
@@ -43,6 +45,8 @@ function recall(
 }
 
 const recalled = new WeakMap<TrainingState, ReadonlyMap<string, Recalled>>();
+// Each option that is tried makes a state which differs in one lift.
+const rememberLift = remembered<Recalled[]>();
 
 /** Every lift that the user has done or given a weight for, by `liftId`. */
 export function recallAll(state: TrainingState): ReadonlyMap<string, Recalled> {
@@ -50,9 +54,11 @@ export function recallAll(state: TrainingState): ReadonlyMap<string, Recalled> {
   if (!lifts) {
     const known = new Map(state.records.knownWeight.map((weight) => [weight.id, weight]));
     const ids = new Set([...Object.keys(state.outings), ...known.keys()]);
-    lifts = new Map(
-      [...ids].flatMap((id) => recall(state, id, known.get(id))).map((lift) => [liftId(lift), lift]),
-    );
+    const each = [...ids].flatMap((id) => {
+      const [outings, given] = [state.outings[id] ?? [], known.get(id)];
+      return rememberLift(outings, [state.catalogue, given], () => recall(state.catalogue, outings, given));
+    });
+    lifts = new Map(each.map((lift) => [liftId(lift), lift]));
     recalled.set(state, lifts);
   }
   return lifts;

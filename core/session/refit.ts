@@ -3,21 +3,10 @@ import { withOutings } from '../adapt/recall';
 import { sameValue } from '../model/edits';
 import type { SessionExercise, SessionLog } from '../model/session';
 import type { TrainingState } from '../model/state';
+import { remembered } from '../remembered';
 
 import { outingsOf } from './outings';
 import { slotsOf } from './slots';
-
-/** Keeps the last result for each key, for as long as `inputs` are the same objects. */
-function remembered<T>(): (key: object, inputs: readonly unknown[], work: () => T) => T {
-  const kept = new WeakMap<object, { inputs: readonly unknown[]; result: T }>();
-  return (key, inputs, work) => {
-    const last = kept.get(key);
-    if (last?.inputs.every((input, index) => input === inputs[index])) return last.result;
-    const result = work();
-    kept.set(key, { inputs, result });
-    return result;
-  };
-}
 
 // The screen and each write ask for these, and a tick changes neither unless a weight is still being found.
 const rememberKnown = remembered<TrainingState>();
