@@ -1,6 +1,7 @@
 import { serialQueue } from '@/core/serialQueue';
 
-import { inTransaction, type Connection, type Sql } from './connection';
+import { inTransaction } from './batch';
+import type { Connection, Sql } from './connection';
 import { migrate } from './migrations';
 import { transactionOver, type Commit, type Sources, type Transaction } from './transaction';
 
@@ -26,13 +27,13 @@ export async function openDeviceDb(connection: Connection, sources: Sources): Pr
     async write(task) {
       const commit: Commit = { topics: new Set() };
       const result = await inOrder(() =>
-        inTransaction(connection, () => task(transactionOver(sql, sources, commit))).catch(
-          (error: unknown) => {
-            // What was read during the transaction may hold writes that are now taken back.
-            sql.cache?.clear();
-            throw error;
-          },
-        ),
+        inTransaction(connection, (batch) =>
+          task(transactionOver({ ...sql, ...batch }, sources, commit)),
+        ).catch((error: unknown) => {
+          // What was read during the transaction may hold writes that are now taken back.
+          sql.cache?.clear();
+          throw error;
+        }),
       );
       for (const listener of listeners) listener(commit);
       return result;

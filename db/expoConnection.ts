@@ -1,9 +1,6 @@
-import {
-  deleteDatabaseAsync,
-  openDatabaseAsync,
-  type SQLiteExecuteAsyncResult,
-  type SQLiteStatement,
-} from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+
+import { serialQueue } from '@/core/serialQueue';
 
 import type { Connection, Param } from './connection';
 
@@ -27,20 +24,20 @@ async function open(name: string): Promise<Connection> {
     throw error;
   }
   const prepared = new Map<string, SQLiteStatement>();
+  const queues = new Map<string, ReturnType<typeof serialQueue>>();
 
-  async function execute<Row>(
-    text: string,
-    params: readonly Param[] = [],
-  ): Promise<SQLiteExecuteAsyncResult<Row>> {
-    const statement = prepared.get(text) ?? (await database.prepareAsync(text));
-    prepared.set(text, statement);
-    return statement.executeAsync<Row>([...params]);
+  /** Two runs of one statement would share its cursor, so they take turns. */
+  function all<Row>(text: string, params: readonly Param[] = []): Promise<Row[]> {
+    if (!queues.has(text)) queues.set(text, serialQueue());
+    return queues.get(text)!(async () => {
+      if (!prepared.has(text)) prepared.set(text, await database.prepareAsync(text));
+      return (await prepared.get(text)!.executeAsync<Row>([...params])).getAllAsync();
+    });
   }
 
   return {
-    all: async <Row>(text: string, params?: readonly Param[]) =>
-      (await execute<Row>(text, params)).getAllAsync(),
-    run: async (text, params) => void (await execute(text, params)),
+    all,
+    run: async (text, params) => void (await all(text, params)),
     exec: (script) => database.execAsync(script),
     async close() {
       // Finalizing repeats a statement's last error, which its caller has already seen.

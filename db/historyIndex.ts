@@ -6,7 +6,8 @@ import { workOf } from '@/core/stats/totals';
 
 import type { Param, Sql } from './connection';
 import { saveOutings } from './outings';
-import { readSessionLogs, saveOpenSessionIds } from './sessionLogs';
+import { readOpenSessionIds, readSessionLogs, saveOpenSessionIds } from './sessionLogs';
+import { sideBySide } from './sideBySide';
 
 /**
  * All-time figures are kept for each block of this length, about 100 days. A change adds up only its own block
@@ -24,19 +25,21 @@ export async function refreshHistoryIndex(
   sessionIds: readonly string[],
   restatedIds: readonly string[] = sessionIds,
 ): Promise<boolean> {
-  const affected = await sql.all<{ id: string; listedAt: number | null }>(
-    `SELECT value AS id, started_at AS listedAt
-     FROM json_each(?) LEFT JOIN session_totals ON session_id = value
-     WHERE value NOT IN open_sessions OR value IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(sessionIds), JSON.stringify(restatedIds)],
-  );
-  if (affected.length === 0) return false;
+  const restated = new Set(restatedIds);
+  const open = sessionIds.every((id) => restated.has(id)) ? [] : await readOpenSessionIds(sql);
+  const ids = sessionIds.filter((id) => restated.has(id) || !open.includes(id));
+  if (ids.length === 0) return false;
 
-  const ids = affected.map((row) => row.id);
-  const all = await readSessionLogs(sql, ids);
+  const [all, listed] = await sideBySide([
+    readSessionLogs(sql, ids),
+    sql.all<{ at: number }>(
+      'SELECT started_at AS at FROM json_each(?) CROSS JOIN session_totals ON session_id = value',
+      [JSON.stringify(ids)],
+    ),
+  ]);
   const logs = all.filter((log) => log.session.status !== 'in_progress' && doneSetsOf(log).length > 0);
   await saveOpenSessionIds(sql, ids, all);
-  const listedAt = affected.flatMap((row) => row.listedAt ?? []);
+  const listedAt = listed.map(({ at }) => at);
   if (logs.length === 0 && listedAt.length === 0) return false;
 
   await saveOutings(sql, ids, logs);

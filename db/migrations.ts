@@ -1,4 +1,5 @@
-import { inTransaction, type Connection, type Sql } from './connection';
+import { inTransaction } from './batch';
+import type { Connection, Sql } from './connection';
 import { StorageProblem } from './storageProblem';
 import { HISTORY_INDEX_FORMAT_2 } from './historySchema';
 import { upgradeRecords } from './upgradeRecords';
@@ -84,9 +85,9 @@ export async function migrate(connection: Connection): Promise<void> {
   }
   for (const [index, script] of MIGRATIONS.entries()) {
     if (index < applied) continue;
-    await inTransaction(connection, async () => {
-      await connection.exec(`${script}; PRAGMA user_version = ${index + 1}`);
-      await CONVERSIONS[index + 1]?.(connection);
+    await inTransaction(connection, async (sql) => {
+      await sql.run(`${script}; PRAGMA user_version = ${index + 1}`);
+      await CONVERSIONS[index + 1]?.(sql);
     });
   }
 }

@@ -6,8 +6,8 @@ import { readQueueCounts } from './syncQueue';
 import { readTrainingRecords } from './trainingState';
 
 /**
- * Makes all of Home's reads side by side, so that their round trips overlap. No two of them share a statement, and
- * each keeps its result. One that fails is made again by the screen that needs it, which reports the failure.
+ * Makes all of Home's reads side by side, so that their round trips overlap. Each keeps its result. One that fails
+ * is made again by the screen that needs it, which reports the failure.
  */
 export async function readAhead(sql: Sql): Promise<void> {
   const reads = [

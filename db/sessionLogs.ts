@@ -2,6 +2,7 @@ import type { SESSION_SCHEMAS, SessionLog } from '@/core/model/session';
 import type { RecordOf } from '@/core/model/entities';
 import { sessionOf } from '@/core/session/records';
 
+import { cachedRead, dropCached } from './cachedRead';
 import type { Sql } from './connection';
 
 type Parts = { -readonly [E in keyof typeof SESSION_SCHEMAS]?: RecordOf<E>[] };
@@ -37,9 +38,9 @@ export async function readSessionLog(sql: Sql, sessionId: string): Promise<Sessi
   return (await readSessionLogs(sql, [sessionId]))[0];
 }
 
-export async function readOpenSessionIds(sql: Sql): Promise<string[]> {
-  return (await sql.all<{ id: string }>('SELECT session_id AS id FROM open_sessions')).map((row) => row.id);
-}
+export const readOpenSessionIds = cachedRead(['session'], async (sql): Promise<readonly string[]> =>
+  (await sql.all<{ id: string }>('SELECT session_id AS id FROM open_sessions')).map((row) => row.id),
+);
 
 /** Notes which of these sessions are open, given their logs. */
 export async function saveOpenSessionIds(
@@ -53,4 +54,5 @@ export async function saveOpenSessionIds(
   ]);
   if (openIds.length > 0)
     await sql.run('INSERT INTO open_sessions SELECT value FROM json_each(?)', [JSON.stringify(openIds)]);
+  dropCached(sql, 'session');
 }

@@ -1,6 +1,7 @@
 import type { Sql } from '@/db/connection';
 import { readMilestones } from '@/db/historyMilestones';
 import { readAll } from '@/db/records';
+import { sideBySide } from '@/db/sideBySide';
 import { historyToFetch } from '@/db/syncState';
 import type { Transaction } from '@/db/transaction';
 
@@ -17,8 +18,9 @@ export async function milestonesReachedBy(sql: Sql, sessionId: string): Promise<
  */
 export async function saveMilestones(tx: Transaction): Promise<void> {
   if (await historyToFetch.read(tx)) return;
-  const copies = new Map((await readAll(tx, 'milestone')).map((copy) => [copy.thresholdKg, copy.reachedAt]));
-  const changed = (await readMilestones(tx))
+  const [held, milestones] = await sideBySide([readAll(tx, 'milestone'), readMilestones(tx)]);
+  const copies = new Map(held.map((copy) => [copy.thresholdKg, copy.reachedAt]));
+  const changed = milestones
     .filter(({ thresholdKg, reachedAt }) => reachedAt !== (copies.get(thresholdKg) ?? null))
     .map(({ thresholdKg, reachedAt }) => ({ id: `volume-${thresholdKg}`, thresholdKg, reachedAt }));
   await tx.save('milestone', changed);

@@ -26,7 +26,6 @@ test('after reading ahead, nothing that Home shows goes to the database', async 
   const db = await openDeviceDb({ ...connection, all }, SOURCES);
   await db.read(readAhead);
   const statements = all.mock.calls.map(([statement]) => statement);
-  // Two runs of one prepared statement at once would share a cursor.
   expect(new Set(statements).size).toBe(statements.length);
 
   all.mockClear();

@@ -21,6 +21,7 @@ import { POSTGRES_URL } from '../server/support/api';
 import { scratchSchema } from '../server/support/databases';
 import { loadIntoPostgres } from '../server/support/format1';
 import { nodeConnection, nodeDatabase } from '../support/nodeDatabase';
+import { oneByOne } from '../support/statements';
 import { startStandIn } from '../support/standIn';
 
 // Made by running release 1.0 for a year, at both places and with listed weights. The phone then did three more
@@ -107,7 +108,12 @@ test('a kill at any statement of the migration loses nothing', async () => {
       (call) =>
       (...args) =>
         left-- > 0 ? call(...args) : Promise.reject(new Error('killed'));
-    const connection = { ...disk, all: mortal(disk.all), run: mortal(disk.run), exec: mortal(disk.exec) };
+    const connection = {
+      ...disk,
+      all: mortal(disk.all),
+      run: mortal(disk.run),
+      exec: oneByOne(mortal(disk.exec)),
+    };
     db = await openDeviceDb(connection, { now: Date.now, newId: () => 'unused' }).catch(() => undefined);
     await disk.close();
   }

@@ -16,6 +16,7 @@ import { loadTrainingState } from '@/services/training/state';
 import { nodeConnection } from '../../support/nodeDatabase';
 import { inputsFor } from '../../support/plans';
 import { address, newId } from '../../support/sessions';
+import { oneByOne } from '../../support/statements';
 
 const JUST_RIGHT = { rating: 'right', ticked: [], options: {} };
 let db, clock, failAfter;
@@ -24,9 +25,12 @@ beforeEach(async () => {
   clock = 0;
   failAfter = Infinity;
   const connection = nodeConnection();
-  const run = (...call) =>
-    failAfter-- > 0 ? connection.run(...call) : Promise.reject(new Error('disk full'));
-  db = await openDeviceDb({ ...connection, run }, { now: () => (clock += 1000), newId });
+  const filling =
+    (write) =>
+    (...call) =>
+      failAfter-- > 0 || call[0] === 'ROLLBACK' ? write(...call) : Promise.reject(new Error('disk full'));
+  const writes = { run: filling(connection.run), exec: oneByOne(filling(connection.exec)) };
+  db = await openDeviceDb({ ...connection, ...writes }, { now: () => (clock += 1000), newId });
   await finishSetup(db, { inputs: inputsFor(), units: 'kg', racks: {} });
 });
 

@@ -91,7 +91,7 @@ test('a tick reads nothing of the session, and what is kept in memory is what is
   await tick(0, 1);
   calls = [];
   const kept = await tick(0, 2);
-  expect(calls.length).toBeLessThanOrEqual(7);
+  expect(calls.length).toBe(2);
   await db.read(async (sql) => sql.cache.clear());
   expect((await loadOpenSession(db)).open).toEqual(kept);
 });

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 
+const FULL = 'database or disk is full';
 const directory = mkdtempSync(path.join(tmpdir(), 'planner-phone-'));
 const connections = new Set<NativeDatabase>();
 const forever = new Promise<never>(() => {});
@@ -32,7 +33,7 @@ class NativeStatement {
 
   runAsync(connection: NativeDatabase, values: object, blobs: object, positional: boolean) {
     return connection.call(() => {
-      if (storage.full && !this.statement.readonly) throw new Error('database or disk is full');
+      if (storage.full && !this.statement.readonly) throw new Error(FULL);
       const entries = Object.entries({ ...values, ...blobs });
       const params = positional
         ? entries.map(([, value]) => value)
@@ -64,7 +65,11 @@ class NativeDatabase {
   }
   initAsync = async () => {};
   isInTransactionAsync = () => this.call(() => this.db.inTransaction);
-  execAsync = (sql: string) => this.call(() => void this.db.exec(sql));
+  execAsync = (sql: string) =>
+    this.call(() => {
+      if (storage.full && /\b(INSERT|UPDATE|DELETE)\b/.test(sql)) throw new Error(FULL);
+      this.db.exec(sql);
+    });
   prepareAsync = (native: NativeStatement, sql: string) =>
     this.call(() => void (native.statement = this.db.prepare(sql)));
   closeAsync = () => this.call(() => void (connections.delete(this), this.db.close()));

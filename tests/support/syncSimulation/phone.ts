@@ -6,6 +6,7 @@ import { CallFailure } from '@/services/api/failure';
 import { exchange } from '@/services/sync/exchange';
 
 import { nodeConnection } from '../nodeDatabase';
+import { oneByOne } from '../statements';
 
 class Killed extends Error {}
 
@@ -21,7 +22,12 @@ export async function simulatedPhone(api: Api, sources, onFault: (error: unknown
         if (life.statementsLeft-- <= 0) throw new Killed();
         return call(...args);
       };
-    const connection = { ...disk, all: mortal(disk.all), run: mortal(disk.run), exec: mortal(disk.exec) };
+    const connection = {
+      ...disk,
+      all: mortal(disk.all),
+      run: mortal(disk.run),
+      exec: oneByOne(mortal(disk.exec)),
+    };
     return Object.assign(life, { db: await openDeviceDb(connection, sources) });
   }
   let app = await boot();
