@@ -72,7 +72,7 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
         onList={(place) => router.push({ pathname: '/my-weights', params: { place } })}
         onDecline={() => preferences.mutate({ rackOfferDeclined: true })}
       />
-      <ReopenButton {...reopen} />
+      {revocable && <ReopenButton {...reopen} />}
     </>
   );
 }

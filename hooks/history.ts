@@ -10,7 +10,6 @@ import { useIsFocused } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 
 import { useAccount } from '@/contexts/AccountContext';
-import type { SessionLog } from '@/core/model/session';
 import type { Period } from '@/core/stats/week';
 import type { DeviceDb } from '@/db/database';
 import {
@@ -24,6 +23,7 @@ import { loadOverview, type Overview } from '@/services/history/overview';
 import {
   loadEndedSession,
   loadHistoryPage,
+  type EndedSession,
   type HistoryPage,
   type ListCursor,
 } from '@/services/history/sessions';
@@ -62,8 +62,8 @@ function useProgressQuery<T>(key: readonly unknown[], load: (db: DeviceDb) => Pr
   });
 }
 
-export function useEndedSession(sessionId: string): UseQueryResult<SessionLog | null> {
-  return useLocalQuery(['history', 'session', sessionId], ['history'], (db) =>
+export function useEndedSession(sessionId: string): UseQueryResult<EndedSession | null> {
+  return useLocalQuery(['history', 'session', sessionId], ['history', 'session'], (db) =>
     loadEndedSession(db, sessionId),
   );
 }

@@ -42,17 +42,17 @@ export default function SessionDetail(): ReactElement {
       onPress={() => router.navigate({ pathname: '/mend/[id]', params: { id } })}
     />
   );
-  const title = ended.data?.session.name ?? 'Session';
+  const title = ended.data?.log.session.name ?? 'Session';
 
   return (
     <Screen header={<TopBar title={title} onBack={goBack} />} footer={edit}>
       <Loaded query={ended}>
-        {(log) =>
-          log ? (
+        {(data) =>
+          data ? (
             <>
-              <SessionFacts log={log} units={units} today={today} />
+              <SessionFacts log={data.log} units={units} today={today} />
               <Section title="Exercises">
-                {loggedLifts(log).map(({ exerciseId, sets }) => (
+                {loggedLifts(data.log).map(({ exerciseId, sets }) => (
                   <LiftBreakdown
                     key={exerciseId}
                     exercise={catalogue.get(exerciseId)}
@@ -66,7 +66,7 @@ export default function SessionDetail(): ReactElement {
               {premium && !premium.unlocked && (
                 <LockCard feature="sets" status={premium} onOpen={() => router.navigate('/paywall')} />
               )}
-              <ReopenButton {...reopen} />
+              {data.revocable && <ReopenButton {...reopen} />}
               <Button
                 small
                 kind="danger"

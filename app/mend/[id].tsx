@@ -21,7 +21,7 @@ export default function MendSession(): ReactElement {
   const ended = useEndedSession(id);
   // The form keeps the session that it opened with, so that a sync never takes away what is being typed.
   const [form, setForm] = useState<{ log: SessionLog; draft: Draft }>();
-  if (!form && ended.data) setForm({ log: ended.data, draft: draftOf(ended.data) });
+  if (!form && ended.data) setForm({ log: ended.data.log, draft: draftOf(ended.data.log) });
 
   if (!form) {
     return (

@@ -4,12 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 
 interface ReopenButtonProps {
-  readonly onReopen?: () => void;
+  readonly onReopen: () => void;
   readonly error: Error | null;
 }
 
-export function ReopenButton({ onReopen, error }: ReopenButtonProps): ReactElement | null {
-  if (!onReopen) return null;
+export function ReopenButton({ onReopen, error }: ReopenButtonProps): ReactElement {
   return (
     <>
       <SaveFailure error={error} />

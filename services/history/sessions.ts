@@ -15,6 +15,7 @@ import {
 import { readRecord } from '@/db/records';
 import { readSessionLog } from '@/db/sessionLogs';
 import { requireTrainingState } from '@/db/trainingState';
+import { readRevocable } from '@/services/session/reopening';
 
 import { changePast } from './mending';
 import { saveMilestones } from './milestones';
@@ -37,10 +38,18 @@ export function loadHistoryPage(db: DeviceDb, after: ListCursor | null): Promise
   });
 }
 
+export interface EndedSession {
+  readonly log: SessionLog;
+  readonly revocable: boolean;
+}
+
 /** Null for a session that is deleted, open again or unknown. */
-export async function loadEndedSession(db: DeviceDb, sessionId: string): Promise<SessionLog | null> {
-  const log = await db.read((sql) => readSessionLog(sql, sessionId));
-  return log && log.session.status !== 'in_progress' ? log : null;
+export function loadEndedSession(db: DeviceDb, sessionId: string): Promise<EndedSession | null> {
+  return db.read(async (sql) => {
+    const log = await readSessionLog(sql, sessionId);
+    if (!log || log.session.status === 'in_progress') return null;
+    return { log, revocable: (await readRevocable(sql, log)) !== undefined };
+  });
 }
 
 export interface Deletion {

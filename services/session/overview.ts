@@ -6,6 +6,7 @@ import { savedPlace, savePlace } from '@/db/openSession';
 import { readAhead } from '@/db/readAhead';
 import { readRecentSessions } from '@/db/recentSessions';
 import { readSessionLog } from '@/db/sessionLogs';
+import { sideBySide } from '@/db/sideBySide';
 import type { DeviceDb } from '@/db/database';
 import { requireTrainingState } from '@/db/trainingState';
 import { personalBestsOf } from '@/services/history/bests';
@@ -46,17 +47,14 @@ export interface Recap {
 
 export function loadRecap(db: DeviceDb, sessionId: string): Promise<Recap | null> {
   return db.read(async (sql) => {
-    await readAhead(sql);
-    const log = await readSessionLog(sql, sessionId);
+    const state = readAhead(sql).then(() => requireTrainingState(sql));
+    const [log, training, bests, milestonesKg] = await sideBySide([
+      readSessionLog(sql, sessionId),
+      state,
+      state.then(({ catalogue }) => personalBestsOf(sql, sessionId, catalogue)),
+      milestonesReachedBy(sql, sessionId),
+    ]);
     if (!log) return null;
-    const revocable = (await readRevocable(sql, sessionId)) !== undefined;
-    const training = await requireTrainingState(sql);
-    return {
-      log,
-      training,
-      bests: await personalBestsOf(sql, sessionId, training.catalogue),
-      milestonesKg: await milestonesReachedBy(sql, sessionId),
-      revocable,
-    };
+    return { log, training, bests, milestonesKg, revocable: (await readRevocable(sql, log)) !== undefined };
   });
 }

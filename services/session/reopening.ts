@@ -13,19 +13,21 @@ import { saveMilestones } from '@/services/history/milestones';
 import { applyFeedback, lastFinish, undoing, type LastFinish } from './rating';
 
 /** The finish that can still be taken back: made on this device, of the latest session, with none open. */
-export async function readRevocable(sql: Sql, sessionId: string): Promise<LastFinish | undefined> {
+export async function readRevocable(
+  sql: Sql,
+  { session, exercises }: SessionLog,
+): Promise<LastFinish | undefined> {
   const finish = await lastFinish.read(sql);
-  if (finish?.sessionId !== sessionId || (await readOpenSession(sql))) return undefined;
+  if (finish?.sessionId !== session.id || (await readOpenSession(sql))) return undefined;
   const [latest] = await readRecentSessions(sql);
-  if (latest?.id !== sessionId || latest.rating === null) return undefined;
+  if (latest?.id !== session.id || latest.rating === null) return undefined;
   // An exercise that was added afterwards has no prescription for the session's screen to show.
-  const log = await readSessionLog(sql, sessionId);
-  return log?.exercises.every(({ repMax }) => repMax > 0) ? finish : undefined;
+  return exercises.every(({ repMax }) => repMax > 0) ? finish : undefined;
 }
 
 async function revoke(tx: Transaction, sessionId: string): Promise<{ log: SessionLog; feedback: Feedback }> {
-  const finish = await readRevocable(tx, sessionId);
   const log = await readSessionLog(tx, sessionId);
+  const finish = log && (await readRevocable(tx, log));
   if (!finish || !log) throw new Error('Only the latest session can be changed.');
   await tx.apply(undoing(await requireTrainingState(tx), finish));
   return { log, feedback: finish.feedback };

@@ -49,18 +49,18 @@ describe('the target', () => {
 
   test('drops a mistyped 400 kg with its session, and an undo brings all of it back', async () => {
     const db = await atGym([squats(1, 40, 'a'), squats(2, 400, 'typo')]);
-    const [log, kg] = [await loadEndedSession(db, 'typo'), await targetKg(db)];
+    const [log, kg] = [(await loadEndedSession(db, 'typo')).log, await targetKg(db)];
     await deleteSession(db, 'typo');
     expect(await targetKg(db)).toBe(40);
     expect((await db.read(readDeletion)).movedTargets).toEqual([
       expect.stringMatching(/^Back squat: now 40 kg/),
     ]);
     await undoDeletion(db);
-    expect([await loadEndedSession(db, 'typo'), await targetKg(db), await db.read(readDeletion)]).toEqual([
-      log,
-      kg,
-      null,
-    ]);
+    expect([
+      (await loadEndedSession(db, 'typo')).log,
+      await targetKg(db),
+      await db.read(readDeletion),
+    ]).toEqual([log, kg, null]);
   });
 
   test('that came over from format 1 outlasts a new duration, and comes back with an undo', async () => {
@@ -97,7 +97,10 @@ describe('the target', () => {
       squats(3, 60, 'after', { sequence: 9000 * DAY_MS + 1 }),
     ]);
     await mendSession(db, 'wrong', { startedAt: DAY_MS });
-    expect([await targetKg(db), durationSec(await loadEndedSession(db, 'wrong'))]).toEqual([60, 45 * 60]);
+    expect([await targetKg(db), durationSec((await loadEndedSession(db, 'wrong')).log)]).toEqual([
+      60,
+      45 * 60,
+    ]);
     await logSquats(db, 4, 65);
     expect(await targetKg(db)).toBe(65);
   });
