@@ -16,8 +16,9 @@ NetInfo.configure({
   useNativeReachability: false,
 });
 
-// In Chrome, netinfo listens for changes in the connection's speed and not for this event.
-if (Platform.OS === 'web') addEventListener('online', () => void NetInfo.refresh());
+// In Chrome, netinfo listens for changes in the connection's speed and not for these events.
+if (Platform.OS === 'web')
+  for (const event of ['online', 'offline']) addEventListener(event, () => void NetInfo.refresh());
 
 /** Syncs on launch, on coming to the foreground and on reconnecting. Gives the function that ends it. */
 export function wakeOnDeviceEvents(sync: SyncEngine): () => void {
