@@ -1,5 +1,5 @@
-import { Redirect } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { Redirect, router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Checklist } from '@/components/rate/Checklist';
@@ -26,7 +26,7 @@ import { counted } from '@/utils/format';
 
 interface RatingFormProps {
   readonly open: OpenSession;
-  readonly onDone: (feedback: Feedback) => void;
+  readonly onDone: (feedback: Feedback) => Promise<unknown>;
 }
 
 function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
@@ -52,10 +52,9 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
     void edit((held) => withResumePoint(held, { feedback: changed }));
   }
 
-  function choose(rating: Rating): void {
-    if (rating === 'right' || overtaken) return onDone({ rating, ticked: [], options: {} });
-    if (rating === feedback?.rating) return;
-    answer(suggestedFeedback(outings, rating));
+  async function choose(rating: Rating): Promise<void> {
+    if (rating === 'right' || overtaken) await onDone({ rating, ticked: [], options: {} });
+    else if (rating !== feedback?.rating) answer(suggestedFeedback(outings, rating));
   }
 
   const header = (
@@ -77,7 +76,7 @@ function RatingForm({ open, onDone }: RatingFormProps): ReactElement {
   const footer = (feedback || saveError) && (
     <>
       <SaveFailure error={saveError} />
-      {feedback && <Button label="Done" icon="check" onPress={() => onDone(feedback)} />}
+      {feedback && <Button label="Done" icon="check" saves onPress={() => onDone(feedback)} />}
     </>
   );
 
@@ -98,10 +97,13 @@ export default function RateScreen(): ReactElement | null {
   const open = useShownSession();
   const { complete } = useSessionFlow();
   const [ratedId, setRatedId] = useState<string>();
+  const endedId = open?.session.id === ratedId ? undefined : ratedId;
+  // `Redirect` waits a render before it moves, and an empty screen can be painted meanwhile.
+  useEffect(() => {
+    if (endedId) router.replace({ pathname: '/summary', params: { id: endedId } });
+  }, [endedId]);
 
-  if (ratedId && open?.session.id !== ratedId)
-    return <Redirect href={{ pathname: '/summary', params: { id: ratedId } }} />;
-  if (open === undefined) return null;
+  if (endedId || open === undefined) return null;
   if (open === null) return <BackToHome />;
   if (open.resume.finishedAt === null) return <Redirect href="/session" />;
   return (
@@ -109,7 +111,7 @@ export default function RateScreen(): ReactElement | null {
       open={open}
       onDone={(feedback) => {
         setRatedId(open.session.id);
-        void complete(open.session.id, feedback);
+        return complete(open.session.id, feedback);
       }}
     />
   );

@@ -59,15 +59,12 @@ function countOf(entry: Entry, rest: Rest | null | undefined, now: number): numb
 }
 
 /** Gives what a tap on a row's tick does. */
-export function useToggleSet(): (entry: Entry) => void {
+export function useToggleSet(): (entry: Entry) => Promise<void> {
   const { edit, tick, pointAt } = useSessionActions();
   const hold = useSessionState(({ open }) => (open?.resume.rest?.holdSec ? open.resume.rest : undefined));
-  return (entry) => {
-    if (entry.status === 'done') void edit((open) => untickSet(open, entry));
+  return async (entry) => {
+    if (entry.status === 'done') await edit((open) => untickSet(open, entry));
     else if (faultsOf(entry).length > 0) pointAt(entry);
-    else
-      void tick(entry, { ...entry.set, reps: countOf(entry, hold, Date.now()) }).then(
-        (saved) => saved && feelTick(),
-      );
+    else if (await tick(entry, { ...entry.set, reps: countOf(entry, hold, Date.now()) })) feelTick();
   };
 }

@@ -8,7 +8,7 @@ import { liveSession, type SessionActions, type SessionState } from '@/services/
 import { useTraining } from './training';
 
 export function useSessionState<T>(select: (state: SessionState) => T): T {
-  return useStore(liveSession(useAccount().db).state, select);
+  return useStore(liveSession(useAccount().db).shown, select);
 }
 
 export function useSessionActions(): SessionActions {

@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { SyncChips } from '@/components/account/SyncChips';
 import { Greeting } from '@/components/home/Greeting';
@@ -11,6 +11,7 @@ import { daysSince } from '@/core/session/gap';
 import { useSessionActions, useSessionState } from '@/hooks/session';
 import { useHomeNews } from '@/hooks/sessionQueries';
 import { useToday } from '@/hooks/today';
+import { useAfterPaint } from '@/utils/useAfterPaint';
 
 function showSession(): void {
   router.navigate('/session');
@@ -27,18 +28,18 @@ function Resume(): ReactElement | null {
 }
 
 export default function HomeScreen(): ReactElement {
-  const news = useHomeNews();
+  const { data: news, error, refetch } = useHomeNews();
   const { reload } = useSessionActions();
   const underWay = useSessionState(({ open }) => (open === undefined ? undefined : open !== null));
   // After Start or the rating, the next screen is drawn first, and the card that it covers follows.
-  const wasUnderWay = useDeferredValue(underWay);
+  const wasUnderWay = useAfterPaint(underWay);
   const showsResume = wasUnderWay ?? underWay;
   const loadError = useSessionState((state) => state.loadError);
   const day = useToday();
   const query = {
-    data: underWay === undefined ? undefined : news.data,
-    error: loadError ?? news.error,
-    refetch: () => Promise.all([reload(), news.refetch()]),
+    data: underWay === undefined ? undefined : news,
+    error: loadError ?? error,
+    refetch: () => Promise.all([reload(), refetch()]),
   };
 
   return (

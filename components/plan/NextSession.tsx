@@ -98,7 +98,8 @@ export function NextSession({ lastStartedAt, daysSinceLast, onStarted }: NextSes
           kind="white"
           icon="play"
           label="Start"
-          onPress={() => void start(options).then((saved) => saved && onStarted())}
+          saves
+          onPress={() => start(options).then((saved) => saved && onStarted())}
         />
         {cramped && figures}
         {notes.length > 0 && (

@@ -13,7 +13,7 @@ import { feelChoice } from '@/utils/haptics';
 
 interface RatingTilesProps {
   readonly chosen: Rating | undefined;
-  readonly onChoose: (rating: Rating) => void;
+  readonly onChoose: (rating: Rating) => Promise<void>;
 }
 
 export function RatingTiles({ chosen, onChoose }: RatingTilesProps): ReactElement {
@@ -26,9 +26,10 @@ export function RatingTiles({ chosen, onChoose }: RatingTilesProps): ReactElemen
         return (
           <Tap
             key={rating}
+            saves
             onPress={() => {
               feelChoice();
-              onChoose(rating);
+              return onChoose(rating);
             }}
             style={[
               styles.tile,

@@ -5,7 +5,6 @@ import type { OpenSession } from '@/core/session/openSession';
 import { doneSetsOf, setsLeft, slotAfter, slotsOf } from '@/core/session/slots';
 import { useLogger } from '@/hooks/logger';
 import { useSessionFlow } from '@/hooks/sessionFlow';
-import { usePullWhenShown } from '@/hooks/sync';
 import { useKeyboardShown } from '@/utils/keyboard';
 import { useStayAwake } from '@/utils/stayAwake';
 
@@ -16,7 +15,6 @@ import { SessionOverlays, type OverlayName } from './SessionOverlays';
 
 export function ActiveSession({ open }: { readonly open: OpenSession }): ReactElement {
   useStayAwake();
-  usePullWhenShown();
   const flow = useSessionFlow();
   const [overlay, setOverlay] = useState<OverlayName>();
   // The keyboard leaves little height, and the row being edited needs it.

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HowTo } from '@/components/exercise/HowTo';
@@ -17,6 +17,7 @@ import { useSessionState } from '@/hooks/session';
 import { useTraining } from '@/hooks/training';
 import { useCramped } from '@/utils/cramped';
 import { placeSuffix } from '@/utils/liftText';
+import { useAfterPaint } from '@/utils/useAfterPaint';
 
 import { CeilingMeter } from './CeilingMeter';
 import { EntrySteppers } from './EntrySteppers';
@@ -47,15 +48,15 @@ export function LiftView({ position, open, slot, logger, typing, onOverlay }: Li
   const refusals = useSessionState((state) => state.refusals);
   const { table, earlier, current } = logger;
   const { lift, exercise } = table;
-  // The rows are drawn first, on arrival and after a tick. What is under them follows a moment later.
-  const drawn = useDeferredValue<Slot | null>(slot, null);
-  const ticked = drawn ? [...drawn.warmUps, ...drawn.rows].filter(isDone).length : 0;
-  const warmUps = drawn?.warmUps.length ?? 0;
+  // The rows are drawn first. What is under them follows a frame later.
+  const drawn = useAfterPaint(true, false);
+  const ticked = [...slot.warmUps, ...slot.rows].filter(isDone).length;
+  const warmUps = slot.warmUps.length;
   const { scrollRef, contentRef, rowRef, tableRef, onScroll, onLayout } = useRowInView(
     typing || !drawn || ticked + refusals + warmUps === 0 ? undefined : `${ticked} ${refusals} ${warmUps}`,
   );
   const lastTime = lastOuting(training, lift)?.sets;
-  const isNew = !lastTime && !(drawn ?? slot).rows.some(isDone);
+  const isNew = !lastTime && !slot.rows.some(isDone);
   const howTo = <HowTo exercise={exercise} unfolded={isNew} onOpen={show} />;
   const barKg = exercise.load === 'barbell' ? current?.set.weightKg : undefined;
 
@@ -74,7 +75,7 @@ export function LiftView({ position, open, slot, logger, typing, onOverlay }: Li
           {cramped && <LastSetPrompt open={open} slot={slot} due={logger.due} />}
           {cramped && current && <EntrySteppers entry={current} table={table} />}
           {drawn && !open.session.lighter && (
-            <CeilingMeter training={training} outing={outingOf(open.session, drawn)} />
+            <CeilingMeter training={training} outing={outingOf(open.session, slot)} />
           )}
         </View>
         {earlier.map((before) => (
@@ -87,7 +88,7 @@ export function LiftView({ position, open, slot, logger, typing, onOverlay }: Li
         ))}
         {drawn && (
           <LiftExtras
-            slot={drawn}
+            slot={slot}
             exercise={exercise}
             barKg={barKg}
             howTo={lastTime && howTo}

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { RestPanel } from '@/components/rest/RestPanel';
 import type { Rest } from '@/core/session/openSession';
@@ -10,10 +10,7 @@ interface RestAreaProps {
   readonly upNext: string;
 }
 
-/** The countdown is drawn just after the tick that began it, so that the tick never waits for it. */
-export function RestArea(props: RestAreaProps): ReactElement | null {
-  const rest = useDeferredValue(props.rest);
-  const upNext = useDeferredValue(props.upNext);
+export function RestArea({ rest, upNext }: RestAreaProps): ReactElement | null {
   const { edit } = useSessionActions();
   const adjust = (bySec: number | undefined): void =>
     void edit((open, { now }) => (bySec ? adjustRest(open, bySec, now) : endRest(open)));

@@ -69,7 +69,7 @@ export function SessionFooter({
   const timeHold = due?.status === 'open' && table.exercise.countedIn === 'seconds' && (
     <TimeHold entry={due} />
   );
-  const goOn = (): void => (next ? void edit((held) => goToSlot(held, next.order)) : onFinish());
+  const goOn = (): unknown => (next ? edit((held) => goToSlot(held, next.order)) : onFinish());
   const main = due
     ? ({ label: `${due.status === 'edited' ? 'Save' : 'Tick'} ${dueName}`, icon: 'check' } as const)
     : next
@@ -85,7 +85,7 @@ export function SessionFooter({
         <RoundButton icon="list" name="All exercises" onPress={() => onOverlay('list')} />
         {!cramped && timeHold}
         <View style={styles.main}>
-          <Button {...main} onPress={due ? () => toggle(due) : goOn} />
+          <Button {...main} saves onPress={due ? () => toggle(due) : goOn} />
         </View>
       </View>
     </>

@@ -2,8 +2,6 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
 import { colors, radius, space, tones, TOUCH } from '@/constants/theme';
 import type { Parsed } from '@/core/input/number';
 import type { Exercise } from '@/core/model/exercise';
@@ -13,6 +11,7 @@ import { useSessionActions } from '@/hooks/session';
 import { useSteadyHandler } from '@/utils/steadyHandler';
 
 import { SetField } from './SetField';
+import { TickBox } from './TickBox';
 
 /** Shared with the table's headings, so that the columns line up. */
 export const columns = StyleSheet.create({
@@ -33,7 +32,7 @@ interface SetEntryProps {
   /** The row that the steppers and the main button act on. */
   readonly current: boolean;
   readonly hint?: string;
-  readonly onToggle: (entry: Entry) => void;
+  readonly onToggle: (entry: Entry) => Promise<void>;
 }
 
 /** A field is empty or 0 on the way to most numbers, so that is a fault only once the user has left it. */
@@ -70,7 +69,7 @@ export function SetEntry({
   const toggle = useSteadyHandler(() => {
     Keyboard.dismiss();
     setTypingIn(undefined);
-    onToggle(entry);
+    return onToggle(entry);
   });
 
   return (
@@ -106,15 +105,7 @@ export function SetEntry({
           onBlur={() => setTypingIn(undefined)}
           style={columns.reps}
         />
-        <Tap
-          role="checkbox"
-          aria-label={`${name} done`}
-          aria-checked={done}
-          onPress={toggle}
-          style={[styles.tick, done && styles.ticked]}
-        >
-          {done && <Icon name="check" size={24} tone="inverse" />}
-        </Tap>
+        <TickBox at={at} name={name} done={done} onToggle={toggle} />
       </View>
       {remark !== '' && (
         <AppText
@@ -140,13 +131,5 @@ const styles = StyleSheet.create({
   },
   done: { backgroundColor: tones.accent.fill },
   current: { borderColor: colors.accent },
-  tick: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.outline,
-  },
-  ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
   remark: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

@@ -6,6 +6,7 @@ import { colors, GLOW, radius, space, tones, type Tone } from '@/constants/theme
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SpringTap } from './SpringTap';
+import type { TapProps } from './Tap';
 
 const KINDS = {
   main: 'inverse',
@@ -16,9 +17,9 @@ const KINDS = {
   link: 'accent',
 } as const satisfies Record<string, Tone>;
 
-interface ButtonProps {
+interface ButtonProps extends Pick<TapProps, 'saves'> {
   readonly label: string;
-  readonly onPress: () => void;
+  readonly onPress: () => unknown;
   readonly kind?: keyof typeof KINDS;
   readonly icon?: IconName;
   /** 48 high, for actions beside the main one. */
@@ -32,6 +33,7 @@ interface ButtonProps {
 export function Button({
   label,
   onPress,
+  saves,
   kind = 'main',
   icon,
   small,
@@ -47,6 +49,7 @@ export function Button({
       aria-label={name ?? label}
       aria-busy={busy}
       disabled={disabled}
+      saves={saves}
       onPress={() => busy || onPress()}
       style={[styles.pill, !compact && styles.tall, styles[kind]]}
     >

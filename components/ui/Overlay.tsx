@@ -52,7 +52,7 @@ export function Overlay({ name, place, onClose, children }: OverlayProps): React
           aria-hidden
           tabIndex={-1}
           onPress={(press) => {
-            shieldSpot(press);
+            shieldSpot(press.nativeEvent);
             onClose();
           }}
           style={StyleSheet.absoluteFill}

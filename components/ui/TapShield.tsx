@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type NativeTouchEvent } from 'react-native';
 import { create } from 'zustand';
 
 /** The default in the double-click settings of desktop systems, which leaves room for a tired thumb. */
@@ -10,13 +10,10 @@ const useSpot = create<{ left: number; top: number } | null>(() => null);
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 /** Covers the spot just tapped for a moment, so that a double tap cannot hit whatever appears there next. */
-export function shieldSpot(press: GestureResponderEvent | undefined): void {
+export function shieldSpot(touch: NativeTouchEvent | undefined): void {
   // A press from a keyboard or a screen reader has no spot.
-  if (!press?.nativeEvent?.pageY) return;
-  useSpot.setState(
-    { left: press.nativeEvent.pageX - SIZE / 2, top: press.nativeEvent.pageY - SIZE / 2 },
-    true,
-  );
+  if (!touch?.pageY) return;
+  useSpot.setState({ left: touch.pageX - SIZE / 2, top: touch.pageY - SIZE / 2 }, true);
   clearTimeout(timer);
   timer = setTimeout(() => useSpot.setState(null, true), DOUBLE_TAP_MS);
 }

@@ -8,6 +8,7 @@ import type { DeviceDb } from '@/db/database';
 import { followCountdown } from './countdown';
 import { actionsFor } from './liveActions';
 import type { SessionEdit } from './logging';
+import { shownFrom } from './shown';
 
 export interface SessionState {
   /** What is on disk. Undefined until it has been read. */
@@ -15,6 +16,8 @@ export interface SessionState {
   readonly typings: Typings;
   /** The `rowKey` of the row that was last touched, until a set is ticked. */
   readonly touched: string | undefined;
+  /** The row of the set that was last saved. */
+  readonly ticked?: RowAddress;
   /** Rises each time that the user must be shown a fault in the touched row. */
   readonly refusals: number;
   /** The app was closed during this session and has not shown it since. */
@@ -38,6 +41,7 @@ export interface SessionActions {
 
 interface LiveSession {
   readonly state: StoreApi<SessionState>;
+  readonly shown: StoreApi<SessionState>;
   readonly actions: SessionActions;
 }
 
@@ -58,7 +62,7 @@ function follow(db: DeviceDb): LiveSession {
     if (topics.has('received')) void actions.reload();
   });
   void actions.reload();
-  return { state, actions };
+  return { state, shown: shownFrom(state), actions };
 }
 
 const live = new WeakMap<DeviceDb, LiveSession>();

@@ -60,7 +60,11 @@ export function actionsFor(db: DeviceDb, { getState, setState }: StoreApi<Sessio
       const typed = getState().typings[rowKey(at)];
       return saveSet(db, at, set).then((open) => {
         const { [rowKey(at)]: typedNow, ...typings } = getState().typings;
-        return show(open, { touched: undefined, ...(typed && typed === typedNow && { typings }) });
+        return show(open, {
+          touched: undefined,
+          ticked: { ...at },
+          ...(typed && typed === typedNow && { typings }),
+        });
       }, failed);
     },
     type(at, typing) {

@@ -20,6 +20,10 @@ async function tick(set) {
   await press(`Set ${set} done`, 'checkbox');
   await pass(0);
   expect(screen.getByRole('checkbox', { name: `Set ${set} done` })).toBeChecked();
+  // The rest of the screen follows two frames later. The wall clock is kept still meanwhile.
+  const now = Date.now();
+  await pass(0.04);
+  jest.setSystemTime(now);
 }
 
 /** Ends on the first exercise with a fixed rest of 90 s, offline, and with the clock in the test's hands. */
@@ -37,7 +41,7 @@ async function startSession(inSettings = async () => {}) {
   await press('Home', 'tab');
   await act(() => phone.setOnline(false));
   await press('Start');
-  await screen.findByRole('checkbox', { name: 'Set 1 done' });
+  await screen.findByRole('button', { name: 'Swap' });
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'] });
 }
 
