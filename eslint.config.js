@@ -70,7 +70,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
-  // fast-check and axe document a default import.
+  // fast-check documents a default import.
   {
     files: ['tests/**'],
     rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' },

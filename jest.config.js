@@ -8,12 +8,24 @@ const compiled = (platform) => ({
   ],
 });
 
+/** Node needs only the types taken out. What Expo's preset adds for Hermes is slow to compile and slow to run. */
+const FOR_NODE = {
+  configFile: false,
+  presets: ['@babel/preset-typescript'],
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
+};
+
 module.exports = {
+  // The other checks share the cores.
+  testTimeout: 30_000,
   projects: [
     {
       displayName: 'unit',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/tests/{core,db,services,server,tools}/**/*.test.ts'],
+      transform: { '\\.ts$': ['babel-jest', FOR_NODE] },
+      // Looking up a global through Jest's sandbox is slow, and the rules and the figures do it all the time.
+      sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Number', 'JSON', 'Map', 'Set'],
       moduleNameMapper: alias,
     },
     ...['ios', 'android'].map((platform) => ({

@@ -1,12 +1,12 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './scripts/chromium';
+import { lightestChromiumPath } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'tests/e2e',
   outputDir: process.env.E2E_OUTPUT_DIR ?? 'test-results/browser',
   fullyParallel: true,
-  // A test spends much of its time waiting for the double-tap shield to lift, so each core can take one.
-  workers: '100%',
+  // A test spends much of its time waiting for the double-tap shield to lift, so there are more tests than cores.
+  workers: '125%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 10_000 },
@@ -14,10 +14,12 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Keeping the build compiles all of it again. The files that open the app offline allow that.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: { executablePath: lightestChromiumPath() },
   },
 });

@@ -3,43 +3,55 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 
-const JEST_REPORT = 'test-results/jest.json';
-const BROWSER_REPORT = 'test-results/browser.json';
-/** The steps of one stage run side by side. The tests run alone, since some of them wait on real timers. */
-const STAGES = [
-  ['npm run typecheck'],
-  ['npm run lint', 'npm run -s build:web'],
-  [`jest --json --outputFile ${JEST_REPORT}`],
-  ['npm run test:e2e -- --reporter list,json'],
+const JEST_PROJECTS = ['unit', 'ios', 'android'] as const;
+type Runner = (typeof JEST_PROJECTS)[number] | 'browser';
+
+const reportOf = (runner: Runner): string => `test-results/${runner}.json`;
+const jest = (project: Runner, workers: string): string =>
+  `jest --selectProjects ${project} --maxWorkers ${workers} --json --outputFile ${reportOf(project)}`;
+
+/** The lanes run side by side. A preset has one worker, since two would each compile the whole app. */
+const LANES = [
+  ['npm run -s build:web', 'npm run typecheck'],
+  ['npm run lint', jest('unit', '50%')],
+  [jest('ios', '1')],
+  [jest('android', '1')],
 ];
 
-async function passes(command: string): Promise<boolean> {
-  const env = { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: BROWSER_REPORT };
-  const [status] = await once(spawn(command, { shell: true, stdio: 'inherit', env }), 'exit');
-  return status === 0;
+const failedSteps: string[] = [];
+
+async function runInOrder(steps: readonly string[]): Promise<void> {
+  const env = { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf('browser') };
+  for (const step of steps) {
+    const [status] = await once(spawn(step, { shell: true, stdio: 'inherit', env }), 'exit');
+    if (status !== 0) failedSteps.push(step);
+  }
 }
 
 /** A runner that crashed leaves no report, and its step is listed as failed. */
-function report<T>(file: string): Partial<T> {
-  return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : {};
+function report<T>(runner: Runner): Partial<T> {
+  return existsSync(reportOf(runner)) ? JSON.parse(readFileSync(reportOf(runner), 'utf8')) : {};
+}
+
+function count(
+  inJest: 'Passed' | 'Failed' | 'Pending',
+  inBrowser: 'expected' | 'unexpected' | 'skipped',
+): number {
+  return JEST_PROJECTS.reduce(
+    (sum, project) => sum + (report<Record<string, number>>(project)[`num${inJest}Tests`] ?? 0),
+    report<{ stats: Record<string, number> }>('browser').stats?.[inBrowser] ?? 0,
+  );
 }
 
 async function main(): Promise<void> {
   rmSync('test-results', { recursive: true, force: true });
   mkdirSync('test-results');
-  const failedSteps: string[] = [];
-  for (const stage of STAGES) {
-    await Promise.all(stage.map(async (step) => (await passes(step)) || failedSteps.push(step)));
-  }
-
-  const jest = report<Record<`num${'Passed' | 'Failed' | 'Pending'}Tests`, number>>(JEST_REPORT);
-  const { stats } = report<{ stats: Record<'expected' | 'unexpected' | 'skipped', number> }>(BROWSER_REPORT);
-  const passed = (jest.numPassedTests ?? 0) + (stats?.expected ?? 0);
-  const failed = (jest.numFailedTests ?? 0) + (stats?.unexpected ?? 0);
-  const skipped = (jest.numPendingTests ?? 0) + (stats?.skipped ?? 0);
+  await Promise.all(LANES.map(runInOrder));
+  await runInOrder(['npm run test:e2e -- --reporter list,json']);
 
   for (const step of failedSteps) console.error(`Failed: ${step}`);
-  console.log(`${passed} passed, ${failed} failed, ${skipped} skipped`);
+  const [passed, failed] = [count('Passed', 'expected'), count('Failed', 'unexpected')];
+  console.log(`${passed} passed, ${failed} failed, ${count('Pending', 'skipped')} skipped`);
   process.exitCode = failedSteps.length > 0 ? 1 : 0;
 }
 

@@ -19,6 +19,8 @@ import { buildIsKept } from './support/offline';
 import { onboard } from './support/onboarding';
 import { expect, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 const NOTE = 'Seat at pin 7';
 const onboarding = (page: Page) => page.getByRole('progressbar', { name: 'Setup progress' });
 const settingsTab = (page: Page) => page.getByRole('tab', { name: 'Settings' });

@@ -14,6 +14,8 @@ import { buildIsKept } from './support/offline';
 import { onboard } from './support/onboarding';
 import { expect, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 const row = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) });
 
 test('with no server, a set is ticked within 10 taps, and an account made later takes it all along', async ({

@@ -7,6 +7,8 @@ import { buildIsKept } from './support/offline';
 import { launchServer, WEB_DIR } from './support/server';
 import { expect, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 const expectWelcome = (page: Page) => expect(page.getByRole('textbox', { name: /e-?mail/i })).toBeVisible();
 
 async function visit(page: Page, origin = '') {

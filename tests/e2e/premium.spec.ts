@@ -5,6 +5,8 @@ import { button, heading, newUser, shown, train } from './support/journey';
 import { buildIsKept } from './support/offline';
 import { expect, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 const DAY_MS = 86_400_000;
 const RETRY = 'The store did not answer. Check your connection and try again.';
 const pressed = () => [

@@ -21,6 +21,8 @@ import { buildIsKept } from './support/offline';
 import { onboard } from './support/onboarding';
 import { expect, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const pending = (page: Page) => shown(page, /^\d+ to sync$/);
 const listed = (page: Page) => page.getByRole('button', { name: /^Session \w,/ });

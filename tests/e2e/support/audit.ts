@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
 /** Runs in the page: text that is cut off, that leaves the screen or that is broken inside a word. */
 function layoutFaults() {
@@ -29,17 +29,22 @@ function layoutFaults() {
   return faults;
 }
 
+/** Runs in the page. */
+async function axeFaults() {
+  // A sheet that another one covers has no role until it is on top again, and can't be reached.
+  const exclude = ['body > div:has([aria-modal]:not([role]))'];
+  const { violations } = await window.axe.run({ exclude }, { resultTypes: ['violations'] });
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`));
+}
+
 /** Checks the screen once `landmark` shows. With SCREENSHOT_DIR set, it saves a picture too. */
 export async function audit(page, name, landmark) {
   await expect(landmark.filter({ visible: true }).first()).toBeVisible();
-  // A sheet that another one covers has no role until it is on top again, and can't be reached.
-  const { violations } = await new AxeBuilder({ page })
-    .exclude('body > div:has([aria-modal]:not([role]))')
-    .analyze();
-  const problems = violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`),
-  );
-  expect.soft([...problems, ...(await page.evaluate(layoutFaults))], name).toEqual([]);
+  if (!(await page.evaluate(() => 'axe' in window)))
+    await page.evaluate(readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8'));
+  expect
+    .soft([...(await page.evaluate(axeFaults)), ...(await page.evaluate(layoutFaults))], name)
+    .toEqual([]);
   const folder = process.env.SCREENSHOT_DIR;
   if (folder) await page.screenshot({ path: `${folder}/${page.viewportSize().width}-${name}.png` });
 }

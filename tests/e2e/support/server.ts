@@ -1,6 +1,6 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { get } from 'node:http';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -9,6 +9,21 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { ROOT } from '@/scripts/expo';
 
 export const WEB_DIR = path.resolve(ROOT, process.env.WEB_DIR ?? 'dist/web');
+
+let bundle: string | undefined;
+
+/** As one file the server starts in half the time. Other workers may be starting it, so it is replaced whole. */
+function bundleServer() {
+  const file = path.join(ROOT, 'dist', 'test-server.js');
+  const draft = `${file}.${process.pid}`;
+  const options = ['--bundle', '--platform=node', '--log-level=error', `--outfile=${draft}`];
+  const native = ['--external:better-sqlite3', '--external:@node-rs/argon2'];
+  execFileSync(require.resolve('esbuild/bin/esbuild'), ['server/main.ts', ...options, ...native], {
+    cwd: ROOT,
+  });
+  renameSync(draft, file);
+  return file;
+}
 
 async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -46,7 +61,7 @@ export async function launchServer(settings: Record<string, string> = {}) {
     });
 
   async function start() {
-    child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], { cwd: ROOT, env });
+    child = spawn(process.execPath, [(bundle ??= bundleServer())], { cwd: ROOT, env });
     for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (output += chunk));
     while (!(await healthy())) {
       if (!running()) throw new Error(`The server did not start:\n${output}`);

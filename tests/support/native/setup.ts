@@ -5,6 +5,9 @@ import { phone as mockPhone } from './phone';
 import * as mockFiles from './sharedFiles';
 import { nativeSqlite as mockSqlite } from './sqlite';
 
+// For each native module and view, at every launch, jest-expo reads every file on the stack. Jest keeps 100 frames.
+Error.stackTraceLimit = 12;
+
 const mockDefault = (value) => ({ __esModule: true, default: value });
 
 jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => mockDefault(mockSqlite));
