@@ -6,7 +6,7 @@ export default defineConfig({
   outputDir: process.env.E2E_OUTPUT_DIR ?? 'test-results/browser',
   fullyParallel: true,
   // A test spends much of its time waiting for the double-tap shield to lift, so there are more tests than cores.
-  workers: '125%',
+  workers: '150%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 10_000 },

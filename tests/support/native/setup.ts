@@ -34,6 +34,8 @@ jest.mock('@react-native-community/netinfo', () => mockModules.netInfo());
 jest.mock('react-native/Libraries/AppState/AppState', () => mockDefault(mockModules.appState()));
 jest.mock('react-native/Libraries/Vibration/Vibration', () => mockDefault(mockModules.vibration()));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// Reanimated's mock loads all 300 files of the library, for constants that the app does not use.
+jest.mock('react-native-reanimated/src/index', () => ({}));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
