@@ -54,8 +54,7 @@ export function useLogger(slot: Slot): Logger {
 
 /** A hold that is ticked while its countdown runs lasted as long as the countdown has. */
 function countOf(entry: Entry, rest: Rest | null | undefined, now: number): number {
-  const isTimed = rest?.row && rest.endsAt > now && rowKey(rest.row) === rowKey(entry);
-  return (isTimed && heldSec(rest, now)) || entry.set.reps;
+  return (rest && isTiming(rest, entry, now) && heldSec(rest, now)) || entry.set.reps;
 }
 
 /** Gives what a tap on a row's tick does. */

@@ -63,15 +63,18 @@ export function NextSession({ lastStartedAt, daysSinceLast, onStarted }: NextSes
       ),
   ].filter(Boolean);
   // With large text these follow Start, which they would push off the screen.
-  const figures = (
-    <StatTiles
-      inset
-      tiles={[
-        { value: String(planned.exercises.length), label: 'Exercises' },
-        { value: String(planned.exercises.reduce((sum, lift) => sum + lift.sets, 0)), label: 'Sets' },
-        { value: String(planned.estimatedMinutes), label: 'Minutes' },
-      ]}
-    />
+  const details = (
+    <>
+      <StatTiles
+        inset
+        tiles={[
+          { value: String(planned.exercises.length), label: 'Exercises' },
+          { value: String(planned.exercises.reduce((sum, lift) => sum + lift.sets, 0)), label: 'Sets' },
+          { value: String(planned.estimatedMinutes), label: 'Minutes' },
+        ]}
+      />
+      <TodayChoices today={today} usualMinutes={whole.estimatedMinutes} onChange={choose} />
+    </>
   );
 
   return (
@@ -91,8 +94,7 @@ export function NextSession({ lastStartedAt, daysSinceLast, onStarted }: NextSes
             }}
           />
         )}
-        {!cramped && figures}
-        <TodayChoices today={today} usualMinutes={whole.estimatedMinutes} onChange={choose} />
+        {!cramped && details}
         <SaveFailure error={saveError ?? rememberPlace.error} />
         <Button
           kind="white"
@@ -101,7 +103,7 @@ export function NextSession({ lastStartedAt, daysSinceLast, onStarted }: NextSes
           saves
           onPress={() => start(options).then((saved) => saved && onStarted())}
         />
-        {cramped && figures}
+        {cramped && details}
         {notes.length > 0 && (
           <AppText as="caption" tone="muted" aria-live="polite">
             {notes.join(' ')}

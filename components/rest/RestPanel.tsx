@@ -60,7 +60,7 @@ export function RestPanel({ rest, upNext, onAdjust }: RestPanelProps): ReactElem
       aria-label={`${name}, ${time} left`}
       center
     >
-      {time}
+      {large && gettingSet ? `${name} ${time}` : time}
     </AppText>
   );
   const words = (isHold || ringed) && !large && (

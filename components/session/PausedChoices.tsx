@@ -27,7 +27,6 @@ export function PausedChoices({ open, onShowSession }: PausedChoicesProps): Reac
   const thenShow = (saved: boolean): void => void (saved && onShowSession());
   return (
     <>
-      {names.length > 0 && <AppText as="caption" tone="muted">{`Still to do: ${names.join(', ')}.`}</AppText>}
       <SaveFailure error={saveError} />
       <Button
         kind="white"
@@ -35,6 +34,7 @@ export function PausedChoices({ open, onShowSession }: PausedChoicesProps): Reac
         label="Resume"
         onPress={() => void edit((held, { now }) => carryOn(held, now)).then(thenShow)}
       />
+      {names.length > 0 && <AppText as="caption" tone="muted">{`Still to do: ${names.join(', ')}.`}</AppText>}
       {doneSetsOf(open).length > 0 ? (
         <Button
           small

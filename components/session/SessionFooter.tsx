@@ -6,10 +6,8 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { SaveFailure } from '@/components/ui/SaveFailure';
 import { space } from '@/constants/theme';
 import type { SessionExercise } from '@/core/model/session';
-import type { Entry } from '@/core/session/entries';
 import { goToSlot } from '@/core/session/logging';
 import type { OpenSession } from '@/core/session/openSession';
-import { startHold } from '@/core/session/rest';
 import type { Slot } from '@/core/session/slots';
 import { useToggleSet, type Logger } from '@/hooks/logger';
 import { useSessionActions, useSessionState } from '@/hooks/session';
@@ -21,6 +19,7 @@ import { LastSetPrompt } from './LastSetPrompt';
 import { RestArea } from './RestArea';
 import { rowName } from './rowName';
 import type { OverlayName } from './SessionOverlays';
+import { TimeHold } from './TimeHold';
 
 interface SessionFooterProps {
   readonly open: OpenSession;
@@ -30,20 +29,6 @@ interface SessionFooterProps {
   readonly next: SessionExercise | undefined;
   readonly onOverlay: (name: OverlayName) => void;
   readonly onFinish: () => void;
-}
-
-function TimeHold({ entry }: { readonly entry: Entry }): ReactElement {
-  const { edit } = useSessionActions();
-  const start = (): void => void edit((open, { now }) => startHold(open, entry, entry.set.reps, now));
-  return (
-    <Button
-      small
-      kind="tinted"
-      label="Time it"
-      disabled={!entry.reps.ok || entry.set.reps === 0}
-      onPress={start}
-    />
-  );
 }
 
 /**
@@ -67,7 +52,7 @@ export function SessionFooter({
   const dueName = due && rowName(due).toLowerCase();
   const nextName = next && training.catalogue.get(next.exerciseId).name;
   const timeHold = due?.status === 'open' && table.exercise.countedIn === 'seconds' && (
-    <TimeHold entry={due} />
+    <TimeHold entry={due} rest={open.resume.rest} />
   );
   const goOn = (): unknown => (next ? edit((held) => goToSlot(held, next.order)) : onFinish());
   const main = due

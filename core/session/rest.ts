@@ -2,7 +2,7 @@ import type { SessionExercise } from '../model/session';
 import type { TrainingState } from '../model/state';
 import { nextSlotOf } from '../plan/templates';
 
-import { withResumePoint, type OpenSession, type Rest, type RowAddress } from './openSession';
+import { rowKey, withResumePoint, type OpenSession, type Rest, type RowAddress } from './openSession';
 
 const WARM_UP_REST_SEC = 60;
 /** Time to put the phone down and get into position before a hold. */
@@ -51,6 +51,11 @@ export function adjustRest(open: OpenSession, bySec: number, now: number): OpenS
 
 export function startHold(open: OpenSession, row: RowAddress, holdSec: number, now: number): OpenSession {
   return withResumePoint(open, { rest: { ...countdown(row, holdSec + LEAD_IN_SEC, now), holdSec } });
+}
+
+/** Whether this row's hold is being counted down. */
+export function isTiming(rest: Rest | null | undefined, row: RowAddress, now: number): boolean {
+  return Boolean(rest?.holdSec && rest.row && rest.endsAt > now && rowKey(rest.row) === rowKey(row));
 }
 
 /** The whole seconds held so far. */

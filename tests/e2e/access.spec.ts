@@ -28,6 +28,15 @@ async function overlay(page, name, opener) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+/** It needs no scroll, and the tab bar does not cover it. */
+async function expectAboveTabs(page, name) {
+  const [{ y, height }, tabs] = [
+    await button(page, name).boundingBox(),
+    await page.getByRole('tablist').boundingBox(),
+  ];
+  expect(y + height, name).toBeLessThan(tabs.y);
+}
+
 // Plan edits, mending the past, import, figures and joining an account are audited in their own specs.
 for (const size of [USUAL, CRAMPED]) {
   test.describe(`at ${size.width} wide with ${size.text} text, axe finds nothing and nothing is cut off`, () => {
@@ -84,6 +93,7 @@ for (const size of [USUAL, CRAMPED]) {
     test('a session, its rating and its summary', async ({ page }) => {
       await newUser(page, { location: 'Both' });
       await audit(page, 'home-first', button(page, 'Start'));
+      await expectAboveTabs(page, 'Start');
       await start(page);
       await overlay(page, 'discard', button(page, 'Finish'));
       await row(page, 'Log a warm-up').click();
@@ -110,8 +120,10 @@ for (const size of [USUAL, CRAMPED]) {
       await row(page, 'Plank Abs').click();
       await button(page, 'Time it').click();
       await audit(page, 'hold', button(page, 'Cancel the countdown'));
+      await expect(button(page, 'Time it')).toBeHidden();
       await button(page, 'Called away').click();
       await audit(page, 'home-paused', button(page, 'Finish with what I did'));
+      await expectAboveTabs(page, 'Resume');
       await button(page, 'Resume').click();
       await button(page, 'Back').click();
       await audit(page, 'home-resume', button(page, 'Resume'));
@@ -132,6 +144,7 @@ for (const size of [USUAL, CRAMPED]) {
       await audit(page, 'summary', heading(page, 'Highlights'));
       await button(page, 'Done').click();
       await audit(page, 'home-back', shown(page, 'Welcome back'));
+      await expectAboveTabs(page, 'Start');
     });
 
     test('a year of history, Premium and Settings', async ({ page, server }) => {
