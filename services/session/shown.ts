@@ -11,8 +11,9 @@ import type { SessionState } from './live';
 export function shownFrom(state: StoreApi<SessionState>): StoreApi<SessionState> {
   const shown = createStore(state.getState);
   const catchUp = (): void => shown.setState({ ...state.getState(), ticked: undefined });
-  state.subscribe(({ ticked }, before) => {
-    if (ticked === before.ticked) return catchUp();
+  state.subscribe(({ open, ticked }, before) => {
+    // A session that another phone has ended takes no set.
+    if (!open || ticked === before.ticked) return catchUp();
     if (shown.getState().ticked) shown.setState(before);
     shown.setState({ ticked });
     afterPaint(catchUp);

@@ -28,3 +28,8 @@ test('with no frame between them, a second tick hides no set, and an untick is n
   paint();
   expect(shown.getState()).toMatchObject({ open: 'second set unticked', ticked: undefined });
 });
+
+test('a tick on a session that has ended never shows', () => {
+  state.setState({ open: null, ticked: { number: 1 } });
+  expect(shown.getState()).toMatchObject({ open: null, ticked: undefined });
+});
