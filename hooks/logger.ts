@@ -3,7 +3,7 @@ import type { SessionExercise } from '@/core/model/session';
 import { entriesOf, faultsOf, warmUpEntriesOf, type Entry } from '@/core/session/entries';
 import { untickSet } from '@/core/session/logging';
 import { rowKey, type Rest } from '@/core/session/openSession';
-import { heldSec } from '@/core/session/rest';
+import { heldSec, isTiming } from '@/core/session/rest';
 import { isDone, type Slot } from '@/core/session/slots';
 import { feelTick } from '@/utils/haptics';
 
